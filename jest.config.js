@@ -1,0 +1,29 @@
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "@quidone",
+  "d3-",
+  "internmap",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/tests/app"],
+    testMatch: ["**/*.test.ts?(x)"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/app/support/setup.ts"],
+  };
+}
+
+module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 60_000 };
