@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+import { timestampSchema } from "./fields";
+
+export const paidPlanSchema = z.enum(["weekly", "yearly"]);
+export type PaidPlan = z.infer<typeof paidPlanSchema>;
+
+export const planSchema = z.enum(["none", ...paidPlanSchema.options]);
+export type Plan = z.infer<typeof planSchema>;
+
+export const entitlementSchema = z.object({
+  plan: planSchema,
+  active: z.boolean(),
+  inTrial: z.boolean(),
+  expiresAt: timestampSchema.nullable(),
+  freeCallUsed: z.boolean(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+/** Whether the user may place calls, receive scheduled calls and send messages. */
+export function hasTutorAccess({ active, freeCallUsed }: Entitlement): boolean {
+  return active || !freeCallUsed;
+}

@@ -1,0 +1,50 @@
+import { z } from "zod";
+
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MAX_REASON_LENGTH = 200;
+export const MAX_MESSAGE_LENGTH = 2_000;
+
+// PostgreSQL rejects NUL in text and unpaired surrogates in jsonb. With the u flag, a surrogate pair does not match.
+const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\u007F\uD800-\uDFFF]/gu;
+
+/** Returns `text` in NFC form, trimmed, without control characters and unpaired surrogates. */
+export function sanitizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, "").normalize("NFC").trim();
+}
+
+/** Like `sanitizeText`, and replaces each run of whitespace with one space. */
+export function sanitizeLine(text: string): string {
+  return sanitizeText(text).replace(/\s+/g, " ");
+}
+
+// Forms show these messages beside the field, so they are in the learner's words.
+export const displayNameSchema = z
+  .string()
+  .overwrite(sanitizeLine)
+  .min(1, "Enter a name.")
+  .max(MAX_DISPLAY_NAME_LENGTH, `Keep your name to ${MAX_DISPLAY_NAME_LENGTH} characters.`);
+
+export const reasonSchema = z
+  .string()
+  .overwrite(sanitizeLine)
+  .min(1, "Say why you want to speak French.")
+  .max(MAX_REASON_LENGTH, `Keep your goal to ${MAX_REASON_LENGTH} characters.`);
+
+export const messageTextSchema = z
+  .string()
+  .overwrite(sanitizeText)
+  .min(1, "Write something first.")
+  .max(MAX_MESSAGE_LENGTH, "Keep it to 2,000 characters.");
+
+function isKnownTimezone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timezoneSchema = z.string().trim().max(64).refine(isKnownTimezone, "Expected an IANA time zone name");
+export const idSchema = z.uuid();
+export const timestampSchema = z.iso.datetime();
