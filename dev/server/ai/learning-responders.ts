@@ -1,0 +1,3 @@
+import type { FakeResponders } from "./fake-responder";
+
+export const learningResponders: FakeResponders = {};

@@ -1,0 +1,147 @@
+CREATE TABLE "auth_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "call_summaries" (
+	"call_id" uuid PRIMARY KEY NOT NULL,
+	"highlights" text[] DEFAULT '{}' NOT NULL,
+	"fixes" jsonb NOT NULL,
+	"points_earned" integer NOT NULL,
+	"goal_points" integer NOT NULL,
+	"learner_speech_sec" integer NOT NULL,
+	"level_change" jsonb,
+	"recalled_phrases" text[] DEFAULT '{}' NOT NULL,
+	"completed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "board_entries" (
+	"call_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"phrase" text NOT NULL,
+	"gloss" text NOT NULL,
+	"note" text,
+	CONSTRAINT "board_entries_call_id_seq_pk" PRIMARY KEY("call_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"origin" text NOT NULL,
+	"state" text NOT NULL,
+	"tutor_persona_id" text NOT NULL,
+	"is_free_call" boolean NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ring_expires_at" timestamp (3) with time zone,
+	"connected_at" timestamp (3) with time zone,
+	"last_heartbeat_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"duration_sec" integer DEFAULT 0 NOT NULL,
+	"connection_epoch" integer DEFAULT 0 NOT NULL,
+	"recording_key" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "caption_lines" (
+	"call_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"speaker" text NOT NULL,
+	"fr" text NOT NULL,
+	"en" text NOT NULL,
+	"t_ms" integer NOT NULL,
+	"language" text,
+	"turn_duration_ms" integer DEFAULT 0 NOT NULL,
+	"fix" jsonb,
+	"fix_gloss" text,
+	"hint" jsonb,
+	"recording_offset_ms" integer,
+	CONSTRAINT "caption_lines_call_id_seq_pk" PRIMARY KEY("call_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"plan" text DEFAULT 'none' NOT NULL,
+	"in_trial" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"free_call_used" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"milestones" text[] NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "goals_user_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"content_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"duration_ms" integer,
+	"width_px" integer,
+	"height_px" integer,
+	"cache_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"sender" text NOT NULL,
+	"text" text,
+	"translation" text,
+	"fix" jsonb,
+	"media_kind" text DEFAULT 'none' NOT NULL,
+	"media_key" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"level" text DEFAULT 'A0' NOT NULL,
+	"level_group_started_at" timestamp (3) with time zone NOT NULL,
+	"pace" text DEFAULT 'normal' NOT NULL,
+	"grammatical_gender" text DEFAULT 'unspecified' NOT NULL,
+	"interests" text[] DEFAULT '{}' NOT NULL,
+	"waits_for_done" boolean DEFAULT false NOT NULL,
+	"tutor_persona_id" text,
+	"timezone" text NOT NULL,
+	"consent_version" integer NOT NULL,
+	"consented_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_summaries" ADD CONSTRAINT "call_summaries_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_entries" ADD CONSTRAINT "board_entries_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_recording_key_media_key_fk" FOREIGN KEY ("recording_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "caption_lines" ADD CONSTRAINT "caption_lines_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_media_key_media_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "calls_user_started_index" ON "calls" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "calls_recording_index" ON "calls" USING btree ("recording_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "calls_one_open_call_per_user" ON "calls" USING btree ("user_id") WHERE state IN ('ringing', 'active');--> statement-breakpoint
+CREATE INDEX "media_user_cache_key_index" ON "media" USING btree ("user_id","cache_key");--> statement-breakpoint
+CREATE INDEX "messages_user_seq_index" ON "messages" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_key");

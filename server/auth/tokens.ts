@@ -1,0 +1,39 @@
+import { and, eq, gt } from "drizzle-orm";
+import { createHash, randomBytes } from "node:crypto";
+
+import { authTokens } from "@/server/db/schema/auth";
+import type { Dependencies } from "@/server/dependencies";
+import { DAY_MS, HOUR_MS } from "@/shared/durations";
+
+const TOKEN_BYTES = 32;
+const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+/** `lastUsedAt` is written at most this often, so that most requests only read. */
+const LAST_USE_RESOLUTION_MS = HOUR_MS;
+
+function hashToken(token: string): string {
+  return createHash("sha256").update(token).digest("hex");
+}
+
+export async function issueToken({ db, clock }: Dependencies<"db" | "clock">, userId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString("base64url");
+  await db.insert(authTokens).values({ tokenHash: hashToken(token), userId, lastUsedAt: clock.now() });
+  return token;
+}
+
+/** Returns the id of the user who owns `token`, or null if it is unknown or expired. */
+export async function authenticateToken(
+  { db, clock }: Dependencies<"db" | "clock">,
+  token: string,
+): Promise<string | null> {
+  const now = clock.now();
+  const matchesToken = eq(authTokens.tokenHash, hashToken(token));
+  const isUnexpired = gt(authTokens.lastUsedAt, new Date(now.getTime() - TOKEN_IDLE_TIMEOUT_MS));
+  const [row] = await db.select().from(authTokens).where(and(matchesToken, isUnexpired));
+  if (!row) {
+    return null;
+  }
+  if (now.getTime() - row.lastUsedAt.getTime() >= LAST_USE_RESOLUTION_MS) {
+    await db.update(authTokens).set({ lastUsedAt: now }).where(matchesToken);
+  }
+  return row.userId;
+}

@@ -1,0 +1,37 @@
+import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type { PgDatabase } from "drizzle-orm/pg-core";
+import { Pool } from "pg";
+
+import type { ServerConfig } from "@/server/config/server-config";
+import type { Logger } from "@/server/logger";
+
+/** The connection pool or a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 8_000;
+
+export function createPool(config: Pick<ServerConfig, "databaseUrl" | "databasePoolSize">, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // A dropped connection emits "error" on its client, and on the pool if idle. Either crashes the process if unhandled.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, "database connection lost");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: Pool): Database {
+  return drizzle(pool, { casing: "snake_case" });
+}
+
+/** Returns the row of a query that always yields one, such as `INSERT … RETURNING`. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) {
+    throw new Error("Expected the query to return a row, but rowCount=0");
+  }
+  return row;
+}

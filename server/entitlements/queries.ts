@@ -1,0 +1,34 @@
+import { eq } from "drizzle-orm";
+
+import { type Database, getFirstRow } from "@/server/db/database";
+import { type EntitlementRow, entitlements } from "@/server/db/schema/entitlements";
+import type { Dependencies } from "@/server/dependencies";
+import { ApiError } from "@/server/http/api-error";
+import { type Entitlement, hasTutorAccess } from "@/shared/api/entitlement";
+
+export async function getEntitlement(
+  { db, clock }: Dependencies<"db" | "clock">,
+  userId: string,
+): Promise<Entitlement> {
+  const { plan, inTrial, expiresAt, freeCallUsed } = getFirstRow(
+    await db.select().from(entitlements).where(eq(entitlements.userId, userId)),
+  );
+  const active = plan !== "none" && expiresAt !== null && expiresAt > clock.now();
+  return { plan, active, inTrial: active && inTrial, expiresAt: expiresAt?.toISOString() ?? null, freeCallUsed };
+}
+
+/** Returns the user's entitlement, or throws `plan_required` if it allows neither calls nor messages. */
+export async function requireTutorAccess(
+  dependencies: Dependencies<"db" | "clock">,
+  userId: string,
+): Promise<Entitlement> {
+  const entitlement = await getEntitlement(dependencies, userId);
+  if (!hasTutorAccess(entitlement)) {
+    throw new ApiError("plan_required", `userId=${userId} has used the free call and has no active plan`);
+  }
+  return entitlement;
+}
+
+export async function updateEntitlement(db: Database, userId: string, changes: Partial<EntitlementRow>): Promise<void> {
+  await db.update(entitlements).set(changes).where(eq(entitlements.userId, userId));
+}

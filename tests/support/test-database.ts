@@ -1,0 +1,22 @@
+import { randomBytes } from "node:crypto";
+
+import { DEFAULT_DATABASE_URL } from "@/dev/server/dev-environment";
+import { replaceDatabaseName, runAdminQuery } from "@/dev/server/manage-databases";
+
+import { readTestVariable } from "./test-environment";
+
+export type TestDatabase = { name: string; url: string; drop(): Promise<void> };
+
+/** Creates an empty database on the PostgreSQL server of `DATABASE_URL`. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const postgresUrl = readTestVariable("DATABASE_URL") ?? DEFAULT_DATABASE_URL;
+  const name = `ouiallo_test_${randomBytes(6).toString("hex")}`;
+  await runAdminQuery(postgresUrl, `CREATE DATABASE ${name}`);
+  return {
+    name,
+    url: replaceDatabaseName(postgresUrl, name),
+    async drop() {
+      await runAdminQuery(postgresUrl, `DROP DATABASE ${name} WITH (FORCE)`);
+    },
+  };
+}

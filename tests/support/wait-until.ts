@@ -1,0 +1,16 @@
+import { setInterval } from "node:timers/promises";
+
+const POLL_INTERVAL_MS = 15;
+const TIMEOUT_MS = 30_000;
+
+/** Polls `isConditionMet` until it is true. `description` completes the timeout error's message. */
+export async function waitUntil(isConditionMet: () => boolean | Promise<boolean>, description: string): Promise<void> {
+  for await (const deadlineMs of setInterval(POLL_INTERVAL_MS, performance.now() + TIMEOUT_MS)) {
+    if (await isConditionMet()) {
+      return;
+    }
+    if (performance.now() > deadlineMs) {
+      throw new Error(`Exceeded timeoutMs=${TIMEOUT_MS} waiting until ${description}`);
+    }
+  }
+}
