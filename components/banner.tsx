@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { RADII, type Tone, TONES } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+
+import { AppText } from "./app-text";
+import { Card } from "./card";
+import { Icon, type IconName } from "./icon";
+import { TextLink, type TextLinkProps } from "./text-link";
+
+const ICON_BY_TONE: Record<Tone, IconName> = {
+  brand: "info",
+  neutral: "info",
+  success: "check-circle",
+  warning: "warning",
+  error: "error",
+};
+
+export type BannerProps = {
+  tone: Tone;
+  title: string;
+  description?: string;
+  icon?: IconName;
+  action?: TextLinkProps;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Banner({
+  tone,
+  title,
+  description,
+  icon = ICON_BY_TONE[tone],
+  action,
+  style,
+}: BannerProps): ReactElement {
+  useAnnouncement(title);
+  const textColor = TONES[tone].text;
+  return (
+    <Card role="alert" tone={tone} style={[styles.banner, style]}>
+      <Icon name={icon} size={20} color={textColor} />
+      <View style={styles.text}>
+        <AppText variant="rowLabel" color={textColor} style={styles.title}>
+          {title}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {action && <TextLink {...action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    borderRadius: RADII.row,
+    paddingVertical: 0,
+    paddingHorizontal: 14,
+  },
+  text: { flex: 1, gap: 1, paddingVertical: 10 },
+  title: { fontSize: 14 },
+});

@@ -1,0 +1,24 @@
+import { type ReactElement, useEffect } from "react";
+import type { DimensionValue, StyleProp, ViewStyle } from "react-native";
+import Animated, { useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
+
+import { RADII } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+const PULSE_MS = 1_100;
+
+type SkeletonProps = { height: number; width?: DimensionValue; style?: StyleProp<ViewStyle> };
+
+/** A pulsing block that stands in for content of the same size while it loads. */
+export function Skeleton({ height, width, style }: SkeletonProps): ReactElement {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(0.7);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.3, { duration: PULSE_MS }), -1, true));
+  }, [opacity]);
+  return (
+    <Animated.View
+      style={[{ height, width, opacity, borderRadius: RADII.card, backgroundColor: colors.borderDefault }, style]}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { PERSISTED_QUERY_META } from "@/lib/query-client";
+import { type Account, accountSchema, type AccountUpdate } from "@/shared/api/account";
+
+import { useServices } from "./use-services";
+import { useSessionState } from "./use-session-state";
+
+export const ACCOUNT_QUERY_KEY = ["account"];
+
+/** Screens after onboarding use `useLearner`, which is never loading. */
+export function useAccountQuery(): UseQueryResult<Account> {
+  const { api } = useServices();
+  const { status } = useSessionState();
+  return useQuery({
+    queryKey: ACCOUNT_QUERY_KEY,
+    queryFn: ({ signal }) => api.requestJson("GET", "/me", accountSchema, { signal }),
+    enabled: status === "signed_in",
+    staleTime: 0,
+    meta: PERSISTED_QUERY_META,
+  });
+}
+
+export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpdate> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (body) => api.requestJson("PATCH", "/me", accountSchema, { body }),
+    onSuccess: async (account) => {
+      await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+    },
+  });
+}

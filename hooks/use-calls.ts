@@ -1,0 +1,102 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { PERSISTED_QUERY_META } from "@/lib/query-client";
+import { type Call, type CallDetails, callDetailsSchema, type CallPage, callPageSchema } from "@/shared/api/calls";
+
+import { useServices } from "./use-services";
+
+const CALL_LIST_QUERY_KEY = ["calls", "list"];
+const LAST_CALL_QUERY_KEY = ["calls", "last"];
+const SUMMARY_POLL_INTERVAL_MS = 1_000;
+
+function getCallQueryKey(callId: string): string[] {
+  return ["calls", "details", callId];
+}
+
+function getPollInterval(details: CallDetails | null | undefined): number | false {
+  return details?.summary?.isPending || details?.call.state === "active" ? SUMMARY_POLL_INTERVAL_MS : false;
+}
+
+/** Finished calls, newest first. */
+export function useCallList(): UseInfiniteQueryResult<Call[]> {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    queryKey: CALL_LIST_QUERY_KEY,
+    queryFn: ({ pageParam, signal }) =>
+      api.requestJson("GET", pageParam ? `/calls?cursor=${encodeURIComponent(pageParam)}` : "/calls", callPageSchema, {
+        signal,
+      }),
+    initialPageParam: "",
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.calls),
+    meta: PERSISTED_QUERY_META,
+  });
+}
+
+/** The latest finished call, or null before the first. It is the only call whose details are persisted. */
+export function useLastCall(): UseQueryResult<CallDetails | null> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: LAST_CALL_QUERY_KEY,
+    queryFn: async ({ signal }) => {
+      const [call] = (await api.requestJson("GET", "/calls", callPageSchema, { signal })).calls;
+      return call ? api.requestJson("GET", `/calls/${call.id}`, callDetailsSchema, { signal }) : null;
+    },
+    refetchInterval: (query) => getPollInterval(query.state.data),
+    meta: PERSISTED_QUERY_META,
+  });
+}
+
+/** Polls until the call's summary is complete. */
+export function useCallDetails(callId: string): UseQueryResult<CallDetails> {
+  const { api, queryClient } = useServices();
+  const queryKey = getCallQueryKey(callId);
+  return useQuery({
+    queryKey,
+    queryFn: async ({ signal }) => {
+      const details = await api.requestJson("GET", `/calls/${callId}`, callDetailsSchema, { signal });
+      // After a network loss the server reports `active` until the end request arrives. The local summary stays.
+      return details.call.state === "active" ? (queryClient.getQueryData<CallDetails>(queryKey) ?? details) : details;
+    },
+    initialData: () => {
+      const lastCall = queryClient.getQueryData<CallDetails | null>(LAST_CALL_QUERY_KEY);
+      return lastCall?.call.id === callId ? lastCall : undefined;
+    },
+    initialDataUpdatedAt: 0,
+    refetchInterval: (query) => getPollInterval(query.state.data),
+  });
+}
+
+/** Caches a call that has just ended, so that its summary opens at once, and reloads everything that a call changes. */
+export function cacheFinishedCall(queryClient: QueryClient, details: CallDetails): void {
+  queryClient.setQueryData(getCallQueryKey(details.call.id), details);
+  queryClient.setQueryData(LAST_CALL_QUERY_KEY, details);
+  void queryClient.invalidateQueries();
+}
+
+export function useDeleteCall(): UseMutationResult<unknown, Error, string> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (callId) => api.sendRequest("DELETE", `/calls/${callId}`),
+    onSuccess: (_response, callId) => {
+      queryClient.setQueryData<InfiniteData<CallPage>>(
+        CALL_LIST_QUERY_KEY,
+        (data) =>
+          data && {
+            ...data,
+            pages: data.pages.map((page) => ({ ...page, calls: page.calls.filter((call) => call.id !== callId) })),
+          },
+      );
+      void queryClient.invalidateQueries({ predicate: (query) => !query.queryKey.includes(callId) });
+    },
+  });
+}

@@ -1,0 +1,12 @@
+import { createContext } from "react";
+
+import { useRequiredContext } from "./use-required-context";
+
+type ShowToast = (message: string) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+/** For a brief result that has no place in the layout. A sheet covers a toast, so use a banner there. */
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, "ToastContext");
+}

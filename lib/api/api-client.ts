@@ -1,0 +1,114 @@
+import type { z } from "zod";
+
+import { errorResponseSchema } from "@/shared/api/errors";
+import { uploadResponseSchema } from "@/shared/api/media";
+
+import { NetworkError, ServerError } from "./request-errors";
+
+export const RESPONSE_TIMEOUT_MS = 10_000;
+/** `fetch` reports no upload progress, so an upload gets the time that it needs at this rate (128 kbit/s). */
+const MIN_UPLOAD_BYTES_PER_MS = 16;
+
+type HttpMethod = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+type RequestOptions = { body?: object; signal?: AbortSignal; timeoutMs?: number };
+
+/** The address of a protected file, in the form that image and audio players accept. */
+export type MediaSource = { uri: string; headers?: Record<string, string> };
+
+/** Requests reject with `ServerError` or `NetworkError`. */
+export type ApiClient = {
+  /** Resolves when the headers of a successful response arrive. `body` is sent as JSON unless it is `FormData`. */
+  sendRequest(method: HttpMethod, path: string, options?: RequestOptions): Promise<Response>;
+  requestJson<Result>(
+    method: HttpMethod,
+    path: string,
+    schema: z.ZodType<Result>,
+    options?: RequestOptions,
+  ): Promise<Result>;
+  /** Resolves with the media key. */
+  uploadMedia(file: Blob): Promise<string>;
+  getMediaSource(mediaKey: string): MediaSource;
+};
+
+type ApiClientOptions = {
+  apiUrl: string;
+  getToken(): string | null;
+  onUnauthorized(rejectedToken: string): void;
+  onUnreachable(): void;
+};
+
+async function readServerError(response: Response): Promise<ServerError> {
+  // A proxy in front of the server answers with its own error pages.
+  const body = errorResponseSchema.safeParse(await response.json().catch(() => null)).data;
+  return new ServerError(
+    response.status,
+    body?.error ?? { code: "internal_error", message: `status=${response.status}` },
+  );
+}
+
+export function createApiClient({ apiUrl, getToken, onUnauthorized, onUnreachable }: ApiClientOptions): ApiClient {
+  function getAuthorizationHeaders(): Record<string, string> {
+    const token = getToken();
+    return token ? { Authorization: `Bearer ${token}` } : {};
+  }
+
+  function encodeBody(body: object | undefined): RequestInit {
+    if (body === undefined || body instanceof FormData) {
+      return { body, headers: getAuthorizationHeaders() };
+    }
+    return {
+      body: JSON.stringify(body),
+      headers: { ...getAuthorizationHeaders(), "Content-Type": "application/json" },
+    };
+  }
+
+  async function fetchWithTimeout(method: HttpMethod, path: string, options: RequestOptions): Promise<Response> {
+    const { body, signal, timeoutMs = RESPONSE_TIMEOUT_MS } = options;
+    const controller = new AbortController();
+    signal?.addEventListener("abort", () => controller.abort());
+    // An abort also ends the body, so the timeout applies only until the headers arrive.
+    const timeout = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      return await fetch(`${apiUrl}${path}`, { method, signal: controller.signal, ...encodeBody(body) });
+    } catch (cause) {
+      if (!signal?.aborted) {
+        onUnreachable();
+      }
+      throw new NetworkError(`No response for method=${method} path=${path}`, { cause });
+    } finally {
+      clearTimeout(timeout);
+    }
+  }
+
+  const sendRequest: ApiClient["sendRequest"] = async (method, path, options = {}) => {
+    const token = getToken();
+    const response = await fetchWithTimeout(method, path, options);
+    if (response.status === 401 && token) {
+      onUnauthorized(token);
+    }
+    if (!response.ok) {
+      throw await readServerError(response);
+    }
+    return response;
+  };
+
+  const requestJson: ApiClient["requestJson"] = async (method, path, schema, options) => {
+    const response = await sendRequest(method, path, options);
+    const json: unknown = await response.json().catch((cause: unknown) => {
+      throw new NetworkError(`Incomplete response for method=${method} path=${path}`, { cause });
+    });
+    return schema.parse(json);
+  };
+
+  return {
+    sendRequest,
+    requestJson,
+    async uploadMedia(file) {
+      const body = new FormData();
+      body.append("file", file);
+      const timeoutMs = RESPONSE_TIMEOUT_MS + file.size / MIN_UPLOAD_BYTES_PER_MS;
+      return (await requestJson("POST", "/media", uploadResponseSchema, { body, timeoutMs })).mediaKey;
+    },
+    getMediaSource: (mediaKey) => ({ uri: `${apiUrl}/media/${mediaKey}`, headers: getAuthorizationHeaders() }),
+  };
+}

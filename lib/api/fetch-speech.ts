@@ -1,0 +1,26 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+import type { SpeechRequest } from "@/shared/api/speech";
+import { MINUTE_MS } from "@/shared/durations";
+
+import type { ApiClient } from "./api-client";
+
+const SPEECH_CACHE_MS = 5 * MINUTE_MS;
+
+/** Resolves with the WAV for `request`. A repeated request is answered from memory. */
+export function fetchSpeech(
+  { api, queryClient }: { api: ApiClient; queryClient: QueryClient },
+  request: SpeechRequest,
+): Promise<Uint8Array<ArrayBuffer>> {
+  return queryClient.fetchQuery({
+    queryKey: ["speech", request],
+    queryFn: async () => {
+      const response = await api.sendRequest("POST", "/speech", { body: request });
+      return new Uint8Array(await response.arrayBuffer());
+    },
+    networkMode: "always",
+    retry: false,
+    staleTime: SPEECH_CACHE_MS,
+    gcTime: SPEECH_CACHE_MS,
+  });
+}

@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager, type QueryClient } from "@tanstack/react-query";
+
+import { type ApiClient, createApiClient } from "./api/api-client";
+import { type AudioFocus, createAudioFocus } from "./audio-focus";
+import { createQueryClient } from "./query-client";
+import type { AppServices } from "./services/app-services";
+import { createSession, type Session } from "./session";
+
+/** The entry point's services, and the objects built on them that live as long as the app. */
+export type AppRuntime = AppServices & {
+  api: ApiClient;
+  session: Session;
+  queryClient: QueryClient;
+  audioFocus: AudioFocus;
+};
+
+export function createAppRuntime(services: AppServices): AppRuntime {
+  const queryClient = createQueryClient();
+  const session = createSession({
+    tokenStore: services.tokenStore,
+    async clearLocalData() {
+      queryClient.clear();
+      // `AsyncStorage.clear()` rejects on iOS when nothing has been stored yet.
+      await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+      await services.mediaFiles.deleteAllFiles();
+    },
+    reloadServerData: () => queryClient.invalidateQueries(),
+  });
+  const api = createApiClient({
+    apiUrl: services.apiUrl,
+    getToken: () => session.store.getState().token,
+    onUnauthorized: session.expireSession,
+    onUnreachable: () => onlineManager.setOnline(false),
+  });
+  return { ...services, api, session, queryClient, audioFocus: createAudioFocus() };
+}

@@ -1,0 +1,5 @@
+export type OpenCallConnection = () => void;
+
+export function createWebSocketConnector(_apiUrl: string): OpenCallConnection {
+  return () => {};
+}
