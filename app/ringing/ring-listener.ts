@@ -1,0 +1,3 @@
+export function RingListener(): null {
+  return null;
+}

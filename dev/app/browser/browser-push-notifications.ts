@@ -1,0 +1,5 @@
+import type { PushNotifications } from "@/lib/services/push-notifications";
+
+export function createBrowserPushNotifications(_apiUrl: string): PushNotifications {
+  return {};
+}

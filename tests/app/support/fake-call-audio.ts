@@ -1,0 +1,7 @@
+import type { CallAudio } from "@/lib/services/call-audio";
+
+export type FakeCallAudio = CallAudio;
+
+export function createFakeCallAudio(): FakeCallAudio {
+  return {};
+}

@@ -1,0 +1,53 @@
+import type { AppServices } from "@/lib/services/app-services";
+import { createUnavailableBilling } from "@/lib/services/billing";
+import type { MediaFiles } from "@/lib/services/media-files";
+import type { TokenStore } from "@/lib/services/token-store";
+
+import { API_URL } from "./fake-api";
+import { createFakeCallAudio, type FakeCallAudio } from "./fake-call-audio";
+import { createFakeMediaAudio, type FakeMediaAudio } from "./fake-media-audio";
+import { createFakePushNotifications, type FakePushNotifications } from "./fake-push-notifications";
+
+export type FakeServices = AppServices & {
+  callAudio: FakeCallAudio;
+  mediaAudio: FakeMediaAudio;
+  pushNotifications: FakePushNotifications;
+};
+
+export function createFakeTokenStore(initialToken: string | null): TokenStore {
+  let storedToken = initialToken;
+  return {
+    readToken: async () => storedToken,
+    async writeToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
+
+function createFakeMediaFiles(): MediaFiles {
+  return {
+    writeTemporaryFile: jest.fn((_bytes, extension) => `file:///cache/temporary.${extension}`),
+    persistFile: jest.fn(async (uri) => uri.replace("/cache/", "/documents/")),
+    openFile: jest.fn(async () => new Blob(["file content"])),
+    deleteFile: jest.fn(),
+    deleteAllFiles: jest.fn(async () => {}),
+    shareJsonFile: jest.fn(async () => {}),
+  };
+}
+
+export function createFakeServices(token: string | null): FakeServices {
+  return {
+    apiUrl: API_URL,
+    billing: createUnavailableBilling(),
+    callAudio: createFakeCallAudio(),
+    mediaAudio: createFakeMediaAudio(),
+    mediaFiles: createFakeMediaFiles(),
+    pushNotifications: createFakePushNotifications(),
+    tokenStore: createFakeTokenStore(token),
+    openCallConnection: jest.fn(),
+    openSystemSettings: jest.fn(),
+  };
+}
