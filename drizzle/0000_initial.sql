@@ -39,7 +39,8 @@ CREATE TABLE "calls" (
 	"ended_at" timestamp (3) with time zone,
 	"duration_sec" integer DEFAULT 0 NOT NULL,
 	"connection_epoch" integer DEFAULT 0 NOT NULL,
-	"recording_key" uuid
+	"recording_key" uuid,
+	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "caption_lines" (
@@ -56,6 +57,14 @@ CREATE TABLE "caption_lines" (
 	"hint" jsonb,
 	"recording_offset_ms" integer,
 	CONSTRAINT "caption_lines_call_id_seq_pk" PRIMARY KEY("call_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "recording_parts" (
+	"call_id" uuid NOT NULL,
+	"offset_ms" integer NOT NULL,
+	"duration_ms" integer NOT NULL,
+	"media_key" uuid NOT NULL,
+	CONSTRAINT "recording_parts_call_id_offset_ms_pk" PRIMARY KEY("call_id","offset_ms")
 );
 --> statement-breakpoint
 CREATE TABLE "entitlements" (
@@ -133,6 +142,8 @@ ALTER TABLE "board_entries" ADD CONSTRAINT "board_entries_call_id_calls_id_fk" F
 ALTER TABLE "calls" ADD CONSTRAINT "calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_recording_key_media_key_fk" FOREIGN KEY ("recording_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "caption_lines" ADD CONSTRAINT "caption_lines_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recording_parts" ADD CONSTRAINT "recording_parts_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recording_parts" ADD CONSTRAINT "recording_parts_media_key_media_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -141,7 +152,9 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_media_key_media_key_fk" FOREIGN 
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "calls_user_started_index" ON "calls" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "calls_recording_index" ON "calls" USING btree ("recording_key");--> statement-breakpoint
+CREATE INDEX "calls_free_started_index" ON "calls" USING btree ("started_at") WHERE is_free_call;--> statement-breakpoint
 CREATE UNIQUE INDEX "calls_one_open_call_per_user" ON "calls" USING btree ("user_id") WHERE state IN ('ringing', 'active');--> statement-breakpoint
+CREATE INDEX "recording_parts_media_index" ON "recording_parts" USING btree ("media_key");--> statement-breakpoint
 CREATE INDEX "media_user_cache_key_index" ON "media" USING btree ("user_id","cache_key");--> statement-breakpoint
 CREATE INDEX "messages_user_seq_index" ON "messages" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_key");

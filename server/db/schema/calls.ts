@@ -41,10 +41,15 @@ export const calls = pgTable(
     /** Incremented by each `authenticate`. A session may write only while it holds the current value. */
     connectionEpoch: integer().notNull().default(0),
     recordingKey: uuid().references(() => media.key, { onDelete: "set null" }),
+    /** A deleted call keeps only this row, so that its minutes still count toward the limits. */
+    deletedAt: createTimestampColumn(),
   },
   (table) => [
     index("calls_user_started_index").on(table.userId, table.startedAt, table.id),
     index("calls_recording_index").on(table.recordingKey),
+    index("calls_free_started_index")
+      .on(table.startedAt)
+      .where(sql`is_free_call`),
     uniqueIndex("calls_one_open_call_per_user")
       .on(table.userId)
       .where(sql`state IN ('ringing', 'active')`),
@@ -93,4 +98,22 @@ export const boardEntries = pgTable(
     note: text(),
   },
   (table) => [primaryKey({ columns: [table.callId, table.seq] })],
+);
+
+/** The MP3 of each spoken line, stored as the call proceeds. A job joins the parts when the call has ended. */
+export const recordingParts = pgTable(
+  "recording_parts",
+  {
+    callId: createCallIdColumn(),
+    /** The part's position in the joined recording. */
+    offsetMs: integer().notNull(),
+    durationMs: integer().notNull(),
+    mediaKey: uuid()
+      .notNull()
+      .references(() => media.key, { onDelete: "cascade" }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.callId, table.offsetMs] }),
+    index("recording_parts_media_index").on(table.mediaKey),
+  ],
 );
