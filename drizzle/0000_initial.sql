@@ -4,6 +4,15 @@ CREATE TABLE "auth_tokens" (
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hmac" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "email_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "call_summaries" (
 	"call_id" uuid PRIMARY KEY NOT NULL,
 	"highlights" text[] DEFAULT '{}' NOT NULL,
@@ -73,6 +82,11 @@ CREATE TABLE "entitlements" (
 	"in_trial" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone,
 	"free_call_used" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_subscriptions" (
+	"subscription_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "goals" (
@@ -145,6 +159,7 @@ ALTER TABLE "caption_lines" ADD CONSTRAINT "caption_lines_call_id_calls_id_fk" F
 ALTER TABLE "recording_parts" ADD CONSTRAINT "recording_parts_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recording_parts" ADD CONSTRAINT "recording_parts_media_key_media_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_subscriptions" ADD CONSTRAINT "store_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -155,6 +170,7 @@ CREATE INDEX "calls_recording_index" ON "calls" USING btree ("recording_key");--
 CREATE INDEX "calls_free_started_index" ON "calls" USING btree ("started_at") WHERE is_free_call;--> statement-breakpoint
 CREATE UNIQUE INDEX "calls_one_open_call_per_user" ON "calls" USING btree ("user_id") WHERE state IN ('ringing', 'active');--> statement-breakpoint
 CREATE INDEX "recording_parts_media_index" ON "recording_parts" USING btree ("media_key");--> statement-breakpoint
+CREATE INDEX "store_subscriptions_user_index" ON "store_subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_user_cache_key_index" ON "media" USING btree ("user_id","cache_key");--> statement-breakpoint
 CREATE INDEX "messages_user_seq_index" ON "messages" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_key");

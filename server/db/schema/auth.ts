@@ -1,4 +1,4 @@
-import { index, pgTable, text } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 
 import { createTimestampColumn } from "./columns";
 import { createUserIdColumn } from "./users";
@@ -11,4 +11,19 @@ export const authTokens = pgTable(
     lastUsedAt: createTimestampColumn().notNull(),
   },
   (table) => [index("auth_tokens_user_index").on(table.userId)],
+);
+
+export type CodePurpose = "sign_in" | "account_deletion";
+
+/** The latest code that was sent to an address for a purpose. The address need not belong to a user. */
+export const emailCodes = pgTable(
+  "email_codes",
+  {
+    email: text().notNull(),
+    purpose: text().$type<CodePurpose>().notNull(),
+    codeHmac: text().notNull(),
+    attemptCount: integer().notNull(),
+    sentAt: createTimestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.purpose] })],
 );

@@ -1,4 +1,4 @@
-import { boolean, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, text } from "drizzle-orm/pg-core";
 
 import type { Plan } from "@/shared/api/entitlement";
 
@@ -14,3 +14,10 @@ export const entitlements = pgTable("entitlements", {
   freeCallUsed: boolean().notNull().default(false),
 });
 export type EntitlementRow = typeof entitlements.$inferSelect;
+
+/** Binds a store's subscription to the first account that presented its receipt. */
+export const storeSubscriptions = pgTable(
+  "store_subscriptions",
+  { subscriptionId: text().primaryKey(), userId: createUserIdColumn() },
+  (table) => [index("store_subscriptions_user_index").on(table.userId)],
+);
