@@ -122,13 +122,28 @@ CREATE TABLE "messages" (
 	"fix" jsonb,
 	"media_kind" text DEFAULT 'none' NOT NULL,
 	"media_key" uuid,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"attachment" jsonb,
+	"reply_to_id" uuid,
+	"is_awaiting_reply" boolean DEFAULT false NOT NULL,
+	"reply_attempt_count" integer DEFAULT 0 NOT NULL,
+	"reply_lease_expires_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_reply_to_unique" UNIQUE("reply_to_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"target" jsonb NOT NULL,
+	"reason" text NOT NULL,
+	"reported_text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -164,6 +179,7 @@ ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_media_key_media_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "calls_user_started_index" ON "calls" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "calls_recording_index" ON "calls" USING btree ("recording_key");--> statement-breakpoint
@@ -173,4 +189,6 @@ CREATE INDEX "recording_parts_media_index" ON "recording_parts" USING btree ("me
 CREATE INDEX "store_subscriptions_user_index" ON "store_subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_user_cache_key_index" ON "media" USING btree ("user_id","cache_key");--> statement-breakpoint
 CREATE INDEX "messages_user_seq_index" ON "messages" USING btree ("user_id","seq");--> statement-breakpoint
-CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_key");
+CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_key");--> statement-breakpoint
+CREATE INDEX "messages_awaiting_reply_index" ON "messages" USING btree ("user_id","seq") WHERE is_awaiting_reply;--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_user_target_unique" ON "reports" USING btree ("user_id","target");
