@@ -1,0 +1,97 @@
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { AppTextInput, type AppTextInputProps } from "@/components/app-text-input";
+import { IconButton, type IconButtonProps } from "@/components/icon-button";
+import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
+import { useTheme, useTint } from "@/hooks/use-theme";
+
+import { RecordingMeter } from "./recording-meter";
+import { useVoiceRecorder } from "./use-voice-recorder";
+import type { VoiceClip } from "./voice-recorder";
+
+type ComposerProps = Omit<AppTextInputProps, "style"> & {
+  /** The field's accessible name. */
+  label: string;
+  value: string;
+  onSend(): void;
+  /** The receiver owns the clip's file, and deletes it through `MediaFiles`. */
+  onSendClip(clip: VoiceClip): void;
+  leadingAction?: Pick<IconButtonProps, "icon" | "label" | "onPress" | "isDisabled" | "isBusy">;
+  /** Shows Send while the field is empty. */
+  hasAttachment?: boolean;
+  isVoiceDisabled?: boolean;
+  isSendDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A pill with a text field. It offers the microphone while the field is empty, and Send otherwise. */
+export function Composer({
+  label,
+  onSend,
+  onSendClip,
+  leadingAction,
+  hasAttachment,
+  isVoiceDisabled,
+  isSendDisabled,
+  style,
+  ...inputProps
+}: ComposerProps): ReactElement {
+  const { colors } = useTheme();
+  const tint = useTint("brand");
+  const recorder = useVoiceRecorder(onSendClip);
+  const pillStyle = [styles.pill, { backgroundColor: colors.cardBackground, borderColor: tint.border }, style];
+  const hasContent = hasAttachment || inputProps.value.trim() !== "";
+
+  if (recorder.state.status !== "idle") {
+    return (
+      <View style={pillStyle}>
+        <IconButton icon="delete-outline" label="Cancel recording" tone="error" onPress={recorder.discardClip} />
+        <RecordingMeter {...recorder.state} />
+        <IconButton
+          icon="arrow-upward"
+          label="Send recording"
+          variant="gradient"
+          isDisabled={isSendDisabled || !recorder.canSendClip}
+          onPress={recorder.sendClip}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={pillStyle}>
+      {leadingAction && <IconButton tone="brand" {...leadingAction} />}
+      <AppTextInput
+        aria-label={label}
+        returnKeyType={inputProps.multiline ? "default" : "send"}
+        onSubmitEditing={hasContent && !isSendDisabled ? onSend : undefined}
+        {...inputProps}
+        style={[styles.input, !leadingAction && styles.inputAtEdge]}
+      />
+      {hasContent ? (
+        <IconButton icon="arrow-upward" label="Send" variant="gradient" isDisabled={isSendDisabled} onPress={onSend} />
+      ) : (
+        <IconButton
+          icon="mic"
+          label="Record your voice"
+          variant="tinted"
+          isDisabled={isVoiceDisabled}
+          onPress={recorder.startRecording}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: 4,
+    padding: 4,
+    borderRadius: RADII.composer,
+    borderWidth: 1,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, maxHeight: 124, paddingVertical: 12, paddingHorizontal: 0 },
+  inputAtEdge: { marginLeft: 14 },
+});
