@@ -131,6 +131,16 @@ CREATE TABLE "messages" (
 	CONSTRAINT "messages_reply_to_unique" UNIQUE("reply_to_id")
 );
 --> statement-breakpoint
+CREATE TABLE "practice_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"call_id" uuid,
+	"target_phrase" text NOT NULL,
+	"audio_key" uuid NOT NULL,
+	"score" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -179,6 +189,9 @@ ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_media_key_media_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_audio_key_media_key_fk" FOREIGN KEY ("audio_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "calls_user_started_index" ON "calls" USING btree ("user_id","started_at","id");--> statement-breakpoint
@@ -191,4 +204,7 @@ CREATE INDEX "media_user_cache_key_index" ON "media" USING btree ("user_id","cac
 CREATE INDEX "messages_user_seq_index" ON "messages" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_key");--> statement-breakpoint
 CREATE INDEX "messages_awaiting_reply_index" ON "messages" USING btree ("user_id","seq") WHERE is_awaiting_reply;--> statement-breakpoint
+CREATE INDEX "practice_attempts_user_index" ON "practice_attempts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "practice_attempts_call_index" ON "practice_attempts" USING btree ("call_id");--> statement-breakpoint
+CREATE INDEX "practice_attempts_audio_index" ON "practice_attempts" USING btree ("audio_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_user_target_unique" ON "reports" USING btree ("user_id","target");
