@@ -21,7 +21,11 @@ CREATE TABLE "call_summaries" (
 	"goal_points" integer NOT NULL,
 	"learner_speech_sec" integer NOT NULL,
 	"level_change" jsonb,
+	"due_phrase_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"recalled_phrases" text[] DEFAULT '{}' NOT NULL,
+	"analysis_attempt_count" integer DEFAULT 0 NOT NULL,
+	"analysis_retry_at" timestamp (3) with time zone,
+	"is_memory_extracted" boolean DEFAULT false NOT NULL,
 	"completed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -95,6 +99,7 @@ CREATE TABLE "goals" (
 	"reason" text NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"milestones" text[] NOT NULL,
+	"milestone_status" text DEFAULT 'pending' NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "goals_user_unique" UNIQUE("user_id")
 );
@@ -110,6 +115,25 @@ CREATE TABLE "media" (
 	"height_px" integer,
 	"cache_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memory_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "memory_items_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"topic_key" text NOT NULL,
+	"text" text NOT NULL,
+	"event_date" date,
+	"is_followed_up" boolean DEFAULT false NOT NULL,
+	"source_call_id" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memory_states" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"last_extracted_message_seq" bigint DEFAULT 0 NOT NULL,
+	"last_deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -129,6 +153,25 @@ CREATE TABLE "messages" (
 	"reply_lease_expires_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "messages_reply_to_unique" UNIQUE("reply_to_id")
+);
+--> statement-breakpoint
+CREATE TABLE "phrases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "phrases_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"phrase" text NOT NULL,
+	"normalized_phrase" text NOT NULL,
+	"search_text" text NOT NULL,
+	"gloss" text,
+	"note" text,
+	"source" text NOT NULL,
+	"said" text,
+	"stability_days" double precision DEFAULT 0 NOT NULL,
+	"difficulty" double precision DEFAULT 0 NOT NULL,
+	"last_reviewed_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"last_offered_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "practice_attempts" (
@@ -187,13 +230,18 @@ ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOR
 ALTER TABLE "store_subscriptions" ADD CONSTRAINT "store_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memory_items" ADD CONSTRAINT "memory_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memory_items" ADD CONSTRAINT "memory_items_source_call_id_calls_id_fk" FOREIGN KEY ("source_call_id") REFERENCES "public"."calls"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memory_states" ADD CONSTRAINT "memory_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_media_key_media_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "phrases" ADD CONSTRAINT "phrases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_audio_key_media_key_fk" FOREIGN KEY ("audio_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "call_summaries_pending_index" ON "call_summaries" USING btree ("analysis_retry_at") WHERE completed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "calls_user_started_index" ON "calls" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "calls_recording_index" ON "calls" USING btree ("recording_key");--> statement-breakpoint
 CREATE INDEX "calls_free_started_index" ON "calls" USING btree ("started_at") WHERE is_free_call;--> statement-breakpoint
@@ -201,9 +249,14 @@ CREATE UNIQUE INDEX "calls_one_open_call_per_user" ON "calls" USING btree ("user
 CREATE INDEX "recording_parts_media_index" ON "recording_parts" USING btree ("media_key");--> statement-breakpoint
 CREATE INDEX "store_subscriptions_user_index" ON "store_subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_user_cache_key_index" ON "media" USING btree ("user_id","cache_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "memory_items_topic_unique" ON "memory_items" USING btree ("user_id","kind","topic_key");--> statement-breakpoint
+CREATE INDEX "memory_items_source_call_index" ON "memory_items" USING btree ("source_call_id");--> statement-breakpoint
 CREATE INDEX "messages_user_seq_index" ON "messages" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_key");--> statement-breakpoint
 CREATE INDEX "messages_awaiting_reply_index" ON "messages" USING btree ("user_id","seq") WHERE is_awaiting_reply;--> statement-breakpoint
+CREATE UNIQUE INDEX "phrases_user_phrase_unique" ON "phrases" USING btree ("user_id","normalized_phrase");--> statement-breakpoint
+CREATE INDEX "phrases_user_seq_index" ON "phrases" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "phrases_user_due_index" ON "phrases" USING btree ("user_id","due_at");--> statement-breakpoint
 CREATE INDEX "practice_attempts_user_index" ON "practice_attempts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "practice_attempts_call_index" ON "practice_attempts" USING btree ("call_id");--> statement-breakpoint
 CREATE INDEX "practice_attempts_audio_index" ON "practice_attempts" USING btree ("audio_key");--> statement-breakpoint
