@@ -52,6 +52,8 @@ CREATE TABLE "calls" (
 	"ended_at" timestamp (3) with time zone,
 	"duration_sec" integer DEFAULT 0 NOT NULL,
 	"connection_epoch" integer DEFAULT 0 NOT NULL,
+	"has_open_socket" boolean DEFAULT false NOT NULL,
+	"last_caption_seq" integer DEFAULT 0 NOT NULL,
 	"recording_key" uuid,
 	"deleted_at" timestamp (3) with time zone
 );
@@ -69,6 +71,7 @@ CREATE TABLE "caption_lines" (
 	"fix_gloss" text,
 	"hint" jsonb,
 	"recording_offset_ms" integer,
+	"is_awaiting_playback" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "caption_lines_call_id_seq_pk" PRIMARY KEY("call_id","seq")
 );
 --> statement-breakpoint

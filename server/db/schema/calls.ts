@@ -40,6 +40,10 @@ export const calls = pgTable(
     durationSec: integer().notNull().default(0),
     /** Incremented by each `authenticate`. A session may write only while it holds the current value. */
     connectionEpoch: integer().notNull().default(0),
+    /** Whether the socket of `connectionEpoch` is open. It stays true if the server process is killed. */
+    hasOpenSocket: boolean().notNull().default(false),
+    /** The highest `seq` issued. The `seq` of a discarded sentence is never reused. */
+    lastCaptionSeq: integer().notNull().default(0),
     recordingKey: uuid().references(() => media.key, { onDelete: "set null" }),
     /** A deleted call keeps only this row, so that its minutes still count toward the limits. */
     deletedAt: createTimestampColumn(),
@@ -83,6 +87,8 @@ export const captionLines = pgTable(
     /** For the last tutor line of a turn: the latest hint offered for the learner's answer. */
     hint: jsonb().$type<Hint>(),
     recordingOffsetMs: integer(),
+    /** True for a tutor sentence that was sent and has not played yet. It is not part of the transcript. */
+    isAwaitingPlayback: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.callId, table.seq] })],
 );
