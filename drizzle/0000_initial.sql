@@ -187,6 +187,24 @@ CREATE TABLE "practice_attempts" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "push_throttles" (
+	"service" text PRIMARY KEY NOT NULL,
+	"reserved_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"push_token" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"push_token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	CONSTRAINT "push_tokens_user_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -200,6 +218,29 @@ CREATE TABLE "reports" (
 	"reason" text NOT NULL,
 	"reported_text" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "queued_rings" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "queued_rings_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "rings" (
+	"call_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"is_push_pending" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"weekday" integer NOT NULL,
+	"local_time" text NOT NULL,
+	"enabled" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"last_queued_date" date
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -242,7 +283,12 @@ ALTER TABLE "phrases" ADD CONSTRAINT "phrases_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_audio_key_media_key_fk" FOREIGN KEY ("audio_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_push_token_push_tokens_push_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."push_tokens"("push_token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queued_rings" ADD CONSTRAINT "queued_rings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rings" ADD CONSTRAINT "rings_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "call_summaries_pending_index" ON "call_summaries" USING btree ("analysis_retry_at") WHERE completed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "calls_user_started_index" ON "calls" USING btree ("user_id","started_at","id");--> statement-breakpoint
@@ -263,4 +309,9 @@ CREATE INDEX "phrases_user_due_index" ON "phrases" USING btree ("user_id","due_a
 CREATE INDEX "practice_attempts_user_index" ON "practice_attempts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "practice_attempts_call_index" ON "practice_attempts" USING btree ("call_id");--> statement-breakpoint
 CREATE INDEX "practice_attempts_audio_index" ON "practice_attempts" USING btree ("audio_key");--> statement-breakpoint
-CREATE UNIQUE INDEX "reports_user_target_unique" ON "reports" USING btree ("user_id","target");
+CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("push_token");--> statement-breakpoint
+CREATE INDEX "push_tickets_sent_index" ON "push_tickets" USING btree ("sent_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_user_target_unique" ON "reports" USING btree ("user_id","target");--> statement-breakpoint
+CREATE INDEX "queued_rings_due_index" ON "queued_rings" USING btree ("due_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "schedule_slots_user_time_unique" ON "schedule_slots" USING btree ("user_id","weekday","local_time");--> statement-breakpoint
+CREATE INDEX "schedule_slots_time_index" ON "schedule_slots" USING btree ("weekday","local_time");
