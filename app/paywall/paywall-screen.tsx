@@ -1,12 +1,50 @@
 import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { IconButton } from "@/components/icon-button";
 import { Screen } from "@/components/screen";
-import { ScreenHeader } from "@/components/screen-header";
+import { RADII, SCREEN_MARGIN } from "@/constants/theme";
+import { useLearner } from "@/hooks/use-learner";
+import { useTheme } from "@/hooks/use-theme";
+import type { ScreenProps } from "@/lib/routes";
 
-export function PaywallScreen(): ReactElement {
+import { PaywallHero } from "./paywall-hero";
+import { PlanConfirmation } from "./plan-confirmation";
+import { PlanOfferPanel } from "./plan-offer-panel";
+
+export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { entitlement } = useLearner();
   return (
-    <Screen>
-      <ScreenHeader title="Paywall" />
+    <Screen edges={["bottom"]}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <PaywallHero />
+        <View style={[styles.panel, { backgroundColor: colors.screenBackground }]}>
+          {entitlement.active ? <PlanConfirmation nextAction={route.params.nextAction} /> : <PlanOfferPanel />}
+        </View>
+      </ScrollView>
+      <IconButton
+        icon="close"
+        label="Close"
+        variant="raised"
+        onPress={navigation.goBack}
+        style={[styles.closeButton, { top: insets.top + 12 }]}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  panel: {
+    gap: 12,
+    marginTop: -RADII.sheet,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    paddingHorizontal: 20,
+    paddingTop: 18,
+  },
+  closeButton: { position: "absolute", left: SCREEN_MARGIN },
+});

@@ -1,1 +1,24 @@
-export function useEntitlementSync(): void {}
+import { useQuery } from "@tanstack/react-query";
+
+import { useLearner } from "@/hooks/use-learner";
+import { useServices } from "@/hooks/use-services";
+
+import { submitPurchase } from "./purchase-queries";
+
+/**
+ * Reports the store's active subscription to the server on launch, foreground and reconnect.
+ * That delivers renewals, and a purchase whose receipt did not reach the server.
+ */
+export function useEntitlementSync(): void {
+  const runtime = useServices();
+  const { user } = useLearner();
+  useQuery({
+    queryKey: ["entitlement-sync", user.id],
+    queryFn: async () => {
+      const purchase = await runtime.billing.getEntitlement();
+      return purchase && submitPurchase(runtime, purchase);
+    },
+    enabled: !user.isGuest,
+    notifyOnChangeProps: [],
+  });
+}

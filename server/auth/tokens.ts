@@ -1,6 +1,7 @@
 import { and, eq, gt } from "drizzle-orm";
 import { createHash, randomBytes } from "node:crypto";
 
+import type { Database } from "@/server/db/database";
 import { authTokens } from "@/server/db/schema/auth";
 import type { Dependencies } from "@/server/dependencies";
 import { DAY_MS, HOUR_MS } from "@/shared/durations";
@@ -36,4 +37,12 @@ export async function authenticateToken(
     await db.update(authTokens).set({ lastUsedAt: now }).where(matchesToken);
   }
   return row.userId;
+}
+
+export async function revokeToken(db: Database, token: string): Promise<void> {
+  await db.delete(authTokens).where(eq(authTokens.tokenHash, hashToken(token)));
+}
+
+export async function revokeUserTokens(db: Database, userId: string): Promise<void> {
+  await db.delete(authTokens).where(eq(authTokens.userId, userId));
 }

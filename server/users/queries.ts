@@ -39,6 +39,12 @@ export async function findUser(db: Database, userId: string): Promise<UserRow | 
   return user;
 }
 
+/** Deleting an account clears its email, so the result is never a deleted user. */
+export async function findUserByEmail(db: Database, email: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.authSubject, email));
+  return user;
+}
+
 export async function getUser(db: Database, userId: string): Promise<UserRow> {
   return requireUser(await db.select().from(users).where(matchUser(userId)), userId);
 }

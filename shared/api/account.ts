@@ -46,3 +46,7 @@ export const accountUpdateSchema = z
   })
   .partial();
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
+
+/** The body of `GET /me/statistics`. */
+export const statisticsSchema = z.object({ callCount: z.number(), spokenMinutes: z.number(), phraseCount: z.number() });
+export type Statistics = z.infer<typeof statisticsSchema>;

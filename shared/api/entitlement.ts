@@ -21,3 +21,12 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 export function hasTutorAccess({ active, freeCallUsed }: Entitlement): boolean {
   return active || !freeCallUsed;
 }
+
+export const purchaseRequestSchema = z.object({ receipt: z.string().min(1) });
+
+export const purchaseResponseSchema = z.object({ entitlement: entitlementSchema });
+export type PurchaseResponse = z.infer<typeof purchaseResponseSchema>;
+
+/** The body of `GET /plan-limits`: the configured limit that the paywall discloses. */
+export const planLimitsSchema = z.object({ callMinutesPerDay: z.number() });
+export type PlanLimits = z.infer<typeof planLimitsSchema>;

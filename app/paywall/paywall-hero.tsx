@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RoomScene } from "@/components/characters/room-scene";
+import { ROOM_BOARD_REGION, ROOM_SIZE } from "@/constants/art-geometry";
+import { useLayoutSize } from "@/hooks/use-layout-size";
+import { useLearner } from "@/hooks/use-learner";
+
+/** The y coordinate of the art that stays at the bottom of the view, so that the face is visible at any height. */
+const TUTOR_SHOULDERS_Y = 436;
+const OFFER_BOARD = { phrase: "On se rappelle\u00A0?", gloss: "Talk again soon?" };
+const CONFIRMATION_BOARD = { phrase: "C’est parti\u00A0!", gloss: "Here we go!" };
+
+export function PaywallHero(): ReactElement {
+  const { tutor, entitlement } = useLearner();
+  const insets = useSafeAreaInsets();
+  const [size = ROOM_SIZE, handleLayout] = useLayoutSize();
+  const scale = size.width / ROOM_SIZE.width;
+  const cropTop = Math.max(0, TUTOR_SHOULDERS_Y - size.height / scale);
+  const isBoardVisible = (ROOM_BOARD_REGION.y - cropTop) * scale >= insets.top;
+  const board = entitlement.active ? CONFIRMATION_BOARD : OFFER_BOARD;
+  return (
+    <View onLayout={handleLayout} style={styles.hero}>
+      <RoomScene
+        tutorId={tutor.id}
+        expression="happy"
+        cropTop={cropTop}
+        board={isBoardVisible ? board : undefined}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, minHeight: 206 },
+});

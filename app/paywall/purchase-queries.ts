@@ -1,0 +1,67 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { useServices } from "@/hooks/use-services";
+import type { AppRuntime } from "@/lib/app-runtime";
+import { playHaptic } from "@/lib/haptics";
+import type { PlanOffer, StorePurchase } from "@/lib/services/billing";
+import type { Account } from "@/shared/api/account";
+import {
+  type Entitlement,
+  type PaidPlan,
+  type PlanLimits,
+  planLimitsSchema,
+  purchaseResponseSchema,
+} from "@/shared/api/entitlement";
+
+export type StoreRequest = { type: "purchase"; plan: PaidPlan } | { type: "restore" };
+export type StoreOutcome = "active" | "expired" | "cancelled" | "refused" | "nothing_to_restore";
+
+/** Sends the receipt to the server, and caches the entitlement that the server grants for it. */
+export async function submitPurchase(
+  { api, queryClient }: AppRuntime,
+  { receipt }: StorePurchase,
+): Promise<Entitlement> {
+  const { entitlement } = await api.requestJson("POST", "/purchases", purchaseResponseSchema, { body: { receipt } });
+  await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
+  queryClient.setQueryData<Account>(ACCOUNT_QUERY_KEY, (account) => account && { ...account, entitlement });
+  return entitlement;
+}
+
+async function activatePurchase(runtime: AppRuntime, purchase: StorePurchase): Promise<StoreOutcome> {
+  const { active } = await submitPurchase(runtime, purchase);
+  // A plan also changes other data, such as whether the next scheduled call will ring.
+  void runtime.queryClient.invalidateQueries();
+  return active ? "active" : "expired";
+}
+
+async function sendStoreRequest(runtime: AppRuntime, request: StoreRequest): Promise<StoreOutcome> {
+  if (request.type === "restore") {
+    const purchase = await runtime.billing.restore();
+    return purchase ? activatePurchase(runtime, purchase) : "nothing_to_restore";
+  }
+  const result = await runtime.billing.purchase(request.plan);
+  return result.status === "purchased" ? activatePurchase(runtime, result) : result.status;
+}
+
+export function useStoreRequest(): UseMutationResult<StoreOutcome, Error, StoreRequest> {
+  const runtime = useServices();
+  return useMutation({
+    mutationFn: (request) => sendStoreRequest(runtime, request),
+    onMutate: () => playHaptic("medium"),
+  });
+}
+
+/** Prices and trial eligibility are read from the store once each time the paywall opens. */
+export function usePlanOffers(): UseQueryResult<PlanOffer[]> {
+  const { billing } = useServices();
+  return useQuery({ queryKey: ["plan-offers"], queryFn: () => billing.getPlans(), staleTime: "static", gcTime: 0 });
+}
+
+export function usePlanLimits(): UseQueryResult<PlanLimits> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ["plan-limits"],
+    queryFn: ({ signal }) => api.requestJson("GET", "/plan-limits", planLimitsSchema, { signal }),
+  });
+}

@@ -1,0 +1,37 @@
+import { z } from "zod";
+
+import { createSystemClock } from "@/server/clock";
+import { ConfigurationError, parseEnvironment } from "@/server/config/parse-environment";
+import { runEntryPoint } from "@/server/config/run-entry-point";
+import { createDatabase, createPool } from "@/server/db/database";
+import { grantPlan } from "@/server/entitlements/grant-plan";
+import { getEntitlement } from "@/server/entitlements/queries";
+import { createLogger } from "@/server/logger";
+import { findUserByEmail } from "@/server/users/queries";
+import { emailSchema } from "@/shared/api/auth";
+import { paidPlanSchema } from "@/shared/api/entitlement";
+
+const argumentsSchema = z.tuple([emailSchema, paidPlanSchema]);
+
+runEntryPoint(async (environment) => {
+  const commandArguments = argumentsSchema.safeParse(process.argv.slice(2)).data;
+  if (!commandArguments) {
+    throw new ConfigurationError("Usage: npm run grant-plan -- EMAIL weekly|yearly");
+  }
+  const [email, plan] = commandArguments;
+  const variables = parseEnvironment(z.object({ DATABASE_URL: z.string() }), environment);
+  const pool = createPool({ databaseUrl: variables.DATABASE_URL, databasePoolSize: 1 }, createLogger("warn"));
+  const dependencies = { db: createDatabase(pool), clock: createSystemClock() };
+
+  try {
+    const user = await findUserByEmail(dependencies.db, email);
+    if (!user) {
+      throw new ConfigurationError(`No account has email=${email}. The learner must sign in first.`);
+    }
+    await grantPlan(dependencies, user.id, plan);
+    const { expiresAt } = await getEntitlement(dependencies, user.id);
+    console.log(`Granted plan=${plan} to email=${email} until ${expiresAt}`);
+  } finally {
+    await pool.end();
+  }
+});
