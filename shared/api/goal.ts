@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idSchema, timestampSchema } from "./fields";
+import { idSchema, reasonSchema, timestampSchema } from "./fields";
 
 export const goalSchema = z.object({
   id: idSchema,
@@ -9,6 +9,15 @@ export const goalSchema = z.object({
   points: z.number(),
   /** Ten things to be able to do, one for each half star. */
   milestones: z.array(z.string()),
+  /** True while the model is writing milestones for `reason`. */
+  hasPendingMilestones: z.boolean().default(false),
   updatedAt: timestampSchema,
 });
 export type Goal = z.infer<typeof goalSchema>;
+
+/** The body of `POST /goal`, which replaces a five-star goal. */
+export const newGoalRequestSchema = z.object({ reason: reasonSchema });
+export type NewGoalRequest = z.infer<typeof newGoalRequestSchema>;
+
+export const goalResponseSchema = z.object({ goal: goalSchema });
+export type GoalResponse = z.infer<typeof goalResponseSchema>;

@@ -1,0 +1,77 @@
+import { and, eq } from "drizzle-orm";
+
+import { AiError } from "@/server/ai/ai-error";
+import type { ChatModel } from "@/server/ai/chat-model";
+import { generateOutput } from "@/server/ai/generate-output";
+import type { Database } from "@/server/db/database";
+import { goals } from "@/server/db/schema/goals";
+import type { Dependencies } from "@/server/dependencies";
+import { findUser, lockUser } from "@/server/users/queries";
+import { sanitizeLine } from "@/shared/api/fields";
+import type { Goal } from "@/shared/api/goal";
+import { countReachedMilestones, MILESTONE_COUNT } from "@/shared/goal-progress";
+import type { Level } from "@/shared/learner";
+
+import { buildMilestonesRequest } from "./milestones-prompt";
+import { findGoal } from "./queries";
+
+const MAX_MILESTONE_LENGTH = 100;
+
+/** Returns all ten milestones: those that `goal` has reached, then new ones. */
+async function requestMilestones(chatModel: ChatModel, goal: Goal, level: Level): Promise<string[]> {
+  const reachedMilestones = goal.milestones.slice(0, countReachedMilestones(goal.points));
+  const milestoneCount = MILESTONE_COUNT - reachedMilestones.length;
+  if (milestoneCount === 0) {
+    return reachedMilestones;
+  }
+  const request = buildMilestonesRequest({ reason: goal.reason, level, reachedMilestones, milestoneCount });
+  const newMilestones = (await generateOutput(chatModel, request)).milestones
+    .map(sanitizeLine)
+    .filter((milestone) => milestone !== "" && milestone.length <= MAX_MILESTONE_LENGTH);
+  if (newMilestones.length < milestoneCount) {
+    const message = `Expected milestoneCount=${milestoneCount}, but validCount=${newMilestones.length}`;
+    throw new AiError("chat", message, { isRetryable: true });
+  }
+  return [...reachedMilestones, ...newMilestones.slice(0, milestoneCount)];
+}
+
+/** During the request the goal can be reworded or replaced, which discards `milestones`, or reach a milestone. */
+function saveMilestones(db: Database, userId: string, requestedGoal: Goal, milestones: string[]): Promise<void> {
+  return db.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    const goal = await findGoal(transaction, userId);
+    if (goal?.id !== requestedGoal.id || goal.reason !== requestedGoal.reason) {
+      return;
+    }
+    const reachedCount = countReachedMilestones(goal.points);
+    await transaction
+      .update(goals)
+      .set({
+        milestones: [...goal.milestones.slice(0, reachedCount), ...milestones.slice(reachedCount)],
+        milestoneStatus: "generated",
+      })
+      .where(eq(goals.id, goal.id));
+  });
+}
+
+export async function generateMilestones(
+  { db, chatModel }: Dependencies<"db" | "chatModel">,
+  userId: string,
+  isLastAttempt: boolean,
+): Promise<void> {
+  const [user, goal] = await Promise.all([findUser(db, userId), findGoal(db, userId)]);
+  if (!user || !goal?.hasPendingMilestones) {
+    return;
+  }
+  try {
+    await saveMilestones(db, userId, goal, await requestMilestones(chatModel, goal, user.level));
+  } catch (error) {
+    if (isLastAttempt) {
+      await db
+        .update(goals)
+        .set({ milestoneStatus: "failed" })
+        .where(and(eq(goals.id, goal.id), eq(goals.reason, goal.reason), eq(goals.milestoneStatus, "pending")));
+    }
+    throw error;
+  }
+}
