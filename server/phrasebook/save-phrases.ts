@@ -1,0 +1,31 @@
+import { type PhraseRow, phrases } from "@/server/db/schema/phrases";
+import type { Dependencies } from "@/server/dependencies";
+import { normalizePhrase } from "@/shared/normalize-text";
+import { buildSearchText } from "@/shared/phrase-search";
+
+/** The longest phrase that can be practised. It also keeps the unique index within its row size. */
+const MAX_PHRASE_LENGTH = 300;
+
+export type NewPhrase = Pick<PhraseRow, "phrase" | "gloss" | "source"> & Partial<Pick<PhraseRow, "note" | "said">>;
+
+/** Saves the phrases that the user does not have yet. A new phrase is due at once, so a next call can review it. */
+export async function savePhrases(
+  { db, clock }: Dependencies<"db" | "clock">,
+  userId: string,
+  newPhrases: NewPhrase[],
+): Promise<void> {
+  const now = clock.now();
+  const rows = newPhrases
+    .map((newPhrase) => ({
+      ...newPhrase,
+      userId,
+      normalizedPhrase: normalizePhrase(newPhrase.phrase),
+      searchText: buildSearchText(newPhrase),
+      dueAt: now,
+      createdAt: now,
+    }))
+    .filter((row) => row.normalizedPhrase !== "" && row.phrase.length <= MAX_PHRASE_LENGTH);
+  if (rows.length > 0) {
+    await db.insert(phrases).values(rows).onConflictDoNothing();
+  }
+}
