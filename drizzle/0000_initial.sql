@@ -314,4 +314,5 @@ CREATE INDEX "push_tickets_sent_index" ON "push_tickets" USING btree ("sent_at")
 CREATE UNIQUE INDEX "reports_user_target_unique" ON "reports" USING btree ("user_id","target");--> statement-breakpoint
 CREATE INDEX "queued_rings_due_index" ON "queued_rings" USING btree ("due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "schedule_slots_user_time_unique" ON "schedule_slots" USING btree ("user_id","weekday","local_time");--> statement-breakpoint
-CREATE INDEX "schedule_slots_time_index" ON "schedule_slots" USING btree ("weekday","local_time");
+CREATE INDEX "schedule_slots_time_index" ON "schedule_slots" USING btree ("weekday","local_time");--> statement-breakpoint
+CREATE INDEX "users_deleted_index" ON "users" USING btree ("deleted_at") WHERE deleted_at IS NOT NULL;

@@ -1,5 +1,5 @@
-import type { NotNull } from "drizzle-orm";
-import { boolean, integer, pgTable, type PgUUIDBuilderInitial, text, uuid } from "drizzle-orm/pg-core";
+import { type NotNull, sql } from "drizzle-orm";
+import { boolean, index, integer, pgTable, type PgUUIDBuilderInitial, text, uuid } from "drizzle-orm/pg-core";
 
 import type { TutorId } from "@/shared/characters";
 import type { GrammaticalGender, Level, Pace } from "@/shared/learner";
@@ -24,8 +24,9 @@ export const users = pgTable("users", {
   consentVersion: integer().notNull(),
   consentedAt: createTimestampColumn().notNull(),
   createdAt: createTimestampColumn().notNull(),
+  /** Set from the deletion request until the purge job removes the row. */
   deletedAt: createTimestampColumn(),
-});
+}, (table) => [index("users_deleted_index").on(table.deletedAt).where(sql`deleted_at IS NOT NULL`)]);
 export type UserRow = typeof users.$inferSelect;
 
 /** A foreign key to the row's owner. Deleting the user deletes the row. */
