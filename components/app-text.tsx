@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
 import {
@@ -23,6 +23,11 @@ export type AppTextProps = TextProps & {
   isFrench?: boolean;
 };
 
+/** French puts a space before some punctuation. Making it a no-break space keeps the mark on its word's line. */
+function bindFrenchPunctuation(child: ReactNode): ReactNode {
+  return typeof child === "string" ? child.replace(/ (?=[?!:;»])/g, "\u00A0").replace(/« /g, "«\u00A0") : child;
+}
+
 export function AppText({
   variant = "body",
   color = "textPrimary",
@@ -30,6 +35,7 @@ export function AppText({
   isCentered,
   isFrench,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
@@ -46,7 +52,9 @@ export function AppText({
         isCentered && { textAlign: "center" },
         style,
       ]}
-    />
+    >
+      {isFrench ? Children.map(children, bindFrenchPunctuation) : children}
+    </Text>
   );
 }
 

@@ -7,6 +7,7 @@ import { useServices } from "./use-services";
 import { useSessionState } from "./use-session-state";
 
 export const ACCOUNT_QUERY_KEY = ["account"];
+const MILESTONE_POLL_INTERVAL_MS = 2_000;
 
 /** Screens after onboarding use `useLearner`, which is never loading. */
 export function useAccountQuery(): UseQueryResult<Account> {
@@ -17,6 +18,7 @@ export function useAccountQuery(): UseQueryResult<Account> {
     queryFn: ({ signal }) => api.requestJson("GET", "/me", accountSchema, { signal }),
     enabled: status === "signed_in",
     staleTime: 0,
+    refetchInterval: (query) => (query.state.data?.goal?.hasPendingMilestones ? MILESTONE_POLL_INTERVAL_MS : false),
     meta: PERSISTED_QUERY_META,
   });
 }

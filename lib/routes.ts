@@ -12,7 +12,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Room: undefined;
   Call: { ringingCallId?: string };
-  IncomingCall: { callId: string };
+  /** `shouldAccept` is true when Accept was pressed on the notification. */
+  IncomingCall: { callId: string; shouldAccept?: boolean };
   Summary: { callId: string; isAfterCall?: boolean };
   /** With `nextAction`, a purchase continues to that action instead of going back. */
   Paywall: { nextAction?: "call" };

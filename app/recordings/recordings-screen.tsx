@@ -1,12 +1,93 @@
+import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Screen } from "@/components/screen";
+import { EmptyState } from "@/components/empty-state";
+import { ErrorBanner } from "@/components/error-banner";
+import { OfflineBanner } from "@/components/offline-banner";
+import { QueryFallback } from "@/components/query-fallback";
+import { Screen, ScreenContent } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { SectionHeader } from "@/components/section-header";
+import { Skeleton } from "@/components/skeleton";
+import { SCREEN_MARGIN } from "@/constants/theme";
+import { useCallList } from "@/hooks/use-calls";
+import { useStartCall } from "@/hooks/use-start-call";
+import { formatDate } from "@/lib/format";
+import type { Call } from "@/shared/api/calls";
+
+import { RecordingRow } from "./recording-row";
+
+const ROW_HEIGHT = 66;
+
+function formatMonth(call: Call): string {
+  return formatDate(call.startedAt, { month: "long", year: "numeric" });
+}
+
+function RecordingListItem({ call, previousCall }: { call: Call; previousCall: Call | undefined }): ReactElement {
+  const month = formatMonth(call);
+  return (
+    <View style={styles.item}>
+      {(!previousCall || formatMonth(previousCall) !== month) && <SectionHeader title={month} />}
+      <RecordingRow call={call} />
+    </View>
+  );
+}
+
+function NoRecordings(): ReactElement {
+  const { isCallDisabled, startCall } = useStartCall();
+  return (
+    <EmptyState
+      art="graphic-eq"
+      title="No recordings yet"
+      description="After each call, you can listen back here and read along."
+      action={{ label: "Call now", icon: "call", onPress: startCall, isDisabled: isCallDisabled }}
+    />
+  );
+}
 
 export function RecordingsScreen(): ReactElement {
+  const callsQuery = useCallList();
+  const { data: calls, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = callsQuery;
+  const footer = isFetchNextPageError ? (
+    <ErrorBanner error={callsQuery.error} action={{ label: "Try again", onPress: () => fetchNextPage() }} />
+  ) : (
+    <Skeleton height={ROW_HEIGHT} />
+  );
+
   return (
     <Screen>
       <ScreenHeader title="Recordings" />
+      {calls?.length ? (
+        <FlashList
+          data={calls}
+          keyExtractor={(call) => call.id}
+          renderItem={({ item, index }) => <RecordingListItem call={item} previousCall={calls[index - 1]} />}
+          onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+          ListHeaderComponent={<OfflineBanner description="Connect to play a recording." style={styles.banner} />}
+          ListFooterComponent={hasNextPage ? footer : null}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <ScreenContent>
+          {calls ? (
+            <NoRecordings />
+          ) : (
+            <QueryFallback query={callsQuery}>
+              {Array.from({ length: 5 }, (_, index) => (
+                <Skeleton key={index} height={ROW_HEIGHT} />
+              ))}
+            </QueryFallback>
+          )}
+        </ScreenContent>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  item: { gap: 12, paddingBottom: 8 },
+  banner: { marginBottom: 8 },
+});

@@ -1,12 +1,104 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
-import { Screen } from "@/components/screen";
+import { Button } from "@/components/button";
+import { EmptyState } from "@/components/empty-state";
+import { QueryFallback } from "@/components/query-fallback";
+import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { SectionHeader } from "@/components/section-header";
+import { Skeleton } from "@/components/skeleton";
+import { useCallDetails } from "@/hooks/use-calls";
+import { useLearner } from "@/hooks/use-learner";
+import { useTheme } from "@/hooks/use-theme";
+import type { ScreenProps } from "@/lib/routes";
+import type { CallDetails } from "@/shared/api/calls";
 
-export function SummaryScreen(): ReactElement {
+import { HighlightsCard } from "./highlights-card";
+import { FixesSection, RecalledSection } from "./learning-sections";
+import { RewardCard } from "./reward-card";
+import { SummaryHeader } from "./summary-header";
+import { CutShortNotice, LevelChangeNotice } from "./summary-notices";
+
+function Summary({
+  details: { call, summary },
+  isAfterCall,
+}: {
+  details: CallDetails;
+  isAfterCall: boolean;
+}): ReactElement {
+  if (!summary) {
+    return (
+      <EmptyState
+        art="phone-disabled"
+        title="Nothing to sum up"
+        description="This call ended before the conversation began."
+      />
+    );
+  }
   return (
-    <Screen>
-      <ScreenHeader title="Summary" />
+    <>
+      <SummaryHeader call={call} summary={summary} isAfterCall={isAfterCall} />
+      <CutShortNotice call={call} />
+      <LevelChangeNotice call={call} summary={summary} />
+      <RewardCard summary={summary} isAfterCall={isAfterCall} />
+      <SectionHeader title="Highlights" />
+      <HighlightsCard highlights={summary.highlights} />
+      <FixesSection fixes={summary.fixes} />
+      <RecalledSection phrases={summary.recalledPhrases} />
+    </>
+  );
+}
+
+export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">): ReactElement {
+  const { callId, isAfterCall = false } = route.params;
+  const { colors } = useTheme();
+  const { entitlement } = useLearner();
+  const detailsQuery = useCallDetails(callId);
+  const details = detailsQuery.data;
+
+  function leaveSummary(): void {
+    // The account is still reloading just after the call, so the call itself also tells whether the free call is used.
+    const isFreeCallUsed = entitlement.freeCallUsed || details?.call.state === "ended";
+    navigation.popTo("Tabs", { screen: "Home" });
+    if (isFreeCallUsed && !entitlement.active) {
+      navigation.navigate("Paywall", {});
+    }
+  }
+
+  return (
+    <Screen
+      background={<LinearGradient colors={[colors.heroBackground, colors.screenBackground]} style={styles.gradient} />}
+    >
+      {!isAfterCall && <ScreenHeader title="Summary" />}
+      <ScreenContent contentContainerStyle={isAfterCall && styles.contentWithoutHeader}>
+        {details ? (
+          <Summary details={details} isAfterCall={isAfterCall} />
+        ) : (
+          <QueryFallback query={detailsQuery}>
+            <Skeleton height={236} />
+            <Skeleton height={96} />
+            <Skeleton height={140} />
+          </QueryFallback>
+        )}
+      </ScreenContent>
+      <ScreenFooter>
+        {isAfterCall && <Button variant="main" label="Continue" onPress={leaveSummary} />}
+        {!isAfterCall && details?.summary && (
+          <Button
+            variant="secondary"
+            icon="graphic-eq"
+            label="Listen to this call"
+            onPress={() => navigation.navigate("Recording", { callId }, { pop: true })}
+          />
+        )}
+      </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  gradient: { height: 320 },
+  contentWithoutHeader: { paddingTop: 0 },
+});

@@ -32,6 +32,7 @@ export function buildAccount({ user, goal, entitlement, tutorId = "camille" }: A
       reason: "Talk with my partner’s family in Lyon",
       stars: 0,
       points: 0,
+      hasPendingMilestones: false,
       milestones: Array.from({ length: 10 }, (_, index) => `Milestone ${index + 1}`),
       updatedAt: "2027-01-01T09:00:00.000Z",
       ...goal,

@@ -1,0 +1,84 @@
+import { Fragment, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { TextVariant } from "@/constants/theme";
+import { useTint } from "@/hooks/use-theme";
+import { diffFix, type FixSegment } from "@/lib/diff-fix";
+import type { Fix } from "@/shared/api/call-summary";
+import { findPhrase } from "@/shared/find-phrase";
+
+import { AppText, TextSpan } from "./app-text";
+import { Icon } from "./icon";
+
+const FINAL_PUNCTUATION = /[\s.,!?…]+$/;
+
+/** A screen reader cannot see the struck-out words, so a text that shows a fix takes this as its label. */
+export function describeFix({ said, better }: Fix): string {
+  return `You said: ${said} Better: ${better}`;
+}
+
+function Segments({ segments }: { segments: FixSegment[] }): ReactElement[] {
+  const tint = useTint("success");
+  const spanPropsByKind = {
+    unchanged: {},
+    removed: { color: "textError", style: styles.removed },
+    added: { color: "textSuccess", weight: "bold", style: { backgroundColor: tint.fill } },
+  } as const;
+  return segments.map(({ kind, text }, index) => (
+    <Fragment key={index}>
+      {index > 0 && " "}
+      <TextSpan {...spanPropsByKind[kind]}>{text}</TextSpan>
+    </Fragment>
+  ));
+}
+
+/** The learner's `text` with the wrong words struck out and the better ones after them. It goes inside `AppText`. */
+export function InlineFix({ text, fix }: { text: string; fix: Fix | null | undefined }): ReactElement {
+  const range = fix && findPhrase(text, fix.said);
+  if (!fix || !range) {
+    return <>{text}</>;
+  }
+  const segments = diffFix({
+    said: text.slice(range.start, range.end),
+    better: fix.better.replace(FINAL_PUNCTUATION, ""),
+  });
+  return (
+    <>
+      {text.slice(0, range.start)}
+      <Segments segments={segments} />
+      {text.slice(range.end)}
+    </>
+  );
+}
+
+/** Two lines: what the learner said, then an arrow and the better form. */
+export function FixComparison({
+  fix,
+  betterVariant = "cardTitle",
+}: {
+  fix: Fix;
+  betterVariant?: TextVariant;
+}): ReactElement {
+  const segments = diffFix(fix);
+  return (
+    <View accessible role="group" aria-label={describeFix(fix)} style={styles.comparison}>
+      <AppText color="textSecondary" isFrench>
+        <Segments segments={segments.filter(({ kind }) => kind !== "added")} />
+      </AppText>
+      <View style={styles.betterLine}>
+        <Icon name="arrow-forward" size={16} color="textSuccess" style={styles.arrow} />
+        <AppText variant={betterVariant} isFrench style={styles.betterText}>
+          <Segments segments={segments.filter(({ kind }) => kind !== "removed")} />
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  removed: { textDecorationLine: "line-through" },
+  comparison: { flexShrink: 1, gap: 2 },
+  betterLine: { flexDirection: "row", gap: 6 },
+  arrow: { marginTop: 3 },
+  betterText: { flexShrink: 1 },
+});

@@ -1,0 +1,17 @@
+import { diffArrays } from "diff";
+
+import type { Fix } from "@/shared/api/call-summary";
+import { normalizePhrase } from "@/shared/normalize-text";
+
+export type FixSegment = { kind: "unchanged" | "removed" | "added"; text: string };
+
+/** Splits a fix into runs of words, so that only the words that change are marked. */
+export function diffFix({ said, better }: Fix): FixSegment[] {
+  const changes = diffArrays(said.split(" "), better.split(" "), {
+    comparator: (first, second) => normalizePhrase(first) === normalizePhrase(second),
+  });
+  return changes.map(({ added, removed, value }) => {
+    const changedKind = added ? "added" : "removed";
+    return { kind: added || removed ? changedKind : "unchanged", text: value.join(" ") };
+  });
+}

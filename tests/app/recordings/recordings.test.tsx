@@ -1,0 +1,101 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { RecordingScreen } from "@/app/recordings/recording-screen";
+import { RecordingsScreen } from "@/app/recordings/recordings-screen";
+import { buildCallDetails, CALL_ID, RECORDING_KEY } from "@/tests/app/support/build-call";
+import { advanceTime } from "@/tests/app/support/device-state";
+import { API_URL, createErrorResponse } from "@/tests/app/support/fake-api";
+import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+
+const EMPTY_PAGE = { calls: [], nextCursor: null };
+
+function pressButton(name: string): void {
+  fireEvent.press(screen.getByRole("button", { name }));
+}
+
+async function openRecording(): Promise<RenderedScreen> {
+  const details = buildCallDetails();
+  const routes = { "GET /calls": { calls: [details.call], nextCursor: null }, [`GET /calls/${CALL_ID}`]: details };
+  const rendered = await renderScreen("Recordings", RecordingsScreen, {
+    routes,
+    screens: { Recording: RecordingScreen },
+  });
+  fireEvent.press(await screen.findByText("Monday, January 11"));
+  await screen.findByText("Tell me about your day.");
+  return rendered;
+}
+
+describe("Recordings", () => {
+  it("has an empty state", async () => {
+    await renderScreen("Recordings", RecordingsScreen, { routes: { "GET /calls": EMPTY_PAGE } });
+
+    expect(await screen.findByText("No recordings yet")).toBeOnTheScreen();
+  });
+});
+
+describe("Recording", () => {
+  it("streams the audio with the learner's token", async () => {
+    const { services } = await openRecording();
+
+    pressButton("Play");
+
+    const source = { uri: `${API_URL}/media/${RECORDING_KEY}`, headers: { Authorization: "Bearer test-token" } };
+    expect(services.mediaAudio.players).toMatchObject([{ source, state: "playing" }]);
+  });
+
+  it("seeks to a line when it is tapped", async () => {
+    const { services } = await openRecording();
+
+    fireEvent.press(screen.getByText("I went to the market."));
+
+    expect(services.mediaAudio.players).toMatchObject([{ positionMs: 2_400, state: "playing" }]);
+  });
+
+  it("changes the speed during playback", async () => {
+    const { services } = await openRecording();
+    pressButton("Play");
+
+    pressButton("Speed 1×");
+
+    expect(services.mediaAudio.players).toMatchObject([{ rate: 0.75 }]);
+  });
+
+  it("hides the English on request", async () => {
+    await openRecording();
+
+    pressButton("Hide English");
+
+    expect(screen.queryByText("Tell me about your day.")).toBeNull();
+  });
+
+  it("reports a playback failure", async () => {
+    const { services } = await openRecording();
+    pressButton("Play");
+
+    act(() => services.mediaAudio.players[0]?.emitEvent({ type: "failed" }));
+
+    expect(screen.getByText("This recording didn’t play")).toBeOnTheScreen();
+  });
+
+  it("returns to a list without the call after deleting it", async () => {
+    const { api } = await openRecording();
+    api.routes[`DELETE /calls/${CALL_ID}`] = {};
+    api.routes["GET /calls"] = EMPTY_PAGE;
+
+    pressButton("Delete recording");
+    pressButton("Delete");
+    await advanceTime(10);
+
+    expect(await screen.findByText("No recordings yet")).toBeOnTheScreen();
+  });
+
+  it("shows a failed deletion", async () => {
+    const { api } = await openRecording();
+    api.routes[`DELETE /calls/${CALL_ID}`] = createErrorResponse(500, "internal_error");
+
+    pressButton("Delete recording");
+    pressButton("Delete");
+
+    expect(await screen.findByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+  });
+});
