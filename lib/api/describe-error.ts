@@ -40,6 +40,7 @@ const MESSAGE_BY_LIMIT: Record<LimitName, string> = {
   freeMessagesPerDay: "You’ve used today’s free messages.",
   uploadsPerDay: "You’ve reached today’s limit of photos and recordings.",
   aiRequestsPerDay: "You’ve reached today’s limit of listening and practice.",
+  testRingsPerDay: "You’ve used today’s test rings.",
   guestsPerAddressHour: "Too many people have started from this network.",
   codesPerAddressHour: "Too many codes were requested from this network.",
   codesPerEmailHour: "Too many codes were sent to this email.",

@@ -17,6 +17,7 @@ const WINDOW_MS_BY_LIMIT = {
   freeMessagesPerDay: DAY_MS,
   uploadsPerDay: DAY_MS,
   aiRequestsPerDay: DAY_MS,
+  testRingsPerDay: DAY_MS,
   guestsPerAddressHour: HOUR_MS,
   codesPerAddressHour: HOUR_MS,
   codesPerEmailHour: HOUR_MS,

@@ -8,7 +8,13 @@ import type { Database } from "@/server/db/database";
 export const AI_JOB_MAX_ATTEMPTS = 3;
 
 /** A kind of background job. A payload holds ids, never a learner's words. */
-export type JobDefinition<Payload> = { name: string; payloadSchema: z.ZodType<Payload>; maxAttempts: number };
+export type JobDefinition<Payload> = {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+  maxAttempts: number;
+  /** Jobs with a lower value run first. The default is 0. */
+  priority?: number;
+};
 
 export type JobHandler = { name: string; task: Task };
 
@@ -37,6 +43,7 @@ export async function enqueueJob<Payload>(
   const jobKey = deduplicationKey === undefined ? null : `${definition.name}:${deduplicationKey}`;
   await db.execute(sql`
     SELECT graphile_worker.add_job(
-      ${definition.name}, ${JSON.stringify(payload)}::json, max_attempts => ${definition.maxAttempts}, job_key => ${jobKey}
+      ${definition.name}, ${JSON.stringify(payload)}::json,
+      max_attempts => ${definition.maxAttempts}, priority => ${definition.priority ?? 0}, job_key => ${jobKey}
     )`);
 }

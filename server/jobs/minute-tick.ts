@@ -11,7 +11,8 @@ import { createJobHandler, enqueueJob, type JobDefinition, type JobHandler } fro
 export type TickTask = { name: string; runTask(): Promise<void> };
 
 function defineTickJob(task: TickTask): JobDefinition<object> {
-  return { name: task.name, payloadSchema: z.object({}), maxAttempts: 3 };
+  // The priority keeps a backlog of other jobs from delaying a ring.
+  return { name: task.name, payloadSchema: z.object({}), maxAttempts: 3, priority: -1 };
 }
 
 export function createTickJobHandler(task: TickTask): JobHandler {

@@ -38,6 +38,7 @@ export const limitNameSchema = z.enum([
   "freeMessagesPerDay",
   "uploadsPerDay",
   "aiRequestsPerDay",
+  "testRingsPerDay",
   "guestsPerAddressHour",
   "codesPerAddressHour",
   "codesPerEmailHour",
