@@ -1,0 +1,25 @@
+FROM node:24-bookworm-slim AS build
+WORKDIR /app
+COPY package.json package-lock.json ./
+RUN npm ci
+COPY tsconfig.json ./
+COPY shared shared
+COPY server server
+RUN npm run build && npm prune --omit=dev
+
+FROM node:24-bookworm-slim
+ENV NODE_ENV=production PORT=3000 MEDIA_DIRECTORY=/data/media
+WORKDIR /app
+COPY --from=build /app/package.json ./
+COPY --from=build /app/node_modules node_modules
+COPY --from=build /app/dist dist
+COPY drizzle drizzle
+RUN install -d -o node -g node /data/media
+
+USER node
+VOLUME /data/media
+EXPOSE 3000
+HEALTHCHECK --start-period=30s CMD ["node", "--input-type=module", "--eval", \
+  "process.exitCode = (await fetch(`http://localhost:${process.env.PORT}/health`)).ok ? 0 : 1"]
+# Node runs directly, so that it receives SIGTERM.
+CMD ["node", "--enable-source-maps", "dist/server/index.mjs"]
