@@ -1,12 +1,37 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
 
-import { Screen } from "@/components/screen";
-import { ScreenHeader } from "@/components/screen-header";
+import type { ScreenProps } from "@/lib/routes";
 
-export function CallScreen(): ReactElement {
+import { CallContext } from "./call-context";
+import { LiveCall } from "./components/live-call";
+import { RefusedCall } from "./components/refused-call";
+import { useCallExit } from "./use-call-exit";
+import { useNewCall } from "./use-new-call";
+
+function CallAttempt({ ringingCallId, onRetry }: { ringingCallId?: string; onRetry(): void }): ReactElement {
+  const controller = useNewCall(ringingCallId);
+  const phase = useStore(controller.store, (state) => state.phase);
+  useCallExit(phase);
+
+  if (phase.status === "refused") {
+    return <RefusedCall refusal={phase.refusal} onRetry={onRetry} />;
+  }
   return (
-    <Screen>
-      <ScreenHeader title="Call" />
-    </Screen>
+    <CallContext value={controller}>
+      <LiveCall />
+    </CallContext>
+  );
+}
+
+export function CallScreen({ route }: ScreenProps<"Call">): ReactElement {
+  const [retryCount, setRetryCount] = useState(0);
+  // A ring can be accepted only once, so a retry places a new call.
+  return (
+    <CallAttempt
+      key={retryCount}
+      ringingCallId={retryCount === 0 ? route.params.ringingCallId : undefined}
+      onRetry={() => setRetryCount(retryCount + 1)}
+    />
   );
 }

@@ -1,0 +1,60 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { useTheme } from "@/hooks/use-theme";
+import { formatDuration } from "@/lib/format";
+import { SECOND_MS } from "@/shared/durations";
+
+import { useCallState } from "../call-context";
+import { HeaderChip, StatusChip } from "./call-header";
+import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+
+const TICK_INTERVAL_MS = 250;
+
+function useElapsedSec(startedAtMs: number | null): number {
+  const [elapsedSec, setElapsedSec] = useState(0);
+  useEffect(() => {
+    if (startedAtMs === null) {
+      return undefined;
+    }
+    const interval = setInterval(
+      () => setElapsedSec(Math.floor((Date.now() - startedAtMs) / SECOND_MS)),
+      TICK_INTERVAL_MS,
+    );
+    return () => clearInterval(interval);
+  }, [startedAtMs]);
+  return elapsedSec;
+}
+
+export function CallTimer(): ReactElement {
+  const { colors } = useTheme();
+  const startedAtMs = useCallState((state) => state.startedAtMs);
+  const isTimeRunningOut = useCallState((state) => state.isTimeRunningOut);
+  const time = formatDuration(useElapsedSec(startedAtMs)).padStart("00:00".length, "0");
+
+  if (startedAtMs === null) {
+    return <StatusChip icon="call" label="Ringing" />;
+  }
+  return (
+    <HeaderChip accessible role="timer" aria-label={`Recording, ${time}`}>
+      <View style={[styles.dot, { backgroundColor: colors.statusError }]} />
+      <AppText variant="badge" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+        REC
+      </AppText>
+      <AppText
+        variant="rowLabel"
+        color={isTimeRunningOut ? "textWarning" : "textPrimary"}
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+        style={styles.time}
+      >
+        {time}
+      </AppText>
+    </HeaderChip>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  time: { fontVariant: ["tabular-nums"], marginLeft: 2 },
+});

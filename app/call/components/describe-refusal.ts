@@ -1,0 +1,34 @@
+import type { WallBoardText } from "@/components/characters/wall-board";
+
+import type { CallRefusal } from "../state/call-state";
+
+const AWAY_BOARD = { phrase: "Je reviens\u00A0!", gloss: "I’ll be back!" };
+const NO_SOUND_BOARD = { phrase: "Allô\u00A0? Allô\u00A0?", gloss: "Hello? Hello?" };
+const FAREWELL_BOARD = { phrase: "À bientôt\u00A0!", gloss: "See you soon!" };
+
+type RefusalText = { title: string; description?: string; board: WallBoardText };
+
+export function describeRefusal(refusal: CallRefusal): RefusalText {
+  switch (refusal.cause) {
+    case "tutor_unavailable":
+      return { title: "The tutor can’t pick up right now", board: AWAY_BOARD };
+    case "busy":
+      return { title: "The line is busy", description: refusal.message, board: AWAY_BOARD };
+    case "limit_reached":
+      return { title: "That’s all for today", description: refusal.message, board: FAREWELL_BOARD };
+    case "ring_expired":
+      return {
+        title: "Missed call",
+        description: "It has stopped ringing, but you can call back.",
+        board: FAREWELL_BOARD,
+      };
+    case "offline":
+      return { title: "You’re offline", description: "Check your connection and try again.", board: NO_SOUND_BOARD };
+    case "microphone_denied":
+      return {
+        title: "Microphone is off",
+        description: "Calls need it, so your tutor can hear you. Texting still works.",
+        board: NO_SOUND_BOARD,
+      };
+  }
+}

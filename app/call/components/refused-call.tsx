@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Button, type ButtonProps } from "@/components/button";
+import { RoomScene } from "@/components/characters/room-scene";
+import { Icon } from "@/components/icon";
+import { Screen, ScreenFooter } from "@/components/screen";
+import { PALETTE } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useLearner } from "@/hooks/use-learner";
+import { useMicrophonePermission } from "@/hooks/use-microphone-permission";
+import { useServices } from "@/hooks/use-services";
+import { useTheme } from "@/hooks/use-theme";
+
+import type { CallRefusal } from "../state/call-state";
+import { CallHeader, StatusChip } from "./call-header";
+import { describeRefusal } from "./describe-refusal";
+import { Scrim } from "./scrim";
+
+type RefusedCallProps = { refusal: CallRefusal; onRetry(): void };
+
+function useMainAction({ refusal, onRetry }: RefusedCallProps): ButtonProps | undefined {
+  const { openSystemSettings } = useServices();
+  const { isGranted } = useMicrophonePermission();
+  if (refusal.cause === "limit_reached") {
+    return undefined;
+  }
+  if (refusal.cause === "microphone_denied" && !isGranted) {
+    return { icon: "settings", label: "Open settings", onPress: openSystemSettings };
+  }
+  return refusal.cause === "ring_expired"
+    ? { icon: "call", label: "Call back", onPress: onRetry }
+    : { icon: "refresh", label: "Retry", onPress: onRetry };
+}
+
+export function RefusedCall(props: RefusedCallProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { colors } = useTheme();
+  const { entitlement, tutor } = useLearner();
+  const mainAction = useMainAction(props);
+  const { title, description, board } = describeRefusal(props.refusal);
+  useAnnouncement(title);
+
+  return (
+    <Screen edges={["bottom"]}>
+      <RoomScene tutorId={tutor.id} board={board} isTutorAbsent style={styles.room}>
+        <Scrim color={PALETTE.night} opaqueEdge="top" top={0} height={100} />
+        <Scrim color={colors.screenBackground} opaqueEdge="bottom" bottom={-1} height={72} />
+        <CallHeader>
+          <StatusChip icon="phone-disabled" label="Not connected" />
+        </CallHeader>
+      </RoomScene>
+      <ScrollView alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.message}>
+        <AppText role="heading" variant="heading" isCentered style={styles.title}>
+          {title}
+        </AppText>
+        {description !== undefined && (
+          <AppText color="textSecondary" isCentered>
+            {description}
+          </AppText>
+        )}
+        {!entitlement.active && !entitlement.freeCallUsed && (
+          <View style={styles.freeCallNote}>
+            <Icon name="check-circle" size={18} color="textSuccess" />
+            <AppText weight="medium" color="textSuccess" style={styles.freeCallText}>
+              Your free call hasn’t been used.
+            </AppText>
+          </View>
+        )}
+      </ScrollView>
+      <ScreenFooter>
+        {mainAction && <Button variant="main" {...mainAction} />}
+        <Button
+          variant={mainAction ? "text" : "main"}
+          label="Back to Home"
+          onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: 140 },
+  scroll: { flexGrow: 0 },
+  message: { alignItems: "center", gap: 10, paddingHorizontal: 24, paddingTop: 16, paddingBottom: 20 },
+  title: { maxWidth: 300 },
+  freeCallNote: { flexDirection: "row", alignItems: "center", gap: 8 },
+  freeCallText: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { FadeIn } from "@/components/fade-in";
+import { Icon } from "@/components/icon";
+import { RADII, SCREEN_MARGIN } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useTheme } from "@/hooks/use-theme";
+
+import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+
+const TITLE = "2 minutes left";
+
+export function TimeWarning(): ReactElement {
+  const { colors } = useTheme();
+  useAnnouncement(TITLE);
+  return (
+    <FadeIn role="alert" riseDistance={-16} style={[styles.banner, { backgroundColor: colors.statusWarning }]}>
+      <Icon name="timer" size={20} color="screenBackground" />
+      <AppText
+        variant="cardTitle"
+        color="screenBackground"
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {TITLE}
+      </AppText>
+      <AppText variant="caption" weight="medium" color="screenBackground" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+        Time to wrap up
+      </AppText>
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 40,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    marginTop: 4,
+    marginBottom: 6,
+    marginHorizontal: SCREEN_MARGIN,
+    borderRadius: RADII.row,
+    paddingHorizontal: 14,
+  },
+  title: { flex: 1 },
+});

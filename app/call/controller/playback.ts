@@ -1,0 +1,81 @@
+import chimeSound from "@/assets/sounds/chime.wav";
+import ringbackSound from "@/assets/sounds/ringback.wav";
+import { runOnAbort } from "@/lib/abort-signals";
+import { animateLoudness } from "@/lib/loudness";
+import type { CallAudio } from "@/lib/services/call-audio";
+import { decodeWav } from "@/shared/audio/wav";
+
+import type { PlaybackItem } from "../state/call-state";
+import type { CallStore } from "../state/call-store";
+import { selectIsRingbackPlaying, selectPlayingItem } from "../state/selectors";
+import type { CallDependencies } from "./call-dependencies";
+import type { CallSender } from "./connection";
+
+/** Plays `item` after what is already queued. Resolves when it has played or was removed, as an abort of `signal` does. */
+export function playInQueue(store: CallStore, item: PlaybackItem, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    store.dispatch({ type: "sound_queued", item });
+    const unsubscribe = store.subscribe(() => {
+      if (!store.getState().playbackQueue.includes(item)) {
+        unsubscribe();
+        resolve();
+      }
+    });
+    runOnAbort(signal, () => store.dispatch({ type: "sound_removed", item }));
+  });
+}
+
+async function playRingback(callAudio: CallAudio, signal: AbortSignal): Promise<void> {
+  try {
+    while (!signal.aborted) {
+      await callAudio.playSound(ringbackSound, signal);
+    }
+  } catch {
+    // The call connects without its ringback. If audio is still unavailable, the first sentence pauses the call.
+  }
+}
+
+/** The chime closes the microphone, so it waits until the learner is not speaking. */
+function queueChimeOnWarning(store: CallStore): void {
+  const unsubscribe = store.subscribe(({ isTimeRunningOut, speechStartedAtMs }) => {
+    if (isTimeRunningOut && speechStartedAtMs === null) {
+      unsubscribe();
+      store.dispatch({ type: "sound_queued", item: { kind: "other", sound: chimeSound } });
+    }
+  });
+}
+
+/** Plays the ringback and then the playback queue, and tells the server when each sentence has finished. */
+export function managePlayback(
+  { callAudio, store, tutorLoudness }: CallDependencies<"callAudio" | "store" | "tutorLoudness">,
+  sender: CallSender,
+): void {
+  async function playItem(item: PlaybackItem, signal: AbortSignal): Promise<void> {
+    if (item.kind === "sentence") {
+      store.dispatch({ type: "sentence_started", sentence: item, nowMs: Date.now() });
+    }
+    if (item.kind !== "other") {
+      runOnAbort(signal, animateLoudness(decodeWav(item.sound), tutorLoudness));
+    }
+    await callAudio.playSound(item.sound, signal);
+    if (signal.aborted) {
+      return;
+    }
+    if (item.kind === "sentence") {
+      sender.sendEvent({ type: "playback_finished", seq: item.caption.seq });
+    }
+    store.dispatch({ type: "sound_removed", item });
+  }
+
+  /** A real phone call takes the audio. A sentence stays queued, and plays again on Resume. */
+  function handleFailure(item: PlaybackItem): void {
+    store.dispatch({ type: "settings_changed", settings: { isPaused: true } });
+    if (item.kind !== "sentence") {
+      store.dispatch({ type: "sound_removed", item });
+    }
+  }
+
+  store.runWhile(selectIsRingbackPlaying, (signal) => void playRingback(callAudio, signal));
+  store.runWhile(selectPlayingItem, (signal, item) => playItem(item, signal).catch(() => handleFailure(item)));
+  queueChimeOnWarning(store);
+}

@@ -1,0 +1,46 @@
+import { runOnAbort } from "@/lib/abort-signals";
+import { fetchSpeech } from "@/lib/api/fetch-speech";
+import type { WavBytes } from "@/lib/services/call-audio";
+
+import { selectIsConversing } from "../state/selectors";
+import type { CallDependencies } from "./call-dependencies";
+import type { CallSender } from "./connection";
+import { playInQueue } from "./playback";
+
+/** Implements Repeat and Slower. A replay that is requested during the tutor's turn starts after it. */
+export function manageReplay(
+  dependencies: CallDependencies<"api" | "queryClient" | "store">,
+  sender: CallSender,
+): void {
+  const { store } = dependencies;
+
+  async function loadLastTurn(): Promise<WavBytes[]> {
+    const { isSlower, lastTurn } = store.getState();
+    if (!isSlower) {
+      return lastTurn.map((sentence) => sentence.sound);
+    }
+    const text = lastTurn.map((sentence) => sentence.caption.fr).join(" ");
+    return [await fetchSpeech(dependencies, { text, speaker: "tutor", isSlower })];
+  }
+
+  async function replayLastTurn(signal: AbortSignal): Promise<void> {
+    const sounds = await loadLastTurn();
+    await Promise.all(sounds.map((sound) => playInQueue(store, { kind: "tutor_voice", sound }, signal)));
+    if (!signal.aborted) {
+      store.dispatch({ type: "replay_ended", hasFailed: false });
+    }
+  }
+
+  store.runWhile(
+    (state) => selectIsConversing(state) && state.isReplayRequested && state.turnState === "listening",
+    (signal) => replayLastTurn(signal).catch(() => store.dispatch({ type: "replay_ended", hasFailed: true })),
+  );
+  // A new socket starts at normal speed, so this also runs after each reconnection.
+  store.runWhile(
+    (state) => state.phase.status === "connected" && state.isSlower,
+    (signal) => {
+      sender.sendEvent({ type: "set_speed", isSlower: true });
+      runOnAbort(signal, () => sender.sendEvent({ type: "set_speed", isSlower: false }));
+    },
+  );
+}

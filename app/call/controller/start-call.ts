@@ -1,0 +1,52 @@
+import { describeError } from "@/lib/api/describe-error";
+import { hasErrorCode, NetworkError, ServerError } from "@/lib/api/request-errors";
+import { callResponseSchema, type StartCallRequest } from "@/shared/api/calls";
+
+import type { CallPhase, CallRefusal } from "../state/call-state";
+import type { CallDependencies } from "./call-dependencies";
+
+type StartDependencies = CallDependencies<"api" | "requestMicrophonePermission" | "savePendingCallEnd" | "store">;
+
+function convertToRefusal(error: unknown): CallRefusal {
+  const code = error instanceof ServerError ? error.code : undefined;
+  switch (code) {
+    case "ring_expired":
+      return { cause: code };
+    case "limit_reached":
+      return { cause: code, message: describeError(error) };
+    case "call_in_progress":
+    case "server_busy":
+      return { cause: "busy", message: describeError(error) };
+    default:
+      return { cause: error instanceof NetworkError ? "offline" : "tutor_unavailable" };
+  }
+}
+
+async function requestCall(
+  { api, requestMicrophonePermission }: StartDependencies,
+  body: StartCallRequest,
+): Promise<CallPhase> {
+  try {
+    if (!(await requestMicrophonePermission())) {
+      return { status: "refused", refusal: { cause: "microphone_denied" } };
+    }
+    const { call } = await api.requestJson("POST", "/calls", callResponseSchema, { body });
+    return { status: "connecting", call };
+  } catch (error) {
+    return hasErrorCode(error, "plan_required")
+      ? { status: "plan_required" }
+      : { status: "refused", refusal: convertToRefusal(error) };
+  }
+}
+
+export async function startCall(dependencies: StartDependencies, request: StartCallRequest): Promise<void> {
+  const { savePendingCallEnd, store } = dependencies;
+  store.dispatch({ type: "phase_changed", phase: { status: "starting" } });
+  const phase = await requestCall(dependencies, request);
+  if (store.getState().phase.status === "starting") {
+    store.dispatch({ type: "phase_changed", phase });
+  } else if (phase.status === "connecting") {
+    // The learner hung up during the request.
+    await savePendingCallEnd({ callId: phase.call.id, reason: "user_request" });
+  }
+}

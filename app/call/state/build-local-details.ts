@@ -1,0 +1,33 @@
+import type { Call, CallDetails } from "@/shared/api/calls";
+import { SECOND_MS } from "@/shared/durations";
+import { calculateCallPoints } from "@/shared/goal-progress";
+
+import type { EndCause, LiveCallState } from "./call-state";
+
+type LocalEnd = { call: Call; cause: EndCause; goalPoints: number; nowMs: number };
+
+/** Builds the details of a call that ended without a network. The server's replace them when the app is online. */
+export function buildLocalDetails(state: LiveCallState, { call, cause, goalPoints, nowMs }: LocalEnd): CallDetails {
+  const fixes = state.lines.flatMap((line) => line.fix ?? []);
+  const pointsEarned = calculateCallPoints(fixes.length);
+  return {
+    call: {
+      ...call,
+      state: cause === "hang_up" ? "ended" : "cut_short",
+      endedAt: new Date(nowMs).toISOString(),
+      durationSec: Math.round((nowMs - (state.startedAtMs ?? nowMs)) / SECOND_MS),
+    },
+    summary: {
+      highlights: [],
+      isPending: true,
+      fixes,
+      pointsEarned,
+      goalPoints: goalPoints + pointsEarned,
+      learnerSpeechSec: Math.round(state.learnerSpeechMs / SECOND_MS),
+      levelChange: null,
+      recalledPhrases: [],
+    },
+    captions: state.lines,
+    boardEntries: state.boardEntries,
+  };
+}

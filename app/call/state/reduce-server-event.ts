@@ -1,0 +1,112 @@
+import type { BoardEntry, CallState, Caption } from "@/shared/api/calls";
+import type { CallErrorCode, ServerEvent, TurnState } from "@/shared/call-protocol";
+
+import type { EndCause, LiveCallState } from "./call-state";
+import { mergeBySeq } from "./merge-by-seq";
+import { selectLastPlayedSeq, selectOpenCall } from "./selectors";
+import { endCall } from "./transitions";
+
+function receiveLearnerCaption(state: LiveCallState, caption: Caption): LiveCallState {
+  const previousLine = state.lines.find((line) => line.seq === caption.seq && line.speaker === "user");
+  const lines = mergeBySeq(state.lines, [{ ...caption, fix: previousLine?.fix ?? null, recordingOffsetMs: null }]);
+  // A repeated `seq` only adds the translation.
+  return previousLine
+    ? { ...state, lines }
+    : {
+        ...state,
+        lines,
+        unconfirmedText: null,
+        notice: null,
+        openCard: null,
+        practiceStatus: "none",
+        isReplayRequested: false,
+      };
+}
+
+function receiveCaption(state: LiveCallState, { seq, speaker, fr, en, tMs }: Caption): LiveCallState {
+  const caption = { seq, speaker, fr, en, tMs };
+  if (speaker === "user") {
+    return receiveLearnerCaption(state, caption);
+  }
+  return state.isDiscardingReply ? state : { ...state, pendingCaption: caption };
+}
+
+function receiveBoardEntry(state: LiveCallState, { seq, phrase, gloss, note }: BoardEntry): LiveCallState {
+  const hasSentenceStarted = seq <= selectLastPlayedSeq(state);
+  if (state.isDiscardingReply && !hasSentenceStarted) {
+    return state;
+  }
+  return {
+    ...state,
+    boardEntries: mergeBySeq(state.boardEntries, [{ seq, phrase, gloss, note }]),
+    openCard: hasSentenceStarted && state.practiceStatus === "none" ? "board" : state.openCard,
+  };
+}
+
+function receiveTurnState(state: LiveCallState, turnState: TurnState): LiveCallState {
+  if (turnState === "listening") {
+    return { ...state, turnState, isDiscardingReply: false };
+  }
+  if (state.isDiscardingReply) {
+    return state;
+  }
+  // Before the learner has been heard, the tutor takes a turn only to prompt after a long silence.
+  const isSilencePrompt = state.turnState === "listening" && !state.hasHeardLearner;
+  return { ...state, turnState, speechStartedAtMs: null, notice: isSilencePrompt ? "not_heard" : state.notice };
+}
+
+function receiveVoiceActivity(state: LiveCallState, isSpeaking: boolean, nowMs: number): LiveCallState {
+  if (isSpeaking) {
+    return { ...state, speechStartedAtMs: nowMs, hasHeardLearner: true, notice: null };
+  }
+  const learnerSpeechMs = state.learnerSpeechMs + nowMs - (state.speechStartedAtMs ?? nowMs);
+  return { ...state, speechStartedAtMs: null, learnerSpeechMs };
+}
+
+function receiveError(state: LiveCallState, code: CallErrorCode): LiveCallState {
+  if (code === "unauthorized" || code === "not_found") {
+    return endCall(state, "network_loss");
+  }
+  // `end` follows `ai_unavailable`, and `invalid_frame` drops only that frame.
+  return code === "turn_failed" ? { ...state, notice: "turn_failed" } : state;
+}
+
+function getEndCause(finalState: CallState): EndCause {
+  return finalState === "cut_short" || finalState === "failed" ? finalState : "hang_up";
+}
+
+export function reduceServerEvent(state: LiveCallState, event: ServerEvent, nowMs: number): LiveCallState {
+  const call = selectOpenCall(state);
+  if (!call) {
+    return state;
+  }
+  switch (event.type) {
+    case "ready":
+      return { ...state, phase: { status: "connected", call } };
+    case "heartbeat":
+      return event.elapsedMs > 0 ? { ...state, startedAtMs: nowMs - event.elapsedMs } : state;
+    case "caption":
+      return receiveCaption(state, event);
+    case "board":
+      return receiveBoardEntry(state, event);
+    case "fix": {
+      const fix = { said: event.said, better: event.better };
+      return { ...state, lines: state.lines.map((line) => (line.seq === event.seq ? { ...line, fix } : line)) };
+    }
+    case "hint":
+      // The phrase that is being practised stays on the card.
+      return state.practiceStatus === "none"
+        ? { ...state, hint: { fr: event.fr, en: event.en }, hasHintOpened: false }
+        : state;
+    case "turn_state":
+      return receiveTurnState(state, event.state);
+    case "voice_activity":
+      return receiveVoiceActivity(state, event.isSpeaking, nowMs);
+    case "warning":
+      return { ...state, isTimeRunningOut: true };
+    case "error":
+      return receiveError(state, event.code);
+    case "end":
+      return endCall(state, getEndCause(event.state));
+  }
+}

@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+
+import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { cacheFinishedCall } from "@/hooks/use-calls";
+import { useServices } from "@/hooks/use-services";
+
+import type { CallPhase } from "./state/call-state";
+
+/** Leaves the call screen when `phase` is one that another screen follows. */
+export function useCallExit(phase: CallPhase): void {
+  const navigation = useAppNavigation();
+  const { queryClient } = useServices();
+
+  useEffect(() => {
+    if (phase.status === "finished") {
+      cacheFinishedCall(queryClient, phase.details);
+      navigation.replace("Summary", { callId: phase.details.call.id, isAfterCall: true });
+    } else if (phase.status === "cancelled") {
+      navigation.goBack();
+    } else if (phase.status === "plan_required") {
+      void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      navigation.replace("Paywall", { nextAction: "call" });
+    }
+  }, [navigation, phase, queryClient]);
+}
