@@ -1,0 +1,38 @@
+import { sanitizeLine } from "./api/fields";
+import type { QuestionId } from "./api/onboarding";
+import { normalizeForSearch } from "./normalize-text";
+
+export const QUESTION_TEXTS: Record<QuestionId, string> = {
+  displayName: "What should your tutor call you?",
+  reason: "Why do you want to speak French?",
+  level: "How much French do you speak today?",
+  interests: "What do you love talking about?",
+  pace: "What pace feels right for you?",
+  grammaticalGender: "How should French describe you?",
+};
+
+const INTRODUCTION_PATTERN =
+  /^(?:(?:hi|hello|hey|bonjour|salut)[,.! ]+)?(?:my name(?: is|['’]s)|i(?: am|['’]m)|it['’]?s|(?:you can |just )?call me|je m['’]appelle|je suis|moi,? c['’]est) (.+?)[.! ]*$/i;
+const LIST_SEPARATOR_PATTERN = /[,;.!\n]|\s(?:and|et|&)\s/i;
+const PREFERENCE_PREFIX_PATTERN = /^(?:i (?:really |also )?(?:like|love|enjoy)|i['’]?m into|j['’]aime|j['’]adore) /i;
+
+/** Returns "Maya" for "Hi, I’m Maya!". Text that is not an introduction is returned whole. */
+export function extractName(text: string): string {
+  const line = sanitizeLine(text);
+  return INTRODUCTION_PATTERN.exec(line)?.[1] ?? line;
+}
+
+/** Keeps the first of the interests that differ only in case, accents or punctuation. */
+export function deduplicateInterests(interests: string[]): string[] {
+  const keys = interests.map(normalizeForSearch);
+  return interests.filter((interest, index) => keys.indexOf(normalizeForSearch(interest)) === index);
+}
+
+/** Returns ["Jazz", "Cooking"] for "I love jazz and cooking". */
+export function extractInterests(text: string): string[] {
+  return text
+    .split(LIST_SEPARATOR_PATTERN)
+    .map((item) => sanitizeLine(item).replace(PREFERENCE_PREFIX_PATTERN, ""))
+    .filter((item) => item !== "")
+    .map((item) => item.charAt(0).toUpperCase() + item.slice(1));
+}
