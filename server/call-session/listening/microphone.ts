@@ -1,0 +1,42 @@
+import type { CallSocket } from "../socket/call-socket";
+import { createTurnDetector, type TurnDetector } from "./turn-detector";
+import type { VoiceDetector } from "./voice-detector";
+
+/** Routes the app's audio to the current learner turn. Audio outside a turn, or while paused, is dropped. */
+export type Microphone = {
+  startTurn(): TurnDetector;
+  stopTurn(): void;
+  /** The learner tapped Done. */
+  finishTurn(): void;
+  setPaused(isPaused: boolean): void;
+  pushAudio(samples: Int16Array): Promise<void>;
+};
+
+export function createMicrophone(socket: CallSocket, voiceDetector: VoiceDetector): Microphone {
+  let turnDetector: TurnDetector | undefined;
+  let isPaused = false;
+
+  return {
+    startTurn() {
+      turnDetector = createTurnDetector((isSpeaking) => socket.sendEvent({ type: "voice_activity", isSpeaking }));
+      return turnDetector;
+    },
+    stopTurn() {
+      turnDetector?.closeSegment();
+      turnDetector = undefined;
+    },
+    finishTurn: () => turnDetector?.finishTurn(),
+    setPaused(shouldPause) {
+      isPaused = shouldPause;
+      if (isPaused) {
+        turnDetector?.closeSegment();
+      }
+    },
+    async pushAudio(samples) {
+      if (turnDetector && !isPaused) {
+        const windows = await voiceDetector.detectVoice(samples);
+        windows.forEach((window) => turnDetector?.pushWindow(window));
+      }
+    },
+  };
+}

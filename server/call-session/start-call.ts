@@ -1,0 +1,108 @@
+import { sumAllFreeCallSec, sumUserCallSec } from "@/server/calls/call-usage";
+import { findOpenCall } from "@/server/calls/queries";
+import { acceptRing, expireOverdueRings } from "@/server/calls/ring-transitions";
+import { getFirstRow } from "@/server/db/database";
+import { type CallRow, calls } from "@/server/db/schema/calls";
+import type { Dependencies } from "@/server/dependencies";
+import { requireTutorAccess } from "@/server/entitlements/queries";
+import { ApiError, createLimitError } from "@/server/http/api-error";
+import { lockUser, requireLearner } from "@/server/users/queries";
+import type { StartCallRequest } from "@/shared/api/calls";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/shared/durations";
+
+import { endOpenCall } from "./end-call";
+
+/** The app stops reconnecting after this long. */
+const LIVE_HEARTBEAT_AGE_MS = 10 * SECOND_MS;
+const SECONDS_PER_MINUTE = MINUTE_MS / SECOND_MS;
+
+type StartDependencies = Dependencies<"db" | "clock" | "config">;
+
+function isLive({ hasOpenSocket, lastHeartbeatAt }: CallRow, now: Date): boolean {
+  return hasOpenSocket && lastHeartbeatAt !== null && now.getTime() - lastHeartbeatAt.getTime() < LIVE_HEARTBEAT_AGE_MS;
+}
+
+/** This has its own transaction, so that the earlier call stays ended if the new one is refused. */
+function endStaleCall({ db, clock }: StartDependencies, userId: string, exceptCallId?: string): Promise<void> {
+  return db.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    await expireOverdueRings(transaction, clock.now(), userId);
+    const call = await findOpenCall(transaction, userId);
+    if (call?.state === "active" && call.id !== exceptCallId && !isLive(call, clock.now())) {
+      await endOpenCall({ db: transaction, clock }, userId);
+    }
+  });
+}
+
+/** The limits count the finished calls of the UTC day, so a call that starts under a limit runs to its end. */
+async function requireCallMinutes(
+  { db, clock, config }: StartDependencies,
+  userId: string,
+  isFreeCall: boolean,
+): Promise<void> {
+  const { callMinutesPerDay, freeCallMinutesPerDay } = config.limits;
+  const nowMs = clock.now().getTime();
+  const dayStart = new Date(nowMs - (nowMs % DAY_MS));
+  const retryAfterMs = DAY_MS - (nowMs % DAY_MS);
+  if ((await sumUserCallSec(db, userId, dayStart)) >= callMinutesPerDay * SECONDS_PER_MINUTE) {
+    throw createLimitError("callMinutesPerDay", retryAfterMs);
+  }
+  if (isFreeCall && (await sumAllFreeCallSec(db, dayStart)) >= freeCallMinutesPerDay * SECONDS_PER_MINUTE) {
+    throw createLimitError("freeCallMinutesPerDay", retryAfterMs);
+  }
+}
+
+async function activateCall(dependencies: StartDependencies, userId: string, ringingCallId?: string): Promise<CallRow> {
+  const { db: transaction, clock } = dependencies;
+  const now = clock.now();
+  const { tutorPersonaId } = requireLearner(await lockUser(transaction, userId));
+  const openCall = await findOpenCall(transaction, userId);
+  if (openCall?.state === "active") {
+    const isRepeatedAccept = openCall.id === ringingCallId && !isLive(openCall, now);
+    if (isRepeatedAccept) {
+      return openCall;
+    }
+    throw new ApiError("call_in_progress", `callId=${openCall.id} is active`);
+  }
+
+  const isFreeCall = !(await requireTutorAccess(dependencies, userId)).active;
+  await requireCallMinutes(dependencies, userId, isFreeCall);
+
+  // Calling while the tutor rings answers the ring.
+  const callId = ringingCallId ?? openCall?.id;
+  if (callId) {
+    return acceptRing(transaction, now, { userId, callId, isFreeCall });
+  }
+  const rows = await transaction
+    .insert(calls)
+    .values({
+      userId,
+      origin: "user",
+      state: "active",
+      tutorPersonaId,
+      isFreeCall,
+      startedAt: now,
+      lastHeartbeatAt: now,
+    })
+    .returning();
+  return getFirstRow(rows);
+}
+
+/** Returns an active call, which waits for its socket. A refused request does not count as a call start. */
+export async function startCall(
+  dependencies: StartDependencies & Dependencies<"rateLimiter">,
+  userId: string,
+  { ringingCallId }: StartCallRequest,
+): Promise<CallRow> {
+  const { db, rateLimiter } = dependencies;
+  await rateLimiter.consumeQuota("callStartsPerDay", userId);
+  try {
+    await endStaleCall(dependencies, userId, ringingCallId);
+    return await db.transaction((transaction) =>
+      activateCall({ ...dependencies, db: transaction }, userId, ringingCallId),
+    );
+  } catch (error) {
+    await rateLimiter.refundQuota("callStartsPerDay", userId);
+    throw error;
+  }
+}

@@ -1,0 +1,54 @@
+import type { LearnerLineAnalysis } from "@/server/call-replies/call-reply";
+import type { CaptionLineRow } from "@/server/db/schema/calls";
+import type { Hint } from "@/shared/call-protocol";
+
+import type { TurnSpeech } from "./listening/turn-detector";
+import type { SessionContext } from "./session-context";
+
+// Each publish function stores before it sends, so that a crash loses nothing that the learner has seen.
+
+/** What the learner said. A typed utterance has only `text`. */
+export type Utterance = { text: string; speech?: TurnSpeech; transcriptionMs?: number };
+
+export function sendCaption({ socket }: SessionContext, { seq, speaker, fr, en, tMs }: CaptionLineRow): void {
+  socket.sendEvent({ type: "caption", seq, speaker, fr, en, tMs });
+}
+
+export async function publishLearnerLine(
+  session: SessionContext,
+  { text, speech }: Utterance,
+): Promise<CaptionLineRow> {
+  const { transcript, recorder, deadlines } = session;
+  const line = await transcript.addLine({
+    speaker: "user",
+    fr: text,
+    en: "",
+    tMs: deadlines.getElapsedMs(),
+    turnDurationMs: speech?.durationMs ?? 0,
+  });
+  sendCaption(session, line);
+  if (speech) {
+    recorder.recordLine(line, speech.audio);
+  }
+  return line;
+}
+
+export async function publishAnalysis(
+  session: SessionContext,
+  line: CaptionLineRow,
+  { language, translation, fix, fixGloss }: LearnerLineAnalysis,
+): Promise<void> {
+  await session.transcript.updateLine(line, { language, en: translation, fix, fixGloss });
+  sendCaption(session, { ...line, en: translation });
+  if (fix) {
+    session.socket.sendEvent({ type: "fix", seq: line.seq, ...fix });
+  }
+}
+
+export async function publishHint({ transcript, socket }: SessionContext, hint: Hint): Promise<void> {
+  const question = transcript.listLines().findLast((line) => line.speaker === "tutor");
+  if (question) {
+    await transcript.updateLine(question, { hint });
+  }
+  socket.sendEvent({ type: "hint", ...hint });
+}
