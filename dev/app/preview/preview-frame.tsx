@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { FakeAiNotice } from "./fake-ai-notice";
+
 // The transform makes the body the containing block of modals, so that they stay inside the frame.
 const FRAME_CSS = `
   input, textarea, [tabindex="-1"] { outline: none; }
@@ -13,11 +15,12 @@ const FRAME_CSS = `
   }`;
 
 /** Draws a phone-sized frame around the app in a wide browser window. */
-export function PreviewFrame({ children }: { apiUrl: string; children: ReactNode }): ReactElement {
+export function PreviewFrame({ apiUrl, children }: { apiUrl: string; children: ReactNode }): ReactElement {
   return (
     <>
       <style>{FRAME_CSS}</style>
       {children}
+      <FakeAiNotice apiUrl={apiUrl} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { createFakeChatModel, type FakeChatModel } from "./fake-chat-model";
 import { createFakeControls, type FakeControls } from "./fake-controls";
 import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from "./fake-speech-synthesizer";
 import { createFakeTranscriber, type FakeTranscriber } from "./fake-transcriber";
+import { getScriptCue } from "./script-cue";
 
 export type FakeAi = {
   aiControls: FakeControls;
@@ -12,10 +13,11 @@ export type FakeAi = {
 
 export function createFakeAi(): FakeAi {
   const aiControls = createFakeControls();
+  const chatModel = createFakeChatModel(aiControls);
   return {
     aiControls,
-    transcriber: createFakeTranscriber(aiControls),
-    chatModel: createFakeChatModel(aiControls),
+    transcriber: createFakeTranscriber(aiControls, () => getScriptCue(chatModel)),
+    chatModel,
     speechSynthesizer: createFakeSpeechSynthesizer(aiControls),
   };
 }

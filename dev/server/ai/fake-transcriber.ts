@@ -1,6 +1,7 @@
 import type { Transcriber, TranscriptionRequest } from "@/server/ai/transcriber";
 
 import { type FakeControls, simulateLatency, throwIfFailing } from "./fake-controls";
+import type { ScriptCue } from "./script-cue";
 
 export type FakeTranscriber = Transcriber & {
   requests: TranscriptionRequest[];
@@ -8,7 +9,15 @@ export type FakeTranscriber = Transcriber & {
   queueTranscripts(...transcripts: string[]): void;
 };
 
-export function createFakeTranscriber(controls: FakeControls): FakeTranscriber {
+/** Returns `phrase` with one word mispronounced, so that the practice card has a word to mark. */
+function createNearMiss(phrase: string): string {
+  return phrase.includes("poisson")
+    ? phrase.replace("poisson", "poison")
+    : phrase.replace(/\p{L}+(?=\P{L}*$)/u, "$&ka");
+}
+
+/** The fake cannot hear. Without a queued transcript, it returns what the script expects the learner to say. */
+export function createFakeTranscriber(controls: FakeControls, getCue: () => ScriptCue): FakeTranscriber {
   const requests: TranscriptionRequest[] = [];
   const queuedTranscripts: string[] = [];
 
@@ -21,7 +30,8 @@ export function createFakeTranscriber(controls: FakeControls): FakeTranscriber {
       requests.push(request);
       throwIfFailing(controls, "transcription");
       await simulateLatency(controls.delays.transcriptionMs, request.signal);
-      return queuedTranscripts.shift() ?? "Ça va bien, merci.";
+      const { learnerLine, hint } = getCue();
+      return queuedTranscripts.shift() ?? (request.purpose === "practice" ? createNearMiss(hint) : learnerLine);
     },
   };
 }

@@ -1,0 +1,20 @@
+import { buildScriptHint } from "./call-responders";
+import { GREETING_STEP } from "./call-script";
+import type { FakeChatModel } from "./fake-chat-model";
+import { readTutorRequest } from "./read-tutor-request";
+import { findScriptPosition } from "./script-position";
+
+/** What the script expects from the learner after the tutor's latest reply. */
+export type ScriptCue = { learnerLine: string; hint: string; tip: string };
+
+/** A speculative reply is aborted when the learner speaks on, so it does not advance the script. */
+export function getScriptCue(chatModel: FakeChatModel): ScriptCue {
+  const latestRequest = chatModel.getRequests("call_reply").findLast(({ signal }) => !signal?.aborted);
+  if (!latestRequest) {
+    return { learnerLine: GREETING_STEP.hint.fr, hint: GREETING_STEP.hint.fr, tip: GREETING_STEP.tip };
+  }
+  const request = readTutorRequest(latestRequest);
+  const { nextStep } = findScriptPosition(request);
+  const hint = buildScriptHint(request, nextStep).fr;
+  return { learnerLine: nextStep.learnerLine ?? hint, hint, tip: nextStep.tip };
+}
