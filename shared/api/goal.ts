@@ -10,7 +10,7 @@ export const goalSchema = z.object({
   /** Ten things to be able to do, one for each half star. */
   milestones: z.array(z.string()),
   /** True while the model is writing milestones for `reason`. */
-  hasPendingMilestones: z.boolean().default(false),
+  hasPendingMilestones: z.boolean(),
   updatedAt: timestampSchema,
 });
 export type Goal = z.infer<typeof goalSchema>;

@@ -1,0 +1,102 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+
+import type { ExtractedItem } from "@/server/memory/extraction-prompt";
+import { formatPromptDate } from "@/server/memory/local-date";
+import { selectEvictedItems } from "@/server/memory/retention";
+import type { TranscriptLine } from "@/server/memory/transcript";
+import { type ValidItem, validateExtractedItems } from "@/server/memory/validate-extracted-items";
+import { memoryKindSchema } from "@/shared/api/memory";
+
+const TRANSCRIPT: TranscriptLine[] = [
+  { speaker: "tutor", text: "Et ton frère Tom ?" },
+  { speaker: "learner", text: "Ma sœur s’appelle Léa." },
+];
+const ITEM: ExtractedItem = {
+  quote: "ma soeur s'appelle Lea",
+  kind: "person",
+  topicKey: "sister-lea",
+  text: "Your sister is called Léa",
+  eventDate: null,
+};
+
+function validateItem(overrides: Partial<ExtractedItem>): ValidItem | undefined {
+  return validateExtractedItems([{ ...ITEM, ...overrides }], TRANSCRIPT, "2027-01-13")[0];
+}
+
+describe("validateExtractedItems", () => {
+  it("keeps at most five items", () => {
+    expect(validateExtractedItems(Array(8).fill(ITEM), TRANSCRIPT, "2027-01-13")).toHaveLength(5);
+  });
+
+  it.each(["Sister Léa", "sister_lea", " SISTER-LEA "])("normalizes the topic key %j", (topicKey) => {
+    expect(validateItem({ topicKey })?.topicKey).toBe("sister-lea");
+  });
+
+  it.each([
+    ["quotes only the tutor", { quote: "ton frère Tom" }],
+    ["has an empty quote", { quote: "" }],
+    ["has no topic", { topicKey: "?" }],
+    ["has no text", { text: " " }],
+    ["is over 300 characters", { text: "a".repeat(301) }],
+  ])("discards an item that %s", (_description, overrides) => {
+    expect(validateItem(overrides)).toBeUndefined();
+  });
+
+  it.each([
+    ["2027-01-13", "2027-01-13"],
+    ["2027-01-12", null],
+    ["2027-02-30", null],
+    ["Thursday", null],
+  ])("turns the event date %j into %j", (eventDate, expectedDate) => {
+    expect(validateItem({ eventDate })?.eventDate).toBe(expectedDate);
+  });
+
+  it("does not change a topic key that the model reuses", () => {
+    const property = fc.property(fc.string({ unit: "grapheme" }), (suffix) => {
+      const topicKey = validateItem({ topicKey: `sister ${suffix}` })?.topicKey;
+
+      expect(validateItem({ topicKey })?.topicKey).toBe(topicKey);
+    });
+    fc.assert(property, { seed: 1 });
+  });
+});
+
+describe("selectEvictedItems", () => {
+  const weekItems = Array.from(
+    { length: 12 },
+    (_, index) => ({ kind: "week", eventDate: null, isFollowedUp: false, index }) as const,
+  );
+
+  it("evicts exactly the week items over 12", () => {
+    const itemArbitrary = fc.record({
+      kind: fc.constantFrom(...memoryKindSchema.options),
+      eventDate: fc.option(fc.constant("2027-01-16")),
+      isFollowedUp: fc.boolean(),
+    });
+    const property = fc.property(fc.array(itemArbitrary, { maxLength: 100, size: "max" }), (items) => {
+      const excessCount = Math.max(0, items.filter((item) => item.kind === "week").length - 12);
+
+      expect(selectEvictedItems(items).map((item) => item.kind)).toEqual(Array(excessCount).fill("week"));
+    });
+    fc.assert(property, { seed: 1 });
+  });
+
+  it("keeps an older plan that awaits its follow-up", () => {
+    const plan = { kind: "week", eventDate: "2027-02-01", isFollowedUp: false, index: 12 } as const;
+
+    expect(selectEvictedItems([...weekItems, plan])).toMatchObject([{ index: 11 }]);
+  });
+
+  it("evicts an older plan that has been followed up", () => {
+    const plan = { kind: "week", eventDate: "2027-01-01", isFollowedUp: true, index: 12 } as const;
+
+    expect(selectEvictedItems([...weekItems, plan])).toEqual([plan]);
+  });
+});
+
+describe("formatPromptDate", () => {
+  it("uses the learner's day, not the server's", () => {
+    expect(formatPromptDate(new Date("2027-01-13T03:00:00Z"), "America/Montreal")).toBe("Tuesday 2027-01-12");
+  });
+});

@@ -1,0 +1,193 @@
+import { describe, expect } from "vitest";
+
+import { practiceAttempts } from "@/server/db/schema/practice-attempts";
+import { saveMedia } from "@/server/media/queries";
+import { mergePhrases } from "@/server/phrasebook/queries";
+import { savePhrases } from "@/server/phrasebook/save-phrases";
+import { type Phrase, type PhrasePage, phrasePageSchema } from "@/shared/api/phrases";
+import { it } from "@/tests/server/fixtures";
+import { insertActiveCall, type TestLine } from "@/tests/support/test-calls";
+import { completeCall } from "@/tests/support/test-learning";
+import type { TestServer } from "@/tests/support/test-server";
+import type { TestUser } from "@/tests/support/test-users";
+
+const BOARD_LINE: TestLine = {
+  speaker: "tutor",
+  fr: "On dit : j’ai faim.",
+  board: { phrase: "J’ai faim.", gloss: "I’m hungry.", note: "French uses avoir here." },
+};
+const FIX_LINE: TestLine = {
+  speaker: "user",
+  fr: "Je suis faim.",
+  fix: { said: "Je suis faim", better: "j'ai faim" },
+  fixGloss: "I’m hungry",
+};
+
+async function getPage(user: TestUser, query: object = {}): Promise<PhrasePage> {
+  return phrasePageSchema.parse((await user.api.get("/phrases").query(query).expect(200)).body);
+}
+
+function listTexts(phrases: Phrase[]): string[] {
+  return phrases.map(({ phrase }) => phrase);
+}
+
+function insertPhrases(server: TestServer, user: TestUser, texts: string[]): Promise<void> {
+  return savePhrases(
+    server,
+    user.id,
+    texts.map((phrase) => ({ phrase, gloss: null, source: "board" })),
+  );
+}
+
+describe("a finished call", () => {
+  it("saves a board entry", async ({ server, subscriber }) => {
+    await completeCall(server, subscriber, [BOARD_LINE]);
+
+    expect((await getPage(subscriber)).phrases).toMatchObject([
+      { source: "board", phrase: "J’ai faim.", gloss: "I’m hungry.", note: "French uses avoir here.", strength: "new" },
+    ]);
+  });
+
+  it("saves a fix", async ({ server, subscriber }) => {
+    await completeCall(server, subscriber, [FIX_LINE]);
+
+    expect((await getPage(subscriber)).phrases).toMatchObject([
+      { source: "fix", phrase: "j'ai faim", gloss: "I’m hungry", said: "Je suis faim" },
+    ]);
+  });
+
+  it("saves only the hints that were practised", async ({ server, subscriber }) => {
+    const userId = subscriber.id;
+    const { id: callId } = await insertActiveCall(server, userId, {
+      lines: [
+        { speaker: "tutor", fr: "Ça va ?", hint: { fr: "Ça va bien.", en: "I’m fine." } },
+        { speaker: "tutor", fr: "Un café ?", hint: { fr: "Oui, merci.", en: "Yes, thanks." } },
+      ],
+    });
+    const audio = await saveMedia(server, userId, {
+      kind: "audio",
+      contentType: "audio/wav",
+      bytes: new Uint8Array(2),
+    });
+    const attempt = {
+      userId,
+      callId,
+      audioKey: audio.key,
+      targetPhrase: "Ça va bien.",
+      score: 90,
+      createdAt: server.clock.now(),
+    };
+    await server.db.insert(practiceAttempts).values([attempt, attempt]);
+
+    await subscriber.api.post(`/calls/${callId}/end`).send({ reason: "user_request" });
+
+    expect((await getPage(subscriber)).phrases).toMatchObject([
+      { source: "hint", phrase: "Ça va bien.", gloss: "I’m fine." },
+    ]);
+  });
+
+  it("saves a phrase once, whatever its case, apostrophe or punctuation", async ({ server, subscriber }) => {
+    await completeCall(server, subscriber, [FIX_LINE, BOARD_LINE]);
+    await completeCall(server, subscriber, [FIX_LINE]);
+
+    expect((await getPage(subscriber)).totalCount).toBe(1);
+  });
+});
+
+describe("the review of a due phrase", () => {
+  it.for([
+    { use: "used unaided", lines: ["Oui, j’ai faim !"], dueAt: "2027-01-16", recalledPhrases: ["J’ai faim."] },
+    { use: "used after help", lines: [BOARD_LINE, "J’ai faim."], dueAt: "2027-01-15", recalledPhrases: [] },
+    { use: "tried and wrong", lines: [FIX_LINE], dueAt: "2027-01-14", recalledPhrases: [] },
+    { use: "never used", lines: ["Bonjour."], dueAt: "2027-01-13", recalledPhrases: [] },
+  ])("makes one that was $use due on $dueAt", async ({ lines, dueAt, recalledPhrases }, { server, subscriber }) => {
+    await insertPhrases(server, subscriber, ["J’ai faim."]);
+
+    const summary = await completeCall(server, subscriber, lines);
+
+    expect(summary.recalledPhrases).toEqual(recalledPhrases);
+    expect((await getPage(subscriber)).phrases).toMatchObject([{ dueAt: `${dueAt}T09:00:00.000Z` }]);
+  });
+
+  it("does not happen in the call that taught it", async ({ server, subscriber }) => {
+    const summary = await completeCall(server, subscriber, ["J’ai faim.", BOARD_LINE]);
+
+    expect(summary.recalledPhrases).toEqual([]);
+  });
+
+  it("is discarded if it does not quote the learner", async ({ server, subscriber }) => {
+    await insertPhrases(server, subscriber, ["J’ai faim."]);
+    const phraseReviews = [{ phrase: "J’ai faim.", quote: "J’ai faim.", outcome: "unaided" }];
+    server.chatModel.queueOutput("call_analysis", { highlights: [], phraseReviews, memoryItems: [] });
+
+    expect((await completeCall(server, subscriber, ["Bonjour."])).recalledPhrases).toEqual([]);
+  });
+
+  it("moves phrases that never came up behind the others", async ({ server, subscriber }) => {
+    await insertPhrases(server, subscriber, ["un", "deux", "trois", "quatre", "cinq"]);
+
+    await completeCall(server, subscriber, ["Bonjour."]);
+
+    expect(listTexts((await getPage(subscriber)).duePhrases)).toEqual(["quatre", "cinq", "un"]);
+  });
+});
+
+describe("GET /phrases", () => {
+  const sixtyPhrases = Array.from({ length: 60 }, (_, index) => `phrase ${index}`);
+
+  it("pages through every phrase, newest first", async ({ server, learner }) => {
+    await insertPhrases(server, learner, sixtyPhrases);
+
+    const firstPage = await getPage(learner);
+    const lastPage = await getPage(learner, { cursor: firstPage.nextCursor });
+
+    expect(listTexts([...firstPage.phrases, ...lastPage.phrases]).reverse()).toEqual(sixtyPhrases);
+    expect(lastPage.nextCursor).toBeNull();
+  });
+
+  it("searches beyond the first page, ignoring accents, case and apostrophe style", async ({ server, learner }) => {
+    await insertPhrases(server, learner, ["C’était délicieux !", ...sixtyPhrases]);
+
+    expect(await getPage(learner, { search: " C'ETAIT " })).toMatchObject({
+      phrases: [{ phrase: "C’était délicieux !" }],
+      totalCount: 1,
+    });
+  });
+
+  it.for([
+    { query: "cursor=abc", status: 400 },
+    { query: "cursor=99999999999999999999", status: 400 },
+    { query: "search=%00%25%5C", status: 200 },
+  ])("answers $query with $status", async ({ query, status }, { learner }) => {
+    await learner.api.get(`/phrases?${query}`).expect(status);
+  });
+});
+
+describe("DELETE /phrases/:id", () => {
+  it("removes the phrase from the list and from review", async ({ server, learner }) => {
+    await insertPhrases(server, learner, ["J’ai faim."]);
+    const [phrase] = (await getPage(learner)).phrases;
+
+    await learner.api.delete(`/phrases/${phrase?.id}`).expect(204);
+
+    expect(await getPage(learner)).toMatchObject({ phrases: [], duePhrases: [] });
+  });
+
+  it("answers 404 for another user's phrase", async ({ server, learner, subscriber }) => {
+    await insertPhrases(server, learner, ["J’ai faim."]);
+    const [phrase] = (await getPage(learner)).phrases;
+
+    await subscriber.api.delete(`/phrases/${phrase?.id}`).expect(404);
+  });
+});
+
+describe("mergePhrases", () => {
+  it("moves only the phrases that the account lacks", async ({ server, learner, subscriber }) => {
+    await insertPhrases(server, subscriber, ["J’ai faim."]);
+    await insertPhrases(server, learner, ["j'ai faim", "J’ai soif."]);
+
+    await mergePhrases(server.db, learner.id, subscriber.id);
+
+    expect(listTexts((await getPage(subscriber)).phrases)).toEqual(["J’ai soif.", "J’ai faim."]);
+  });
+});
