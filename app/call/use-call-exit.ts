@@ -18,6 +18,8 @@ export function useCallExit(phase: CallPhase): void {
       navigation.replace("Summary", { callId: phase.details.call.id, isAfterCall: true });
     } else if (phase.status === "cancelled") {
       navigation.goBack();
+    } else if (phase.status === "missed") {
+      navigation.replace("IncomingCall", { callId: phase.callId });
     } else if (phase.status === "plan_required") {
       void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
       navigation.replace("Paywall", { nextAction: "call" });

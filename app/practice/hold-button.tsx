@@ -17,11 +17,17 @@ import type { Practice } from "./use-practice";
 /** A thumb moves while its owner speaks, which must not end the recording. */
 const MAX_DRAG_DISTANCE = 1_000;
 
+function getLabel({ activity, isScoring }: Practice): string {
+  if (isScoring) {
+    return activity === "playing_recording" ? "Playing it back…" : "Checking…";
+  }
+  return activity === "recording" ? "Release to finish" : "Hold to practice";
+}
+
 export function HoldButton({ practice, isCompact }: { practice: Practice; isCompact: boolean }): ReactElement {
   const { activity, isScoring, level, stopActivity } = practice;
   const isRecording = activity === "recording";
-  const restingLabel = isScoring ? "Checking…" : "Hold to practice";
-  const label = isRecording ? "Release to finish" : restingLabel;
+  const label = getLabel(practice);
   const pressStyle = useAnimatedStyle(() => ({
     transform: [{ scale: animateTo(isRecording ? MOTION.pressScale : 1, MOTION.pressMs) }],
   }));

@@ -16,12 +16,6 @@ export function describeRefusal(refusal: CallRefusal): RefusalText {
       return { title: "The line is busy", description: refusal.message, board: AWAY_BOARD };
     case "limit_reached":
       return { title: "That’s all for today", description: refusal.message, board: FAREWELL_BOARD };
-    case "ring_expired":
-      return {
-        title: "Missed call",
-        description: "It has stopped ringing, but you can call back.",
-        board: FAREWELL_BOARD,
-      };
     case "offline":
       return { title: "You’re offline", description: "Check your connection and try again.", board: NO_SOUND_BOARD };
     case "microphone_denied":

@@ -30,9 +30,7 @@ function useMainAction({ refusal, onRetry }: RefusedCallProps): ButtonProps | un
   if (refusal.cause === "microphone_denied" && !isGranted) {
     return { icon: "settings", label: "Open settings", onPress: openSystemSettings };
   }
-  return refusal.cause === "ring_expired"
-    ? { icon: "call", label: "Call back", onPress: onRetry }
-    : { icon: "refresh", label: "Retry", onPress: onRetry };
+  return { icon: "refresh", label: "Retry", onPress: onRetry };
 }
 
 export function RefusedCall(props: RefusedCallProps): ReactElement {

@@ -10,8 +10,6 @@ type StartDependencies = CallDependencies<"api" | "requestMicrophonePermission" 
 function convertToRefusal(error: unknown): CallRefusal {
   const code = error instanceof ServerError ? error.code : undefined;
   switch (code) {
-    case "ring_expired":
-      return { cause: code };
     case "limit_reached":
       return { cause: code, message: describeError(error) };
     case "call_in_progress":
@@ -33,9 +31,13 @@ async function requestCall(
     const { call } = await api.requestJson("POST", "/calls", callResponseSchema, { body });
     return { status: "connecting", call };
   } catch (error) {
-    return hasErrorCode(error, "plan_required")
-      ? { status: "plan_required" }
-      : { status: "refused", refusal: convertToRefusal(error) };
+    if (hasErrorCode(error, "plan_required")) {
+      return { status: "plan_required" };
+    }
+    if (body.ringingCallId && hasErrorCode(error, "ring_expired")) {
+      return { status: "missed", callId: body.ringingCallId };
+    }
+    return { status: "refused", refusal: convertToRefusal(error) };
   }
 }
 

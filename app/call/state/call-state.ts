@@ -3,7 +3,7 @@ import type { BoardEntry, Call, CallDetails, Caption, StoredCaption } from "@/sh
 import type { Hint, TurnState } from "@/shared/call-protocol";
 
 export type CallRefusal =
-  | { cause: "tutor_unavailable" | "offline" | "microphone_denied" | "ring_expired" }
+  | { cause: "tutor_unavailable" | "offline" | "microphone_denied" }
   | { cause: "limit_reached" | "busy"; message: string };
 
 /** The last two are the states that the server can report in `end`, besides a normal end. */
@@ -17,6 +17,7 @@ export type CallPhase =
   /** The learner hung up before the tutor spoke. */
   | { status: "cancelled" }
   | { status: "plan_required" }
+  | { status: "missed"; callId: string }
   | { status: "refused"; refusal: CallRefusal };
 
 export type Sentence = { kind: "sentence"; sound: WavBytes; caption: Caption };

@@ -1,0 +1,264 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import type { ReactNode } from "react";
+
+import { usePendingCallEnd } from "@/app/call/use-pending-call-end";
+import { SummaryScreen } from "@/app/summary/summary-screen";
+import { createFakeCallSession, type FakeCallSession } from "@/dev/app/fake-call-session";
+import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
+import { advanceTime, setAppState } from "@/tests/app/support/device-state";
+import { createErrorResponse } from "@/tests/app/support/fake-api";
+import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
+import { renderScreen } from "@/tests/app/support/render-screen";
+
+import { END_ROUTE, getSentEvents, pressControl, receiveEvent, renderCall, renderLearnerTurn } from "./render-call";
+
+function PendingEndSender({ children }: { children: ReactNode }): ReactNode {
+  usePendingCallEnd();
+  return children;
+}
+
+async function dropNetwork(session: FakeCallSession): Promise<void> {
+  session.isUnreachable = true;
+  await act(async () => session.closeSocket());
+}
+
+async function reconnectSocket(session: FakeCallSession): Promise<void> {
+  await act(async () => session.closeSocket());
+  await advanceTime(1_000);
+}
+
+describe("starting", () => {
+  it("accepts the ring that opened the screen", async () => {
+    const { api } = await renderCall({ params: { ringingCallId: CALL_ID } });
+
+    expect(api.getRequests("POST /calls")).toMatchObject([{ body: { ringingCallId: CALL_ID } }]);
+  });
+
+  it("shows the missed call when the ring has expired", async () => {
+    const { navigation } = await renderCall({
+      params: { ringingCallId: CALL_ID },
+      routes: { "POST /calls": createErrorResponse(409, "ring_expired") },
+    });
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: "IncomingCall", params: { callId: CALL_ID } });
+  });
+
+  it("opens the paywall when a plan is required", async () => {
+    const { navigation } = await renderCall({ routes: { "POST /calls": createErrorResponse(402, "plan_required") } });
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: "Paywall", params: { nextAction: "call" } });
+  });
+
+  it.each([
+    ["You’re already on a call.", createErrorResponse(409, "call_in_progress")],
+    [
+      "You’ve used today’s call minutes. Try again in 2 hours.",
+      createErrorResponse(429, "limit_reached", { name: "callMinutesPerDay", retryAfterSec: 7_200 }),
+    ],
+  ])("explains a refusal with: %s", async (message, response) => {
+    await renderCall({ routes: { "POST /calls": response } });
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it("says so when the app is offline", async () => {
+    await renderCall({ isOffline: true });
+
+    expect(screen.getByText("You’re offline")).toBeOnTheScreen();
+  });
+
+  it("offers the settings when the microphone is refused", async () => {
+    const { services } = await renderCall({ services: { mediaAudio: createFakeMediaAudio({ permission: "denied" }) } });
+    await advanceTime(10);
+
+    await pressControl("Open settings");
+
+    expect(services.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it("says that the tutor cannot pick up when the opening fails", async () => {
+    const { session } = await renderCall({ session: createFakeCallSession([]) });
+
+    await receiveEvent(session, { type: "end", state: "failed" });
+
+    expect(screen.getByText("The tutor can’t pick up right now")).toBeOnTheScreen();
+  });
+
+  it("repeats the ringback until the tutor speaks", async () => {
+    const { services } = await renderCall({ session: createFakeCallSession([]) });
+
+    await advanceTime(2_500);
+
+    expect(services.callAudio.playedSounds).toHaveLength(3);
+  });
+});
+
+describe("ending", () => {
+  it("opens the summary on End", async () => {
+    const { api, navigation } = await renderCall();
+
+    await pressControl("End");
+
+    expect(api.getRequests(END_ROUTE)).toMatchObject([{ body: { reason: "user_request" } }]);
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: "Summary",
+      params: { callId: CALL_ID, isAfterCall: true },
+    });
+  });
+
+  it("closes the microphone when the server ends the call", async () => {
+    const { services, session } = await renderLearnerTurn();
+
+    await receiveEvent(session, { type: "end", state: "ended" });
+
+    expect(services.callAudio.activity).toBe("idle");
+  });
+
+  it("asks before ending the free call in its first minute", async () => {
+    await renderCall({ isFreeCall: true });
+
+    await pressControl("End");
+
+    expect(screen.getByText("End your free call?")).toBeOnTheScreen();
+  });
+
+  it("ends the free call without asking after its first minute", async () => {
+    const { navigation, session } = await renderCall({ isFreeCall: true });
+    await receiveEvent(session, { type: "heartbeat", elapsedMs: 60_000 });
+
+    await pressControl("End");
+
+    expect(navigation.getCurrentRoute()?.name).toBe("Summary");
+  });
+
+  it("asks before Android's back button ends the call", async () => {
+    const { navigation } = await renderCall();
+
+    act(() => navigation.goBack());
+
+    expect(screen.getByText("End this call?")).toBeOnTheScreen();
+  });
+
+  it("goes back when the learner hangs up before the tutor speaks", async () => {
+    const { navigation } = await renderCall({ session: createFakeCallSession([]), isFreeCall: true });
+
+    await pressControl("End");
+
+    expect(navigation.getCurrentRoute()?.name).toBe("Tabs");
+  });
+
+  it("ends a call that is created after the learner has hung up", async () => {
+    const createCallSlowly = (): Promise<object> =>
+      new Promise((resolve) => setTimeout(resolve, 1_000, buildCallDetails()));
+    const { api } = await renderCall({ wrapper: PendingEndSender, routes: { "POST /calls": createCallSlowly } });
+
+    await pressControl("End");
+
+    await waitFor(() => expect(api.getRequests(END_ROUTE)).toHaveLength(1));
+  });
+});
+
+describe("faults", () => {
+  it("shows a notice after a failed turn", async () => {
+    const { session } = await renderLearnerTurn();
+
+    await receiveEvent(session, { type: "error", code: "turn_failed" });
+
+    expect(screen.getByText("That didn’t go through. Say it again.")).toBeOnTheScreen();
+  });
+
+  it("treats 5 s without a message as a lost connection", async () => {
+    const { session } = await renderCall();
+    session.isUnreachable = true;
+
+    await advanceTime(5_000);
+
+    expect(screen.getByText("Reconnecting…")).toBeOnTheScreen();
+  });
+
+  it("reconnects from the last played sentence", async () => {
+    const { session } = await renderCall();
+
+    await reconnectSocket(session);
+
+    expect(getSentEvents(session, "authenticate")).toMatchObject([{ lastPlayedSeq: 0 }, { lastPlayedSeq: 1 }]);
+  });
+
+  it("loads a line that was stored during the outage", async () => {
+    const { session } = await renderCall({ routes: { [`GET /calls/${CALL_ID}`]: buildCallDetails() } });
+
+    await reconnectSocket(session);
+
+    expect(screen.getByText("I went to the market.")).toBeOnTheScreen();
+  });
+
+  it("stays muted on the new socket", async () => {
+    const { session } = await renderLearnerTurn();
+    await pressControl("Mute", "switch");
+
+    await reconnectSocket(session);
+
+    expect(session.clientEvents.slice(-2)).toMatchObject([{ type: "authenticate" }, { type: "pause" }]);
+  });
+
+  it("returns a text that the server never confirmed to the field", async () => {
+    const { session } = await renderLearnerTurn();
+    await pressControl("Type");
+    fireEvent.changeText(screen.getByLabelText("Your reply"), "Très bien");
+    session.isUnreachable = true;
+    await pressControl("Send");
+
+    await dropNetwork(session);
+
+    expect(screen.getByLabelText("Your reply")).toHaveDisplayValue("Très bien");
+  });
+
+  it("shows the cut-short summary after 10 s without a network", async () => {
+    const { api, session } = await renderCall({ screens: { Summary: SummaryScreen } });
+    await api.setOffline(true);
+    await dropNetwork(session);
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText("This call was cut short")).toBeOnTheScreen();
+  });
+
+  it("reports a network loss to the server after a restart", async () => {
+    const { session } = await renderCall();
+    await dropNetwork(session);
+    await advanceTime(10_000);
+    screen.unmount();
+
+    const { api } = await renderScreen("Tabs", () => null, { wrapper: PendingEndSender });
+
+    await waitFor(() => expect(api.getRequests(END_ROUTE)).toMatchObject([{ body: { reason: "network_loss" } }]));
+  });
+
+  it("stops the audio and pauses the server's timers in the background", async () => {
+    const { services, session } = await renderCall();
+
+    await setAppState("background");
+
+    expect(services.callAudio.activity).toBe("idle");
+    expect(session.clientEvents.at(-1)).toEqual({ type: "pause" });
+  });
+
+  it("resumes after a minute in the background without a socket", async () => {
+    const { session } = await renderLearnerTurn();
+    await setAppState("background");
+    await act(async () => session.closeSocket());
+    await advanceTime(60_000);
+
+    await setAppState("active");
+
+    expect(screen.getByText("Your turn")).toBeOnTheScreen();
+  });
+
+  it("pauses when a phone call takes the microphone", async () => {
+    const { services } = await renderLearnerTurn();
+
+    await act(async () => services.callAudio.failOperation());
+
+    expect(screen.getByText(/^Paused/)).toBeOnTheScreen();
+  });
+});

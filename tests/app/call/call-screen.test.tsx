@@ -1,0 +1,311 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Profiler, type ReactElement, type ReactNode } from "react";
+
+import type { PracticeResult } from "@/shared/api/practice";
+import { CALL_ID, RECORDING_KEY } from "@/tests/app/support/build-call";
+import { advanceTime } from "@/tests/app/support/device-state";
+import { createErrorResponse } from "@/tests/app/support/fake-api";
+import { FAKE_SOUND_DURATION_MS } from "@/tests/app/support/fake-call-audio";
+
+import {
+  getSentEvents,
+  pressControl,
+  receiveEvent,
+  renderCall,
+  renderLearnerTurn,
+  TURN_DURATION_MS,
+} from "./render-call";
+
+const HINT = "Oui, c’était très bien.";
+const QUESTION = "Tu as passé un bon week-end ?";
+
+describe("captions", () => {
+  it("shows a sentence only when its audio starts", async () => {
+    await renderCall();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+
+    await advanceTime(FAKE_SOUND_DURATION_MS);
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+    expect(screen.getByText("Hi Maya! Did you have a good weekend?")).toBeOnTheScreen();
+  });
+
+  it("shows a fix inside the learner's line", async () => {
+    await renderLearnerTurn();
+
+    await pressControl("Done");
+
+    expect(screen.getByText("Hier, j’ai allé je suis allée chez ma sœur.")).toBeOnTheScreen();
+  });
+
+  it("reopens a hidden whiteboard", async () => {
+    await renderLearnerTurn();
+    await pressControl("Done");
+    await advanceTime(TURN_DURATION_MS);
+    await pressControl("Done");
+
+    await pressControl("Hide whiteboard");
+    await pressControl("Show whiteboard");
+
+    expect(screen.getByText("Je suis fatiguée.")).toBeOnTheScreen();
+  });
+});
+
+describe("turn-taking", () => {
+  it("streams the microphone only in the learner's turn", async () => {
+    const { session } = await renderLearnerTurn();
+    expect(session.audioFrameCount).toBe(0);
+
+    await advanceTime(500);
+
+    expect(session.audioFrameCount).toBe(5);
+  });
+
+  it("drops the unplayed question when the tutor is interrupted", async () => {
+    const { session } = await renderCall();
+
+    await pressControl(/Tap to speak/);
+    await advanceTime(TURN_DURATION_MS);
+
+    expect(getSentEvents(session, "interrupt")).toEqual([{ type: "interrupt", lastPlayedSeq: 1 }]);
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  it("shows the tip until the learner has taken a turn", async () => {
+    await renderLearnerTurn();
+    expect(screen.getByText("You and Camille take turns")).toBeOnTheScreen();
+
+    await pressControl("Done");
+    await advanceTime(10);
+
+    expect(screen.queryByText("You and Camille take turns")).toBeNull();
+  });
+
+  it("says that it cannot hear when the tutor prompts a learner who was never heard", async () => {
+    const { session } = await renderLearnerTurn();
+
+    await receiveEvent(session, { type: "turn_state", state: "thinking" });
+
+    expect(screen.getByText(/We can’t hear you/)).toBeOnTheScreen();
+  });
+
+  it("holds the chime of the time warning until the learner stops speaking", async () => {
+    const { session, services } = await renderLearnerTurn();
+    await receiveEvent(session, { type: "voice_activity", isSpeaking: true });
+    await receiveEvent(session, { type: "warning" });
+    expect(services.callAudio.activity).toBe("capturing");
+
+    await receiveEvent(session, { type: "voice_activity", isSpeaking: false });
+
+    expect(services.callAudio.activity).toBe("playing");
+  });
+});
+
+describe("controls", () => {
+  it("closes the microphone and pauses the server's timers on Mute", async () => {
+    const { session, services } = await renderLearnerTurn();
+
+    await pressControl("Mute", "switch");
+
+    expect(services.callAudio.activity).toBe("idle");
+    expect(session.clientEvents.at(-1)).toEqual({ type: "pause" });
+  });
+
+  it("switches to the earpiece", async () => {
+    const { services } = await renderCall();
+
+    await pressControl("Speaker", "switch");
+
+    expect(services.callAudio.isSpeakerOn).toBe(false);
+  });
+
+  it("holds the tutor's sentence from Pause to Resume", async () => {
+    const { session } = await renderCall();
+    await pressControl("Pause");
+    await advanceTime(TURN_DURATION_MS);
+
+    await pressControl("Resume");
+    await advanceTime(FAKE_SOUND_DURATION_MS);
+
+    expect(getSentEvents(session, "playback_finished")).toEqual([{ type: "playback_finished", seq: 1 }]);
+  });
+
+  it("replays the audio of the last turn on Repeat", async () => {
+    const { services } = await renderLearnerTurn();
+    const turnSounds = services.callAudio.playedSounds.splice(0).slice(-2);
+
+    await pressControl("Repeat");
+    await advanceTime(TURN_DURATION_MS);
+
+    expect(services.callAudio.playedSounds).toEqual(turnSounds);
+  });
+
+  it("replays more slowly and stays slow on Slower", async () => {
+    const { api, session } = await renderLearnerTurn();
+
+    await pressControl("Slower", "switch");
+
+    expect(api.getRequests("POST /speech")).toMatchObject([
+      { body: { text: `Salut Maya ! ${QUESTION}`, isSlower: true } },
+    ]);
+    expect(getSentEvents(session, "set_speed")).toEqual([{ type: "set_speed", isSlower: true }]);
+  });
+
+  it("sends typed text as a turn", async () => {
+    const { session } = await renderCall();
+    await pressControl("Type");
+
+    fireEvent.changeText(screen.getByLabelText("Your reply"), "  Très bien ");
+    await pressControl("Send");
+
+    expect(getSentEvents(session, "text_turn")).toEqual([{ type: "text_turn", text: "Très bien" }]);
+  });
+
+  it("keeps a draft when the field is closed", async () => {
+    await renderCall();
+    await pressControl("Type");
+    fireEvent.changeText(screen.getByLabelText("Your reply"), "Je suis");
+
+    await pressControl("Back to speaking");
+    await pressControl("Type");
+
+    expect(screen.getByLabelText("Your reply")).toHaveDisplayValue("Je suis");
+  });
+
+  it("names the limit for a text of 2,001 characters", async () => {
+    await renderCall();
+    await pressControl("Type");
+
+    fireEvent.changeText(screen.getByLabelText("Your reply"), "a".repeat(2_001));
+
+    expect(screen.getByText("Keep it to 2,000 characters.")).toBeOnTheScreen();
+  });
+});
+
+describe("Say it like this", () => {
+  it("opens after 6 s of silence", async () => {
+    await renderLearnerTurn();
+    await advanceTime(5_900);
+    expect(screen.queryByText(HINT)).toBeNull();
+
+    await advanceTime(100);
+
+    expect(screen.getByText(HINT)).toBeOnTheScreen();
+  });
+
+  it("counts the 6 s from the end of the learner's speech", async () => {
+    const { session } = await renderLearnerTurn();
+    await advanceTime(3_000);
+    await receiveEvent(session, { type: "voice_activity", isSpeaking: true });
+    await receiveEvent(session, { type: "voice_activity", isSpeaking: false });
+
+    await advanceTime(5_000);
+
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
+
+  it("does not open while muted", async () => {
+    await renderLearnerTurn();
+    await pressControl("Mute", "switch");
+
+    await advanceTime(7_000);
+
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
+});
+
+describe("practice with a screen reader", () => {
+  const NEAR_MISS: PracticeResult = {
+    score: 82,
+    hasSpeech: true,
+    wordResults: HINT.split(" ").map((word) => ({ word, isMatch: word !== "bien." })),
+  };
+
+  async function recordAttempt(durationMs: number): Promise<void> {
+    await pressControl("Say it like this");
+    fireEvent(screen.getByLabelText("Hold to practice"), "accessibilityAction");
+    await advanceTime(durationMs);
+    fireEvent(screen.getByLabelText("Release to finish"), "accessibilityAction");
+    await advanceTime(10);
+  }
+
+  it("shows the score and the missed word", async () => {
+    await renderLearnerTurn({ routes: { "POST /practice-attempts": NEAR_MISS } });
+
+    await recordAttempt(1_000);
+
+    expect(screen.getByLabelText("Match score 82 out of 100")).toBeOnTheScreen();
+    expect(screen.getByText("So close! Listen again to bien.")).toBeOnTheScreen();
+  });
+
+  it("uploads the attempt instead of sending it to the tutor", async () => {
+    const { api, session } = await renderLearnerTurn({ routes: { "POST /practice-attempts": NEAR_MISS } });
+
+    await recordAttempt(1_000);
+
+    expect(session.audioFrameCount).toBe(0);
+    expect(api.getRequests("POST /practice-attempts")).toMatchObject([
+      { body: { callId: CALL_ID, targetPhrase: HINT, audioKey: RECORDING_KEY } },
+    ]);
+  });
+
+  it("says that a silent attempt was not heard", async () => {
+    await renderLearnerTurn({ routes: { "POST /practice-attempts": { ...NEAR_MISS, score: 0, hasSpeech: false } } });
+
+    await recordAttempt(1_000);
+
+    expect(screen.getByText(/We didn’t hear anything/)).toBeOnTheScreen();
+  });
+
+  it("does not score a tap", async () => {
+    await renderLearnerTurn();
+
+    await recordAttempt(100);
+
+    expect(screen.getByText("Keep holding the button while you speak.")).toBeOnTheScreen();
+  });
+
+  it("reports a failed scoring request", async () => {
+    await renderLearnerTurn({ routes: { "POST /practice-attempts": createErrorResponse(503, "ai_unavailable") } });
+
+    await recordAttempt(1_000);
+
+    expect(screen.getByText(/isn’t answering right now/)).toBeOnTheScreen();
+  });
+});
+
+describe("rendering", () => {
+  const onCommit = jest.fn();
+
+  function CommitCounter({ children }: { children: ReactNode }): ReactElement {
+    return (
+      <Profiler id="call" onRender={onCommit}>
+        {children}
+      </Profiler>
+    );
+  }
+
+  it.each([
+    ["mouth", renderCall],
+    ["microphone", renderLearnerTurn],
+  ])("renders nothing for %s frames", async (_source, renderPhase) => {
+    await renderPhase({ wrapper: CommitCounter });
+    await advanceTime(300);
+    onCommit.mockClear();
+
+    await advanceTime(600);
+
+    expect(onCommit).not.toHaveBeenCalled();
+  });
+
+  it("renders only the timer when a second passes", async () => {
+    await renderLearnerTurn();
+    await advanceTime(10);
+    const previousProps = new Set(screen.getAllByText(/./).map((text) => text.props));
+
+    await advanceTime(1_000);
+
+    const renderedTexts = screen.getAllByText(/./).filter((text) => !previousProps.has(text.props));
+    expect(renderedTexts.map((text) => text.props.children)).toEqual(["REC", "00:03"]);
+  });
+});
