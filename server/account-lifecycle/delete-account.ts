@@ -1,0 +1,27 @@
+import { deleteCodesOfEmail } from "@/server/auth/email-code-queries";
+import { revokeUserTokens } from "@/server/auth/tokens";
+import { endOpenCall } from "@/server/call-session/end-call";
+import type { Dependencies } from "@/server/dependencies";
+import { releaseStoreSubscriptions } from "@/server/entitlements/queries";
+import { deleteRateLimitCounters } from "@/server/http/rate-limiter";
+import { deletePushTokens } from "@/server/push/queries";
+import { lockUser, updateUser } from "@/server/users/queries";
+
+import { enqueuePurge } from "./purge-user";
+
+/** Ends the user's access at once, and frees their email and subscriptions for a new account. A job removes the data. */
+export function deleteAccount({ db, clock }: Dependencies<"db" | "clock">, userId: string): Promise<void> {
+  return db.transaction(async (transaction) => {
+    const { authSubject: email } = await lockUser(transaction, userId);
+    await endOpenCall({ db: transaction, clock }, userId);
+    await revokeUserTokens(transaction, userId);
+    await deletePushTokens(transaction, userId);
+    await releaseStoreSubscriptions(transaction, userId);
+    if (email !== null) {
+      await deleteCodesOfEmail(transaction, email);
+      await deleteRateLimitCounters(transaction, email);
+    }
+    await updateUser(transaction, userId, { authSubject: null, deletedAt: clock.now() });
+    await enqueuePurge(transaction, userId);
+  });
+}

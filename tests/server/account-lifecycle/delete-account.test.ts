@@ -1,0 +1,163 @@
+import { sql } from "drizzle-orm";
+import { describe, expect, vi } from "vitest";
+
+import { findOpenCall } from "@/server/calls/queries";
+import { deleteRateLimitCounters } from "@/server/http/rate-limiter";
+import { MINUTE_MS } from "@/shared/durations";
+import { it } from "@/tests/server/fixtures";
+import { requestCode, signInWithEmail } from "@/tests/support/email-codes";
+import { insertActiveCall, insertFinishedCall } from "@/tests/support/test-calls";
+import type { TestServer } from "@/tests/support/test-server";
+import { createGuest, createSubscriber, type TestUser } from "@/tests/support/test-users";
+import { waitUntil } from "@/tests/support/wait-until";
+
+import { countRowsByTable, insertUserData, listMediaFiles, listTables } from "./user-data";
+
+const EMAIL = "maya@example.com";
+
+async function createUserWithData(server: TestServer, email = EMAIL): Promise<TestUser> {
+  const user = await createSubscriber(server, { authSubject: email });
+  await insertUserData(server, user.id);
+  await requestCode(server, email);
+  // The counter of an IP address belongs to no account.
+  await deleteRateLimitCounters(server.db, "127.0.0.1");
+  return user;
+}
+
+/** Makes every purge fail until the returned function is called. */
+function blockPurges(server: TestServer): () => void {
+  const deleteFile = vi.spyOn(server.mediaStore, "deleteFile").mockRejectedValue(new Error("The disk is unavailable"));
+  return () => deleteFile.mockRestore();
+}
+
+describe("the test user", () => {
+  it("has a row in every table that can hold user data", async ({ server }) => {
+    await createUserWithData(server);
+
+    expect(await listTables(server, "empty")).toEqual(["push_throttles"]);
+  });
+});
+
+describe("DELETE /me, before the purge", () => {
+  it("revokes the token of every device", async ({ server }) => {
+    const phone = await createUserWithData(server);
+    await server.clock.advanceTime(MINUTE_MS);
+    const tablet = await signInWithEmail(server, EMAIL);
+    blockPurges(server);
+
+    await phone.api.delete("/me");
+
+    expect([(await phone.api.get("/calls")).status, (await tablet.api.get("/calls")).status]).toEqual([401, 401]);
+  });
+
+  it("ends an active call", async ({ server }) => {
+    const user = await createUserWithData(server);
+    await insertActiveCall(server, user.id);
+    blockPurges(server);
+
+    await user.api.delete("/me");
+
+    expect(await findOpenCall(server.db, user.id)).toBeUndefined();
+  });
+
+  it("stops scheduled rings", async ({ server }) => {
+    const user = await createUserWithData(server);
+    await user.api
+      .put("/schedule")
+      .send({ slots: [{ weekday: 3, localTime: "10:01", enabled: true }] })
+      .expect(200);
+    blockPurges(server);
+    await user.api.delete("/me");
+
+    await server.clock.advanceTime(MINUTE_MS);
+    await server.runPendingJobs();
+
+    expect(await findOpenCall(server.db, user.id)).toBeUndefined();
+  });
+
+  it("lets the email sign up again as a new user", async ({ server }) => {
+    const user = await createUserWithData(server);
+    blockPurges(server);
+    await user.api.delete("/me");
+
+    const newUser = await signInWithEmail(server, EMAIL);
+
+    expect((await newUser.api.get("/me")).body).toMatchObject({ goal: null, entitlement: { plan: "none" } });
+  });
+});
+
+describe("the purge", () => {
+  it("leaves no row or file", async ({ server }) => {
+    const user = await createUserWithData(server);
+
+    await user.api.delete("/me");
+    await server.runPendingJobs();
+
+    expect(await listTables(server, "populated")).toEqual([]);
+    expect(await listMediaFiles(server)).toEqual([]);
+  });
+
+  it("removes a guest who has not completed onboarding", async ({ server }) => {
+    const guest = await createGuest(server);
+
+    await guest.api.delete("/me");
+    await server.runPendingJobs();
+
+    expect(await listTables(server, "populated")).toEqual([]);
+  });
+
+  it("keeps the rows and files of another user", async ({ server }) => {
+    await createUserWithData(server, "lea@example.com");
+    const expected = [await countRowsByTable(server), await listMediaFiles(server)];
+    const user = await createUserWithData(server);
+
+    await user.api.delete("/me");
+    await server.runPendingJobs();
+
+    expect([await countRowsByTable(server), await listMediaFiles(server)]).toEqual(expected);
+  });
+
+  it("removes the user's permanently failed jobs", async ({ server }) => {
+    server.aiControls.failingStage = "chat";
+    const user = await createUserWithData(server);
+    expect(await server.db.$count(sql`graphile_worker.jobs`)).toBeGreaterThan(0);
+
+    await user.api.delete("/me");
+    await server.runPendingJobs();
+
+    expect(await server.db.$count(sql`graphile_worker.jobs`)).toBe(0);
+  });
+
+  it("is not undone by a summary job that finishes after it", async ({ server }) => {
+    const user = await createUserWithData(server);
+    const { streamCompletion } = server.chatModel;
+    const chatRequest = vi.spyOn(server.chatModel, "streamCompletion").mockImplementation(async function* (
+      ...parameters
+    ) {
+      await waitUntil(async () => (await countRowsByTable(server)).users === 0, "the user is purged");
+      yield* streamCompletion(...parameters);
+    });
+    await insertFinishedCall(server, user.id);
+    await waitUntil(() => chatRequest.mock.calls.length > 0, "the summary job calls the chat model");
+
+    await user.api.delete("/me");
+    await server.runPendingJobs();
+
+    expect(await listTables(server, "populated")).toEqual([]);
+    expect(await server.db.$count(sql`graphile_worker.jobs`)).toBe(0);
+    expect(await listMediaFiles(server)).toEqual([]);
+  });
+
+  it("is restarted by the minute tick after it has failed", async ({ server }) => {
+    const user = await createUserWithData(server);
+    const unblockPurges = blockPurges(server);
+    await user.api.delete("/me");
+    await server.runPendingJobs();
+    unblockPurges();
+
+    await server.clock.advanceTime(MINUTE_MS);
+    await server.runPendingJobs();
+
+    expect(await listTables(server, "populated")).toEqual([]);
+  });
+});

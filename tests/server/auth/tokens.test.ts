@@ -1,0 +1,49 @@
+import { describe, expect } from "vitest";
+
+import { pushTokens } from "@/server/db/schema/push";
+import { DAY_MS } from "@/shared/durations";
+import { it } from "@/tests/server/fixtures";
+import { signInWithEmail } from "@/tests/support/email-codes";
+
+describe("a token", () => {
+  it("expires after 90 days unused", async ({ server, learner }) => {
+    await server.clock.advanceTime(90 * DAY_MS);
+
+    expect((await learner.api.get("/me")).status).toBe(401);
+  });
+
+  it("stays valid while it is used", async ({ server, learner }) => {
+    await server.clock.advanceTime(89 * DAY_MS);
+    await learner.api.get("/me");
+    await server.clock.advanceTime(89 * DAY_MS);
+
+    expect((await learner.api.get("/me")).status).toBe(200);
+  });
+
+  it("is revoked when its guest signs in", async ({ server, learner }) => {
+    await signInWithEmail(server, "maya@example.com", learner);
+
+    expect((await learner.api.get("/me")).status).toBe(401);
+  });
+});
+
+describe("POST /auth/sign-out", () => {
+  it("revokes only the token of the request", async ({ server }) => {
+    const phone = await signInWithEmail(server, "maya@example.com");
+    const tablet = await signInWithEmail(server, "maya@example.com");
+
+    await phone.api.post("/auth/sign-out");
+
+    expect([(await phone.api.get("/me")).status, (await tablet.api.get("/me")).status]).toEqual([401, 200]);
+  });
+
+  it("deletes the push token", async ({ server, subscriber }) => {
+    await server.db
+      .insert(pushTokens)
+      .values({ userId: subscriber.id, pushToken: "ExponentPushToken[a]", platform: "ios" });
+
+    await subscriber.api.post("/auth/sign-out");
+
+    expect(await server.db.select().from(pushTokens)).toEqual([]);
+  });
+});
