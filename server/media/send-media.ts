@@ -18,7 +18,7 @@ export async function sendMedia(
     response.status(416).set("Content-Range", `bytes */${file.sizeBytes}`).end();
     return;
   }
-  const range = Array.isArray(ranges) ? ranges[0] : undefined;
+  const range = Array.isArray(ranges) && ranges.type === "bytes" ? ranges[0] : undefined;
   const stream = await mediaStore.openReadStream(file.key, range);
   if (range) {
     response.status(206).set("Content-Range", `bytes ${range.start}-${range.end}/${file.sizeBytes}`);

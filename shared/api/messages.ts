@@ -52,12 +52,17 @@ export type MessageResponse = z.infer<typeof messageResponseSchema>;
 export const messagePageSchema = z.object({ messages: z.array(messageSchema), nextCursor: z.string().nullable() });
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
+export const REPLY_HEARTBEAT_INTERVAL_MS = 5_000;
+
+const replyTextSchema = z.object({ fr: z.string(), en: z.string() });
+export type ReplyText = z.infer<typeof replyTextSchema>;
+
 /** The data of a server-sent event of `POST /messages/:id/reply`. The stream ends with `done` or `error`. */
 export const replyEventSchema = z.discriminatedUnion("type", [
   /** The learner's voice note, with its transcript. */
   z.object({ type: z.literal("transcript"), message: messageSchema }),
   /** The whole reply so far, so a repeated or missed event does no harm. */
-  z.object({ type: z.literal("text"), fr: z.string(), en: z.string() }),
+  replyTextSchema.extend({ type: z.literal("text") }),
   /** The learner's message with its fix, and the stored reply. */
   z.object({ type: z.literal("done"), message: messageSchema, reply: messageSchema }),
   z.object({ type: z.literal("error"), code: errorCodeSchema }),

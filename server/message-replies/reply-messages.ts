@@ -1,0 +1,52 @@
+import type { ChatMessage } from "@/server/ai/chat-model";
+import type { MessageRow } from "@/server/db/schema/messages";
+import type { Dependencies } from "@/server/dependencies";
+import { listRecentMessages } from "@/server/messages/queries";
+import { loadTutorContext } from "@/server/tutor-context/load-tutor-context";
+import { buildTutorMessages } from "@/server/tutor-context/tutor-prompt";
+
+import { INSTRUCTIONS_BY_MEDIA_KIND, LABEL_BY_MEDIA_KIND, TEXTING_INSTRUCTIONS } from "./prompts";
+
+const HISTORY_MESSAGE_COUNT = 24;
+/** The latest photo stays attached for this many messages, so that the learner can ask more about it. */
+const PHOTO_CONTEXT_MESSAGE_COUNT = 5;
+
+function convertToChatMessage({ sender, mediaKind, text }: MessageRow): ChatMessage {
+  return sender === "tutor"
+    ? { role: "assistant", text: text ?? "" }
+    : { role: "user", text: `${LABEL_BY_MEDIA_KIND[mediaKind]} ${text ?? ""}`.trim() };
+}
+
+/** Returns the thread up to `message`. Later messages are still awaiting their own replies, and are left out. */
+async function loadConversation(
+  { db, mediaStore }: Dependencies<"db" | "mediaStore">,
+  message: MessageRow,
+): Promise<ChatMessage[]> {
+  const recentRows = await listRecentMessages(db, message.userId, HISTORY_MESSAGE_COUNT);
+  const rows = [...recentRows.filter((row) => !row.isAwaitingReply), message];
+  const photoRow = rows.slice(-PHOTO_CONTEXT_MESSAGE_COUNT).findLast((row) => row.mediaKind === "photo");
+  const jpegImage = photoRow?.mediaKey ? await mediaStore.readFile(photoRow.mediaKey) : undefined;
+  return rows.map((row) =>
+    row === photoRow ? { ...convertToChatMessage(row), jpegImage } : convertToChatMessage(row),
+  );
+}
+
+/** Returns the chat messages that request the reply to `message`. */
+export async function loadReplyMessages(
+  dependencies: Dependencies<"db" | "clock" | "mediaStore">,
+  message: MessageRow,
+): Promise<ChatMessage[]> {
+  const [{ tutor, learnerData }, conversation] = await Promise.all([
+    loadTutorContext(dependencies, message.userId),
+    loadConversation(dependencies, message),
+  ]);
+  return buildTutorMessages(
+    // `conversation` already holds the recent messages.
+    { tutor, learnerData: { ...learnerData, recentMessages: [] } },
+    {
+      instructions: TEXTING_INSTRUCTIONS,
+      conversation,
+      turnInstructions: INSTRUCTIONS_BY_MEDIA_KIND[message.mediaKind],
+    },
+  );
+}
