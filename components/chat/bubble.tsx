@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/use-theme";
 /** The share of the thread's width that a bubble's container may take. */
 export const MAX_BUBBLE_WIDTH = "78%";
 
-const TAIL_RADIUS = 6;
+export const TAIL_RADIUS = 6;
 
 /** Text in a learner's bubble takes the colour `textOnFill`. */
 export function Bubble({ isLearner, style, ...viewProps }: ViewProps & { isLearner: boolean }): ReactElement {

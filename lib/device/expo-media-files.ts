@@ -5,6 +5,8 @@ import { shareAsync } from "expo-sharing";
 
 import type { MediaFiles } from "@/lib/services/media-files";
 
+import { downscalePhoto, pickPhoto, recoverPickedPhoto } from "./expo-photos";
+
 export function createExpoMediaFiles(): MediaFiles {
   const temporaryDirectory = new Directory(Paths.cache, "media");
   const persistentDirectory = new Directory(Paths.document, "media");
@@ -30,8 +32,12 @@ export function createExpoMediaFiles(): MediaFiles {
       const source = new File(uri);
       const destination = createFileIn(persistentDirectory, `${randomUUID()}${source.extension}`);
       await source.move(destination);
-      return destination.uri;
+      return destination.name;
     },
+    getPersistedUri: (fileName) => new File(persistentDirectory, fileName).uri,
+    pickPhoto,
+    recoverPickedPhoto,
+    downscalePhoto,
     openFile: async (uri) => new File(uri),
     deleteFile: (uri) => deleteIfExists(new File(uri)),
     async deleteAllFiles() {

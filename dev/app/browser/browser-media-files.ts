@@ -1,3 +1,4 @@
+import { downscalePhoto, pickPhoto, recoverPickedPhoto } from "@/lib/device/expo-photos";
 import type { MediaFiles } from "@/lib/services/media-files";
 
 async function openFile(uri: string): Promise<Blob> {
@@ -13,11 +14,15 @@ function readAsDataUrl(blob: Blob): Promise<string> {
   });
 }
 
-/** A temporary file is an object URL. A persistent file is a data URL, which is stored wherever its URI is. */
+/** A temporary file is an object URL. A persistent file is a data URL, which is also its id. */
 export function createBrowserMediaFiles(): MediaFiles {
   return {
     writeTemporaryFile: (bytes) => URL.createObjectURL(new Blob([bytes])),
     persistFile: async (uri) => readAsDataUrl(await openFile(uri)),
+    getPersistedUri: (dataUrl) => dataUrl,
+    pickPhoto,
+    recoverPickedPhoto,
+    downscalePhoto,
     openFile,
     deleteFile: (uri) => URL.revokeObjectURL(uri),
     deleteAllFiles: async () => {},

@@ -27,10 +27,21 @@ export function createFakeTokenStore(initialToken: string | null): TokenStore {
   };
 }
 
-function createFakeMediaFiles(): MediaFiles {
+export function createFakeMediaFiles(): MediaFiles {
   return {
     writeTemporaryFile: jest.fn((_bytes, extension) => `file:///cache/temporary.${extension}`),
-    persistFile: jest.fn(async (uri) => uri.replace("/cache/", "/documents/")),
+    persistFile: jest.fn(async (uri) => uri.replace("file:///cache/", "")),
+    getPersistedUri: (fileId) => `file:///documents/${fileId}`,
+    pickPhoto: jest.fn(async () => ({
+      status: "picked" as const,
+      photo: { uri: "file:///cache/picked.heic", mimeType: "image/heic" },
+    })),
+    recoverPickedPhoto: jest.fn(async () => ({ status: "canceled" as const })),
+    downscalePhoto: jest.fn(async (_uri, format) => ({
+      uri: `file:///cache/photo.${format}`,
+      widthPx: 1_600,
+      heightPx: 1_200,
+    })),
     openFile: jest.fn(async () => new Blob(["file content"])),
     deleteFile: jest.fn(),
     deleteAllFiles: jest.fn(async () => {}),

@@ -1,0 +1,29 @@
+import type { ApiClient } from "@/lib/api/api-client";
+import { describeError } from "@/lib/api/describe-error";
+import { hasErrorCode, NetworkError, ServerError } from "@/lib/api/request-errors";
+import type { AppRuntime } from "@/lib/app-runtime";
+import { type Message, messageResponseSchema, type SendMessageRequest } from "@/shared/api/messages";
+
+import type { LocalMedia, OutboxEntry, SendFailure } from "./outbox-entry";
+
+export async function uploadLocalMedia(
+  { api, mediaFiles }: Pick<AppRuntime, "api" | "mediaFiles">,
+  { fileId }: LocalMedia,
+): Promise<string> {
+  return api.uploadMedia(await mediaFiles.openFile(mediaFiles.getPersistedUri(fileId)));
+}
+
+export async function postMessage(api: ApiClient, { id, text, mediaKey, media }: OutboxEntry): Promise<Message> {
+  const waveform = media?.attachment.kind === "voice" ? media.attachment.waveform : undefined;
+  const body: SendMessageRequest = { id, text, mediaKey, waveform };
+  return (await api.requestJson("POST", "/messages", messageResponseSchema, { body })).message;
+}
+
+/** Returns null if `entry` stays `sending`, to be sent when the app is online or signed in again. */
+export function convertToFailure(error: unknown, entry: OutboxEntry): SendFailure | null {
+  const isUpload = entry.media !== null && entry.mediaKey === null;
+  if (hasErrorCode(error, "unauthorized") || (error instanceof NetworkError && !isUpload)) {
+    return null;
+  }
+  return error instanceof ServerError && error.status < 500 ? { code: error.code, reason: describeError(error) } : {};
+}

@@ -1,0 +1,80 @@
+import { formatDate, formatTime } from "@/lib/format";
+import type { Attachment, Message } from "@/shared/api/messages";
+import { DAY_MS } from "@/shared/durations";
+
+import type { OutboxEntry } from "../outbox/outbox-entry";
+
+/** A file on the server, or on this phone until its message is sent. */
+export type MessageMedia = { attachment: Attachment } & ({ mediaKey: string } | { fileId: string });
+
+/** A sent or unsent message. Both have one shape, so that a bubble stays mounted when its message is confirmed. */
+export type LearnerItem = Pick<Message, "id" | "text" | "fix" | "createdAt"> &
+  Pick<OutboxEntry, "failure"> & {
+    type: "learner";
+    media: MessageMedia | null;
+    /** Null for a sent message other than the latest. */
+    status: "sending" | "sent" | "failed" | null;
+  };
+
+export type TutorItem = Pick<Message, "id" | "createdAt"> & {
+  type: "tutor";
+  fr: string;
+  en: string;
+  media: MessageMedia | null;
+};
+
+type MessageItem = LearnerItem | TutorItem;
+type MarkerItem = { type: "day_separator" | "pending_reply"; id: string; createdAt: string };
+export type ThreadItem = MessageItem | MarkerItem;
+
+function convertMessage(
+  { id, sender, text, translation, fix, attachment, mediaKey, createdAt }: Message,
+  lastSentId: string | undefined,
+): MessageItem {
+  const media = attachment && mediaKey ? { attachment, mediaKey } : null;
+  return sender === "tutor"
+    ? { type: "tutor", id, fr: text ?? "", en: translation ?? "", media, createdAt }
+    : { type: "learner", id, text, fix, media, createdAt, failure: null, status: id === lastSentId ? "sent" : null };
+}
+
+function convertEntry({ id, text, media, failure, createdAt }: OutboxEntry): LearnerItem {
+  return { type: "learner", id, text, fix: null, media, createdAt, failure, status: failure ? "failed" : "sending" };
+}
+
+/** The number of days from 1970 to the date of `timestamp` in the device's time zone. */
+function getDayNumber(timestamp: string | Date): number {
+  const numericDate = formatDate(timestamp, { year: "numeric", month: "2-digit", day: "2-digit" });
+  const [month, day, year] = numericDate.split("/");
+  return Date.parse(`${year}-${month}-${day}`) / DAY_MS;
+}
+
+function insertDaySeparators(items: ThreadItem[]): ThreadItem[] {
+  const dayNumbers = items.map((item) => getDayNumber(item.createdAt));
+  return items.flatMap((item, index) =>
+    dayNumbers[index] === dayNumbers[index - 1]
+      ? [item]
+      : [{ type: "day_separator", id: `day-${item.id}`, createdAt: item.createdAt }, item],
+  );
+}
+
+/** Returns the rows of the thread: the sent messages, the reply in progress, then the unsent messages. */
+export function buildThreadItems(messages: Message[], unsentEntries: OutboxEntry[]): ThreadItem[] {
+  const lastMessage = messages.at(-1);
+  const lastSentId = messages.findLast((message) => message.sender === "user")?.id;
+  const items: ThreadItem[] = messages.map((message) => convertMessage(message, lastSentId));
+  if (lastMessage && messages.some((message) => message.isAwaitingReply)) {
+    items.push({ type: "pending_reply", id: "pending-reply", createdAt: lastMessage.createdAt });
+  }
+  // After a lost response, a message is in both the thread and the outbox.
+  const unconfirmedEntries = unsentEntries.filter((entry) => !messages.some(({ id }) => id === entry.id));
+  return insertDaySeparators([...items, ...unconfirmedEntries.map(convertEntry)]);
+}
+
+/** "Today, 9:32 AM", "Yesterday, 9:32 AM", "Monday, 9:32 AM" or "Jan 4, 2027, 9:32 AM" */
+export function formatDaySeparator(timestamp: string, now: Date): string {
+  const ageDays = getDayNumber(now) - getDayNumber(timestamp);
+  const options: Intl.DateTimeFormatOptions =
+    ageDays < 7 ? { weekday: "long" } : { month: "short", day: "numeric", year: "numeric" };
+  const day = ["Today", "Yesterday"][ageDays] ?? formatDate(timestamp, options);
+  return `${day}, ${formatTime(timestamp)}`;
+}

@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ReportSheet } from "@/app/reports/report-sheet";
+import { SCREEN_MARGIN } from "@/constants/theme";
+
+import { useOutbox } from "../outbox/use-outbox";
+import { useThread } from "../use-thread";
+import { DaySeparator } from "./day-separator";
+import { LearnerMessage } from "./learner-message";
+import { OlderMessagesStatus } from "./older-messages-status";
+import { PendingReply } from "./pending-reply";
+import type { ThreadItem } from "./thread-items";
+import { TutorMessage } from "./tutor-message";
+import { useReplySpeech } from "./use-reply-speech";
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
+  const { store } = useOutbox();
+  const { hasNextPage, isFetchingNextPage, fetchNextPage } = useThread();
+  const speech = useReplySpeech(items.findLast((item) => item.type === "tutor")?.id);
+  const [reportedId, setReportedId] = useState<string>();
+  const listRef = useRef<FlashListRef<ThreadItem>>(null);
+  // Sending scrolls to the new message from anywhere in the history.
+  useEffect(
+    () =>
+      store.subscribe((entries, previousEntries) => {
+        if (entries.length > previousEntries.length) {
+          requestAnimationFrame(() => listRef.current?.scrollToEnd());
+        }
+      }),
+    [store],
+  );
+
+  function renderRow(item: ThreadItem): ReactElement {
+    switch (item.type) {
+      case "day_separator":
+        return <DaySeparator timestamp={item.createdAt} />;
+      case "learner":
+        return <LearnerMessage item={item} />;
+      case "tutor":
+        return <TutorMessage item={item} speech={speech} onReport={() => setReportedId(item.id)} />;
+      case "pending_reply":
+        return <PendingReply />;
+    }
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={() => hasNextPage && !isFetchingNextPage && fetchNextPage()}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={OlderMessagesStatus}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+      {reportedId && <ReportSheet target={{ messageId: reportedId }} onClose={() => setReportedId(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 6 },
+  row: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+});
