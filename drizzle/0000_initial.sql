@@ -311,6 +311,7 @@ CREATE INDEX "practice_attempts_call_index" ON "practice_attempts" USING btree (
 CREATE INDEX "practice_attempts_audio_index" ON "practice_attempts" USING btree ("audio_key");--> statement-breakpoint
 CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "push_tickets_sent_index" ON "push_tickets" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "rate_limits_key_prefix_index" ON "rate_limits" USING btree ("key" varchar_pattern_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_user_target_unique" ON "reports" USING btree ("user_id","target");--> statement-breakpoint
 CREATE INDEX "queued_rings_due_index" ON "queued_rings" USING btree ("due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "schedule_slots_user_time_unique" ON "schedule_slots" USING btree ("user_id","weekday","local_time");--> statement-breakpoint
