@@ -1,12 +1,72 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { Screen } from "@/components/screen";
+import { AppText } from "@/components/app-text";
+import { Banner } from "@/components/banner";
+import { Button } from "@/components/button";
+import { IconButton } from "@/components/icon-button";
+import { OfflineBanner } from "@/components/offline-banner";
+import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { SectionHeader } from "@/components/section-header";
+import { useLearner } from "@/hooks/use-learner";
+import { countReachedMilestones, MAX_STARS, MILESTONE_COUNT } from "@/shared/goal-progress";
+
+import { GoalCard } from "./goal-card";
+import { MilestoneList } from "./milestone-list";
+import { ReasonSheet } from "./reason-sheet";
 
 export function GoalScreen(): ReactElement {
+  const { goal, tutor } = useLearner();
+  const [openSheet, setOpenSheet] = useState<"rewording" | "new_goal" | null>(null);
+  // The draft is kept here, so that closing the sheet does not lose it.
+  const [draftReason, setDraftReason] = useState<string | null>(null);
+  const isComplete = goal.stars === MAX_STARS;
+  const isNewGoal = openSheet === "new_goal";
+
+  function handleSaved(): void {
+    setOpenSheet(null);
+    setDraftReason(null);
+  }
+
+  const editButton = (
+    <IconButton icon="edit" tone="brand" label="Edit goal" onPress={() => setOpenSheet("rewording")} />
+  );
   return (
     <Screen>
-      <ScreenHeader title="Goal" />
+      <ScreenHeader title="Goal" action={!isComplete && editButton} />
+      <ScreenContent>
+        <OfflineBanner />
+        <GoalCard />
+        {goal.hasPendingMilestones && !isComplete && (
+          <Banner
+            tone="brand"
+            icon="auto-awesome"
+            title={`${tutor.name} is writing your milestones`}
+            description="These general ones will change in a moment."
+          />
+        )}
+        <SectionHeader title="Milestones" detail={`${countReachedMilestones(goal.points)} of ${MILESTONE_COUNT}`} />
+        <MilestoneList goal={goal} />
+        {!isComplete && (
+          <AppText variant="caption" color="textSecondary" isCentered>
+            Every call earns points, and fixes earn extra.
+          </AppText>
+        )}
+      </ScreenContent>
+      {isComplete && (
+        <ScreenFooter>
+          <Button variant="main" icon="flag" label="Set a new goal" onPress={() => setOpenSheet("new_goal")} />
+        </ScreenFooter>
+      )}
+      {openSheet && (
+        <ReasonSheet
+          isNewGoal={isNewGoal}
+          reason={draftReason ?? (isNewGoal ? "" : goal.reason)}
+          onChangeReason={setDraftReason}
+          onSaved={handleSaved}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,112 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 
-import { Screen } from "@/components/screen";
+import { EmptyState } from "@/components/empty-state";
+import { IconButton } from "@/components/icon-button";
+import { OfflineBanner } from "@/components/offline-banner";
+import { QueryFallback } from "@/components/query-fallback";
+import { Screen, ScreenContent } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { Skeleton } from "@/components/skeleton";
+import { TextField } from "@/components/text-field";
+import { SCREEN_MARGIN } from "@/constants/theme";
+import { useLearner } from "@/hooks/use-learner";
+import { useStartCall } from "@/hooks/use-start-call";
+import { MAX_SEARCH_LENGTH, type Phrase } from "@/shared/api/phrases";
+
+import { PhraseList } from "./phrase-list";
+import { usePhrasebook } from "./phrase-queries";
+import { PhraseSheet } from "./phrase-sheet";
+
+function NoPhrases(): ReactElement {
+  const { isCallDisabled, startCall } = useStartCall();
+  return (
+    <EmptyState
+      art="menu-book"
+      title="No phrases yet"
+      description="Fixes, whiteboard notes and the phrases you practice in calls are saved here."
+      action={{ label: "Call now", icon: "call", onPress: startCall, isDisabled: isCallDisabled }}
+    />
+  );
+}
+
+/** The wrapper keeps the message at the top, clear of the keyboard. */
+function NoMatches(): ReactElement {
+  const { tutor } = useLearner();
+  return (
+    <View>
+      <EmptyState
+        art="search-off"
+        title="No matches"
+        description={`Try another word, or ask ${tutor.name} “How do I say…?” in your next call.`}
+      />
+    </View>
+  );
+}
 
 export function PhrasebookScreen(): ReactElement {
+  /** Null while the search field is closed. */
+  const [search, setSearch] = useState<string | null>(null);
+  const [selectedPhrase, setSelectedPhrase] = useState<Phrase | null>(null);
+  const query = usePhrasebook(search ?? "");
+  const phrasebook = query.data;
+  const hasPhrases = Boolean(phrasebook?.phrases.length);
+  const isSearchResult = Boolean(search?.trim());
+
+  function selectPhrase(phrase: Phrase): void {
+    Keyboard.dismiss();
+    setSelectedPhrase(phrase);
+  }
+
+  const searchButton =
+    search === null ? (
+      hasPhrases && <IconButton icon="search" label="Search" onPress={() => setSearch("")} />
+    ) : (
+      <IconButton icon="close" label="Close search" onPress={() => setSearch(null)} />
+    );
+
   return (
     <Screen>
-      <ScreenHeader title="Phrasebook" />
+      <ScreenHeader title="Phrasebook" action={searchButton} />
+      {search !== null && (
+        <View style={styles.searchField}>
+          <TextField
+            label="Search phrases"
+            isLabelHidden
+            placeholder="Search in French or English"
+            value={search}
+            onChangeText={setSearch}
+            maxLength={MAX_SEARCH_LENGTH}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            autoFocus
+          />
+        </View>
+      )}
+      {phrasebook && hasPhrases && (
+        <PhraseList query={query} phrasebook={phrasebook} isSearchResult={isSearchResult} onSelect={selectPhrase} />
+      )}
+      {phrasebook && !hasPhrases && (
+        <ScreenContent>
+          <OfflineBanner />
+          {isSearchResult ? <NoMatches /> : <NoPhrases />}
+        </ScreenContent>
+      )}
+      {!phrasebook && (
+        <ScreenContent>
+          <QueryFallback query={query}>
+            {!isSearchResult && <Skeleton height={180} />}
+            <Skeleton height={16} width={120} />
+            <Skeleton height={288} />
+          </QueryFallback>
+        </ScreenContent>
+      )}
+      {selectedPhrase && <PhraseSheet phrase={selectedPhrase} onClose={() => setSelectedPhrase(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  searchField: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 4 },
+});
