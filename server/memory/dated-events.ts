@@ -4,7 +4,7 @@ import type { Database } from "@/server/db/database";
 import { type MemoryItemRow, memoryItems } from "@/server/db/schema/memory";
 import type { UserRow } from "@/server/db/schema/users";
 
-import { getLocalDate } from "./local-date";
+import { getLocalDate } from "@/server/local-time";
 
 const MAX_EVENTS_PER_LIST = 3;
 const REHEARSAL_WINDOW_DAYS = 14;

@@ -7,7 +7,7 @@ import type { Dependencies } from "@/server/dependencies";
 import { findUser, lockUser } from "@/server/users/queries";
 
 import { convertToKnownItem } from "./extraction-prompt";
-import { formatPromptDate, getLocalDate } from "./local-date";
+import { formatPromptDate, getLocalDate } from "@/server/local-time";
 import { buildMessageMemoryRequest, type MessageMemoryInput } from "./message-memory-prompt";
 import { getMemoryState, listMemoryItems, updateMemoryState } from "./queries";
 import { saveExtraction } from "./save-extraction";

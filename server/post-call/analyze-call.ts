@@ -4,7 +4,7 @@ import type { PhraseRow } from "@/server/db/schema/phrases";
 import type { UserRow } from "@/server/db/schema/users";
 import type { Dependencies } from "@/server/dependencies";
 import { convertToKnownItem, type KnownItem } from "@/server/memory/extraction-prompt";
-import { formatPromptDate, getLocalDate } from "@/server/memory/local-date";
+import { formatPromptDate, getLocalDate } from "@/server/local-time";
 import { listMemoryItems } from "@/server/memory/queries";
 import { isLearnerQuote } from "@/server/memory/transcript";
 import { type ValidItem, validateExtractedItems } from "@/server/memory/validate-extracted-items";
