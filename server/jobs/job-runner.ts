@@ -1,9 +1,12 @@
 import { Logger as WorkerLogger, run, type Runner } from "graphile-worker";
+import pRetry from "p-retry";
 import type { Pool } from "pg";
 
 import type { Logger } from "@/server/logger";
 
 import type { JobHandler } from "./job";
+
+const RESTART_BACKOFF = { retries: Infinity, minTimeout: 250, maxTimeout: 5_000 };
 
 type JobRunnerOptions = { pool: Pool; logger: Logger; handlers: JobHandler[]; concurrency: number };
 
@@ -19,13 +22,46 @@ function redactTaskErrors({ name, task }: JobHandler, logger: Logger): JobHandle
   };
 }
 
-export function startJobRunner({ pool, logger, handlers, concurrency }: JobRunnerOptions): Promise<Runner> {
+function startWorkers({ pool, logger, handlers, concurrency }: JobRunnerOptions): Promise<Runner> {
   return run({
     pgPool: pool,
     concurrency,
     noHandleSignals: true,
     parsedCronItems: [],
+    // Without batching, a job's result is written by a promise that nothing awaits: `stop()` can lose it, and a
+    // dropped connection becomes an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(handlers.map((handler) => [handler.name, redactTaskErrors(handler, logger)])),
     logger: new WorkerLogger(() => (level, message) => logger[level === "error" ? "warn" : "debug"](message)),
   });
+}
+
+/** Runs jobs until `stop()`, which waits for the running ones. */
+export async function startJobRunner(options: JobRunnerOptions): Promise<{ stop(): Promise<void> }> {
+  let isStopping = false;
+  let runnerPromise = startSupervisedWorkers();
+
+  function logFailure(error: unknown): void {
+    options.logger.error({ error }, "job runner failed");
+  }
+
+  async function startSupervisedWorkers(): Promise<Runner> {
+    const runner = await pRetry(() => startWorkers(options), { ...RESTART_BACKOFF, shouldRetry: () => !isStopping });
+    // graphile-worker stops itself when it cannot store a job's result, as when the database restarts.
+    void runner.promise.catch(logFailure).then(() => {
+      if (!isStopping) {
+        runnerPromise = startSupervisedWorkers();
+        runnerPromise.catch(logFailure);
+      }
+    });
+    return runner;
+  }
+
+  await runnerPromise;
+  return {
+    async stop() {
+      isStopping = true;
+      await runnerPromise.then((runner) => runner.stop()).catch(logFailure);
+    },
+  };
 }
