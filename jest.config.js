@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@shopify/flash-list",
-  "@quidone",
   "d3-",
   "internmap",
 ];

@@ -40,7 +40,7 @@ export function Banner({
     <Card role="alert" tone={tone} style={[styles.banner, style]}>
       <Icon name={icon} size={20} color={textColor} />
       <View style={styles.text}>
-        <AppText variant="rowLabel" color={textColor} style={styles.title}>
+        <AppText variant="rowLabel" color={tone === "neutral" ? "textPrimary" : textColor} style={styles.title}>
           {title}
         </AppText>
         {description !== undefined && (

@@ -3,14 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import type { TextVariant } from "@/constants/theme";
 import { useTint } from "@/hooks/use-theme";
-import { diffFix, type FixSegment } from "@/lib/diff-fix";
+import { adaptFixToText, diffFix, type FixSegment } from "@/lib/diff-fix";
 import type { Fix } from "@/shared/api/call-summary";
 import { findPhrase } from "@/shared/find-phrase";
 
 import { AppText, TextSpan } from "./app-text";
 import { Icon } from "./icon";
-
-const FINAL_PUNCTUATION = /[\s.,!?…]+$/;
 
 /** A screen reader cannot see the struck-out words, so a text that shows a fix takes this as its label. */
 export function describeFix({ said, better }: Fix): string {
@@ -38,10 +36,7 @@ export function InlineFix({ text, fix }: { text: string; fix: Fix | null | undef
   if (!fix || !range) {
     return <>{text}</>;
   }
-  const segments = diffFix({
-    said: text.slice(range.start, range.end),
-    better: fix.better.replace(FINAL_PUNCTUATION, ""),
-  });
+  const segments = diffFix(adaptFixToText(fix, text.slice(range.start, range.end)));
   return (
     <>
       {text.slice(0, range.start)}

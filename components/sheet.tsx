@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
@@ -30,6 +31,8 @@ type SheetProps = {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A modal would cover a screen that opens over its own, such as an incoming call.
+  const isScreenFocused = useIsFocused();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -48,7 +51,14 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   };
 
   return (
-    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isScreenFocused}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       {/* On Android a modal is outside the app's root view, so gestures need a root of their own. */}
       <GestureHandlerRootView>
         <FadeIn riseDistance={0} style={StyleSheet.absoluteFill}>

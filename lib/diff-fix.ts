@@ -15,3 +15,11 @@ export function diffFix({ said, better }: Fix): FixSegment[] {
     return { kind: added || removed ? changedKind : "unchanged", text: value.join(" ") };
   });
 }
+
+/** A fix can be written as a whole sentence. This removes the capital and final punctuation that `matchedText` lacks. */
+export function adaptFixToText({ said, better }: Fix, matchedText: string): Fix {
+  const isCapitalAdded =
+    said.charAt(0) !== matchedText.charAt(0) && said.charAt(0).toLowerCase() === matchedText.charAt(0);
+  const initial = isCapitalAdded ? better.charAt(0).toLowerCase() : better.charAt(0);
+  return { said: matchedText, better: initial + better.slice(1).replace(/[\s.,!?…]+$/, "") };
+}

@@ -50,6 +50,7 @@ function checkPlatform(platform: string, { bundle, assets }: z.infer<typeof plat
 }
 
 execFileSync("npx", ["expo", "export", "--source-maps", "--output-dir", OUTPUT_DIRECTORY], {
+  stdio: ["ignore", "ignore", "inherit"],
   env: { ...OFFLINE_EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: "https://api.example.com" },
 });
 const { fileMetadata } = metadataSchema.parse(readOutputJson("metadata.json"));

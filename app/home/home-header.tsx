@@ -20,7 +20,7 @@ export function HomeHeader({ isBeforeFirstCall }: { isBeforeFirstCall: boolean }
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" isFrench>
+        <AppText role="heading" variant="heading" isFrench numberOfLines={2}>
           {isBeforeFirstCall ? "Bienvenue" : selectGreeting(now)}, {user.displayName} !
         </AppText>
         <AppText variant="caption" color="textSecondary">

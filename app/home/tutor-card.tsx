@@ -17,8 +17,8 @@ import { FREE_CALL_LIMIT_SEC } from "@/shared/call-limits";
 
 import { NextCallLink } from "./next-call";
 
-const FRAME_WITH_BOARD = { cropTop: 98, style: { aspectRatio: 390 / 320 } };
-const CLOSE_UP_FRAME = { cropTop: 234, style: { aspectRatio: 390 / 202 } };
+const FRAME_WITH_BOARD = { cropTop: 98, style: { aspectRatio: 390 / 312 } };
+const CLOSE_UP_FRAME = { cropTop: 231, style: { aspectRatio: 390 / 202 } };
 
 function RoomLink({ hasBoard }: { hasBoard: boolean }): ReactElement {
   const navigation = useAppNavigation();

@@ -43,7 +43,7 @@ export function SummaryHeader({ call, summary, isAfterCall }: SummaryHeaderProps
           </AppText>
         </View>
         <View style={styles.tutor}>
-          <Character characterId={call.tutorPersonaId} width={164} expression={isCutShort ? "smiling" : "happy"} />
+          <Character characterId={call.tutorPersonaId} width={172} expression={isCutShort ? "smiling" : "happy"} />
         </View>
       </View>
       <StatisticsStrip
@@ -61,5 +61,5 @@ export function SummaryHeader({ call, summary, isAfterCall }: SummaryHeaderProps
 const styles = StyleSheet.create({
   hero: { flexDirection: "row", alignItems: "center" },
   text: { flex: 1, gap: 2, paddingLeft: 4, paddingVertical: 24 },
-  tutor: { alignSelf: "flex-end", alignItems: "center", width: 140, height: 164, overflow: "hidden" },
+  tutor: { alignSelf: "flex-end", alignItems: "center", width: 140, height: 172, marginRight: 6, overflow: "hidden" },
 });

@@ -10,7 +10,10 @@ export default async function servePreview(): Promise<(() => void) | undefined> 
   if (process.env.PREVIEW_URL) {
     return undefined;
   }
-  execFileSync("npm", ["run", "build:preview"], { env: OFFLINE_EXPO_ENVIRONMENT });
+  execFileSync("npm", ["run", "build:preview"], {
+    env: OFFLINE_EXPO_ENVIRONMENT,
+    stdio: ["ignore", "ignore", "inherit"],
+  });
   const server = express().use(express.static("dist/preview")).listen(0, "127.0.0.1");
   await once(server, "listening");
   process.env.PREVIEW_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
