@@ -1,6 +1,24 @@
-import type { Dependencies } from "@/server/dependencies";
+import { MISSED_CALLS_JOB } from "@/server/calls/ring-transitions";
 import type { Feature } from "@/server/feature";
+import { createJobHandler } from "@/server/jobs/job";
+import { checkPushReceipts } from "@/server/push/push-delivery";
 
-export function createRingingFeature(_dependencies: Dependencies): Feature {
-  return {};
+import { notifyMissedCalls } from "./missed-calls";
+import { ringDueSlots } from "./ring-queue";
+import { monitorRingTimeouts } from "./ring-timeouts";
+import { createRingingRouter, type RingingDependencies } from "./router";
+import { createTimerGroup } from "./timer-group";
+
+export function createRingingFeature(dependencies: RingingDependencies): Feature {
+  const timers = createTimerGroup(dependencies);
+  return {
+    router: createRingingRouter(dependencies, timers),
+    tickTasks: [
+      { name: "ring-due-slots", runTask: () => ringDueSlots(dependencies) },
+      { name: "check-push-receipts", runTask: () => checkPushReceipts(dependencies) },
+    ],
+    jobHandlers: [createJobHandler(MISSED_CALLS_JOB, ({ callIds }) => notifyMissedCalls(dependencies, callIds))],
+    start: () => monitorRingTimeouts(dependencies, timers),
+    stop: () => timers.stop(),
+  };
 }

@@ -1,0 +1,51 @@
+import { Temporal } from "temporal-polyfill";
+
+import { MINUTE_MS } from "@/shared/durations";
+import { MAX_RING_DELAY_MS } from "@/shared/ring-rules";
+import { DAYS_PER_WEEK, serializeLocalTime, type SlotTime } from "@/shared/schedule-rules";
+
+/** A slot's time on one local date. */
+export type Occurrence = SlotTime & { localDate: string; dueAt: Date };
+
+/** `Intl` accepts legacy names, such as PST, that `Temporal` rejects. */
+function resolveTimezone(timezone: string): string {
+  return new Intl.DateTimeFormat("en", { timeZone: timezone }).resolvedOptions().timeZone;
+}
+
+/** "compatible" moves a skipped time later by the length of the gap, and selects the first of a repeated time. */
+function createOccurrence(localDateTime: Temporal.PlainDateTime, timeZoneId: string): Occurrence {
+  return {
+    weekday: localDateTime.dayOfWeek % DAYS_PER_WEEK,
+    localTime: serializeLocalTime(localDateTime),
+    localDate: localDateTime.toPlainDate().toString(),
+    dueAt: new Date(localDateTime.toZonedDateTime(timeZoneId, { disambiguation: "compatible" }).epochMilliseconds),
+  };
+}
+
+/** Returns none in the second pass of a repeated hour, and two just after a gap: the skipped time and the actual one. */
+function listOccurrencesAt(epochMs: number, timeZoneId: string): Occurrence[] {
+  const zonedTime = Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(timeZoneId);
+  const recentOffsets = new Set([zonedTime.offset, zonedTime.subtract({ hours: 24 }).offset]);
+  return [...recentOffsets]
+    .map((offset) => createOccurrence(zonedTime.withTimeZone(offset).toPlainDateTime(), timeZoneId))
+    .filter((occurrence) => occurrence.dueAt.getTime() === epochMs);
+}
+
+/** Returns the slot times of `timezone` that are due at `now`, or overdue by at most `MAX_RING_DELAY_MS`. */
+export function listDueOccurrences(timezone: string, now: Date): Occurrence[] {
+  const timeZoneId = resolveTimezone(timezone);
+  const firstMinuteMs = Math.ceil((now.getTime() - MAX_RING_DELAY_MS) / MINUTE_MS) * MINUTE_MS;
+  const occurrences: Occurrence[] = [];
+  for (let minuteMs = firstMinuteMs; minuteMs <= now.getTime(); minuteMs += MINUTE_MS) {
+    occurrences.push(...listOccurrencesAt(minuteMs, timeZoneId));
+  }
+  return occurrences;
+}
+
+/** Returns the slot's occurrence on the latest matching local date up to `now`, and the two after it. */
+export function listNearbyOccurrences({ weekday, localTime }: SlotTime, timezone: string, now: Date): Occurrence[] {
+  const timeZoneId = resolveTimezone(timezone);
+  const today = Temporal.Instant.fromEpochMilliseconds(now.getTime()).toZonedDateTimeISO(timeZoneId).toPlainDate();
+  const latestDate = today.subtract({ days: (today.dayOfWeek - weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK });
+  return [0, 1, 2].map((weeks) => createOccurrence(latestDate.add({ weeks }).toPlainDateTime(localTime), timeZoneId));
+}
