@@ -1,12 +1,66 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
-import { Screen } from "@/components/screen";
-import { ScreenHeader } from "@/components/screen-header";
+import { AppText } from "@/components/app-text";
+import { ListRow } from "@/components/list-row";
+import { OfflineBanner } from "@/components/offline-banner";
+import { RowGroup } from "@/components/row-group";
+import { Screen, ScreenContent } from "@/components/screen";
+import { StatisticsStrip } from "@/components/statistics-strip";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useLearner } from "@/hooks/use-learner";
+
+import { useStatistics } from "./account-queries";
+import { AccountSection } from "./account-section";
+import { CallPreferencesSection } from "./call-preferences-section";
+import { HistorySection } from "./history-section";
+import { LearningSection } from "./learning-section";
+import { PrivacySection } from "./privacy-section";
+import { ProfileCard } from "./profile-card";
+
+function SignInCard(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <RowGroup tone="brand">
+      <ListRow
+        leading="login"
+        label="Sign in"
+        description="Keep your progress on any phone"
+        onPress={() => navigation.navigate("SignIn")}
+      />
+    </RowGroup>
+  );
+}
 
 export function YouScreen(): ReactElement {
+  const { user } = useLearner();
+  const { data: statistics } = useStatistics();
   return (
-    <Screen>
-      <ScreenHeader title="You" />
+    <Screen edges={["top"]}>
+      <ScreenContent>
+        <AppText role="heading" variant="heading" style={styles.title}>
+          You
+        </AppText>
+        <OfflineBanner />
+        <ProfileCard />
+        {user.isGuest && <SignInCard />}
+        <StatisticsStrip
+          statistics={[
+            { label: "Calls", value: statistics?.callCount, color: "textBrand" },
+            { label: "Minutes spoken", value: statistics?.spokenMinutes, color: "textBrand" },
+            { label: "Phrases", value: statistics?.phraseCount, color: "textBrand" },
+          ]}
+        />
+        <LearningSection />
+        <HistorySection statistics={statistics} />
+        <CallPreferencesSection />
+        <PrivacySection />
+        <AccountSection />
+      </ScreenContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: 4 },
+});

@@ -1,0 +1,63 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { useServices } from "@/hooks/use-services";
+import { NetworkError } from "@/lib/api/request-errors";
+import type { AppRuntime } from "@/lib/app-runtime";
+import { PERSISTED_QUERY_META } from "@/lib/query-client";
+import { type Statistics, statisticsSchema } from "@/shared/api/account";
+
+const EXPORT_FILE_NAME = "ouiallo-data.json";
+const EXPORT_TIMEOUT_MS = 60_000;
+
+export function useStatistics(): UseQueryResult<Statistics> {
+  const { api } = useServices();
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: ["statistics"],
+    queryFn: ({ signal }) => api.requestJson("GET", "/me/statistics", statisticsSchema, { signal }),
+    // Other screens change these counts, so they reload whenever the tab regains focus.
+    enabled: isFocused,
+    staleTime: 0,
+    meta: PERSISTED_QUERY_META,
+  });
+}
+
+export function useExportData(): UseMutationResult<void, Error, void> {
+  const { api, mediaFiles } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const response = await api.sendRequest("GET", "/me/export", { timeoutMs: EXPORT_TIMEOUT_MS });
+      await mediaFiles.shareJsonFile(EXPORT_FILE_NAME, await response.text());
+    },
+  });
+}
+
+async function signOutLocally({ session, pushNotifications }: AppRuntime): Promise<void> {
+  await Promise.all([session.endSession(), pushNotifications.unregisterDevice()]);
+}
+
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const runtime = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      await runtime.api.sendRequest("POST", "/auth/sign-out").catch((error: unknown) => {
+        // Offline, the phone still deletes its token, which then expires unused on the server.
+        if (!(error instanceof NetworkError)) {
+          throw error;
+        }
+      });
+      await signOutLocally(runtime);
+    },
+  });
+}
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const runtime = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      await runtime.api.sendRequest("DELETE", "/me");
+      await signOutLocally(runtime);
+    },
+  });
+}
