@@ -17,9 +17,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // Lets a ring through a Focus. The expo-notifications plugin does not add it.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON || undefined,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/icons/adaptive-foreground.png",
@@ -32,6 +35,8 @@ const config: ExpoConfig = {
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
+  // Push tokens need the Expo project id and, on Android, the Firebase file above.
+  extra: { eas: { projectId: process.env.EXPO_PROJECT_ID || undefined } },
   plugins: [
     "expo-asset",
     "expo-font",
@@ -44,6 +49,14 @@ const config: ExpoConfig = {
         cameraPermission: "Ouiallo uses the camera so you can send your tutor a photo.",
         // `false` would remove the microphone permission from the whole app.
         microphonePermission: MICROPHONE_PERMISSION,
+      },
+    ],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/icons/notification.png",
+        color: BRAND_COLOR,
+        sounds: ["./assets/sounds/incoming_call.wav", "./assets/sounds/incoming_call_long.wav"],
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],

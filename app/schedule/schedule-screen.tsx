@@ -1,12 +1,116 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Screen } from "@/components/screen";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { Icon } from "@/components/icon";
+import { OfflineBanner } from "@/components/offline-banner";
+import { QueryFallback } from "@/components/query-fallback";
+import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { SectionHeader } from "@/components/section-header";
+import { Skeleton } from "@/components/skeleton";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useLearner } from "@/hooks/use-learner";
+import { useToast } from "@/hooks/use-toast";
+import { describeError } from "@/lib/api/describe-error";
+import { getDeviceTimezone } from "@/lib/format";
+import { hasTutorAccess } from "@/shared/api/entitlement";
+import type { Slot } from "@/shared/api/schedule";
+import { MAX_SLOT_COUNT } from "@/shared/schedule-rules";
+
+import { formatTimezone } from "./format-schedule";
+import { NextCallCard } from "./next-call-card";
+import { RingWarning } from "./ring-warning";
+import { createNewDraft, type SlotDraft } from "./slot-draft";
+import { SlotList, SlotSuggestions } from "./slot-list";
+import { SlotSheet } from "./slot-sheet";
+import { TestRingRow } from "./test-ring-row";
+import { useSaveSchedule, useSchedule } from "./use-schedule";
+import { WeekOverview } from "./week-overview";
+
+function TimezoneNote(): ReactElement {
+  return (
+    <View style={styles.timezone}>
+      <Icon name="public" size={17} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary" style={styles.timezoneText}>
+        Time zone: {formatTimezone(getDeviceTimezone())}, from your phone
+      </AppText>
+    </View>
+  );
+}
+
+function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
+  const { entitlement } = useLearner();
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const save = useSaveSchedule();
+  const [draft, setDraft] = useState<SlotDraft>();
+  // A toggle or a deletion shows at once, and reverts if its save fails.
+  const slots = save.isPending ? save.variables : savedSlots;
+  const isFull = slots.length >= MAX_SLOT_COUNT;
+
+  function saveSlots(newSlots: Slot[]): void {
+    save.mutate(newSlots, { onError: (error) => showToast(describeError(error)) });
+  }
+
+  return (
+    <>
+      <ScreenContent>
+        <OfflineBanner description="Connect to change your call times." />
+        <RingWarning hasSlots={slots.length > 0} />
+        <NextCallCard />
+        <SectionHeader title="Your week" />
+        <WeekOverview slots={slots} onOpenDraft={setDraft} isDisabled={isOffline} />
+        {slots.length > 0 ? (
+          <SlotList slots={slots} onChange={saveSlots} onOpenDraft={setDraft} isDisabled={isOffline} />
+        ) : (
+          <SlotSuggestions onOpenDraft={setDraft} isDisabled={isOffline} />
+        )}
+        <TimezoneNote />
+        {hasTutorAccess(entitlement) && !isOffline && <TestRingRow />}
+      </ScreenContent>
+      <ScreenFooter>
+        {isFull && (
+          <AppText variant="caption" color="textSecondary" isCentered>
+            Your week is full. Delete a time to add another.
+          </AppText>
+        )}
+        <Button
+          variant="main"
+          icon="add"
+          label="Add a call time"
+          onPress={() => setDraft(createNewDraft([]))}
+          isDisabled={isFull || isOffline}
+        />
+      </ScreenFooter>
+      {draft && <SlotSheet slots={slots} initialDraft={draft} onClose={() => setDraft(undefined)} />}
+    </>
+  );
+}
 
 export function ScheduleScreen(): ReactElement {
+  const schedule = useSchedule();
   return (
     <Screen>
       <ScreenHeader title="Schedule" />
+      {schedule.data ? (
+        <ScheduleEditor savedSlots={schedule.data.slots} />
+      ) : (
+        <ScreenContent>
+          <QueryFallback query={schedule}>
+            <Skeleton height={140} />
+            <Skeleton height={60} />
+            <Skeleton height={78} />
+            <Skeleton height={78} />
+          </QueryFallback>
+        </ScreenContent>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  timezone: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: 4 },
+  timezoneText: { flex: 1 },
+});
