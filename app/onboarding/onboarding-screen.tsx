@@ -1,12 +1,74 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
+import { OfflineBanner } from "@/components/offline-banner";
 import { Screen } from "@/components/screen";
-import { ScreenHeader } from "@/components/screen-header";
+import { SCREEN_MARGIN } from "@/constants/theme";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useStoredValue } from "@/hooks/use-stored-value";
+import { useTheme } from "@/hooks/use-theme";
 
-export function OnboardingScreen(): ReactElement {
+import { HostHeader } from "./host-header";
+import { getSpokenText } from "./host-lines";
+import { AnswerFooter, CompletionFooter } from "./interview-footers";
+import { InterviewThread } from "./interview-thread";
+import { listEarlierQuestions, ONBOARDING_DRAFT, type OnboardingDraft } from "./onboarding-draft";
+import { useAndroidBack } from "./use-android-back";
+import { useHostVoice } from "./use-host-voice";
+import { useInterview } from "./use-interview";
+
+type OnboardingChatProps = { draft: OnboardingDraft; onSaveDraft(draft: OnboardingDraft): void };
+
+function OnboardingChat({ draft, onSaveDraft }: OnboardingChatProps): ReactElement {
+  const { questionId, answers } = draft;
+  const navigation = useAppNavigation();
+  const interview = useInterview(draft, onSaveDraft);
+  const voice = useHostVoice(getSpokenText(draft, interview));
+  const earlierQuestionIds = listEarlierQuestions(draft);
+
+  function goBack(): void {
+    const previousQuestionId = earlierQuestionIds.at(-1);
+    if (previousQuestionId) {
+      interview.changeAnswer(previousQuestionId);
+    } else {
+      navigation.replace("Welcome");
+    }
+  }
+  useAndroidBack(goBack);
+
   return (
-    <Screen>
-      <ScreenHeader title="Onboarding" />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.chat}>
+      <HostHeader
+        earlierQuestionCount={earlierQuestionIds.length}
+        isMuted={voice.isMuted}
+        onToggleMute={voice.toggleMute}
+        onBack={goBack}
+      />
+      <OfflineBanner description="Your answers are saved on this phone." style={styles.banner} />
+      <InterviewThread draft={draft} interview={interview} loudness={voice.loudness} />
+      {questionId === null ? (
+        <CompletionFooter answers={answers} />
+      ) : (
+        // A new key closes the keyboard and discards a recording that was meant for the previous question.
+        <AnswerFooter key={questionId} questionId={questionId} interview={interview} />
+      )}
+    </KeyboardAvoidingView>
   );
 }
+
+export function OnboardingScreen(): ReactElement {
+  const { colors } = useTheme();
+  const [draft, saveDraft] = useStoredValue(ONBOARDING_DRAFT);
+  const background = (
+    <LinearGradient colors={[colors.heroBackground, colors.screenBackground]} style={styles.gradient} />
+  );
+  return <Screen background={background}>{draft && <OnboardingChat draft={draft} onSaveDraft={saveDraft} />}</Screen>;
+}
+
+const styles = StyleSheet.create({
+  gradient: { height: "40%" },
+  chat: { flex: 1 },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
+});

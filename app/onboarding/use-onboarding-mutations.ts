@@ -1,0 +1,77 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+
+import { IS_REVEAL_PENDING } from "@/app/tutor/reveal-state";
+import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { useServices } from "@/hooks/use-services";
+import { useStoredValue } from "@/hooks/use-stored-value";
+import type { ApiClient } from "@/lib/api/api-client";
+import type { AppRuntime } from "@/lib/app-runtime";
+import { type Account, accountSchema } from "@/shared/api/account";
+import {
+  type AnswerRequest,
+  type AnswerResponse,
+  answerResponseSchema,
+  type PartialProfile,
+  type QuestionId,
+} from "@/shared/api/onboarding";
+
+import { parseLiteralAnswer, parseVerbatimAnswer } from "./local-answers";
+
+type TypedAnswer = { questionId: QuestionId; text: string };
+type SpokenAnswer = { questionId: QuestionId; clipUri: string };
+export type FreeAnswer = TypedAnswer | SpokenAnswer;
+
+/** The server can wait for two AI services in sequence, and a slow one does not mean that the app is offline. */
+const ANSWER_TIMEOUT_MS = 30_000;
+
+function postAnswer(api: ApiClient, body: AnswerRequest): Promise<AnswerResponse> {
+  return api.requestJson("POST", "/onboarding/answers", answerResponseSchema, { body, timeoutMs: ANSWER_TIMEOUT_MS });
+}
+
+async function interpretText(api: ApiClient, { questionId, text }: TypedAnswer): Promise<AnswerResponse> {
+  try {
+    return parseLiteralAnswer(questionId, text) ?? (await postAnswer(api, { questionId, text }));
+  } catch (error) {
+    const verbatimAnswer = parseVerbatimAnswer(questionId, text);
+    if (!verbatimAnswer) {
+      throw error;
+    }
+    return verbatimAnswer;
+  }
+}
+
+async function interpretClip(
+  { api, mediaFiles }: AppRuntime,
+  { questionId, clipUri }: SpokenAnswer,
+): Promise<AnswerResponse> {
+  try {
+    const mediaKey = await api.uploadMedia(await mediaFiles.openFile(clipUri));
+    return await postAnswer(api, { questionId, mediaKey });
+  } finally {
+    mediaFiles.deleteFile(clipUri);
+  }
+}
+
+export function useInterpretAnswer(): UseMutationResult<AnswerResponse, Error, FreeAnswer> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (answer) => ("text" in answer ? interpretText(services.api, answer) : interpretClip(services, answer)),
+  });
+}
+
+/** On success the account has a tutor, so the root navigator leaves onboarding for the tutor reveal. */
+export function useCompleteOnboarding(): UseMutationResult<Account, Error, PartialProfile> {
+  const { api, queryClient } = useServices();
+  const [, setIsRevealPending] = useStoredValue(IS_REVEAL_PENDING);
+  return useMutation({
+    mutationFn: async (body) => {
+      // This comes first: if the response is lost, the account gains its tutor at the next refetch.
+      await setIsRevealPending(true);
+      return api.requestJson("POST", "/onboarding", accountSchema, { body });
+    },
+    onSuccess: async (account) => {
+      await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+    },
+  });
+}
