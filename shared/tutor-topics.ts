@@ -18,7 +18,7 @@ export const TUTOR_TOPICS: Record<TutorId, Topic[]> = {
   camille: [
     defineTopic(
       null,
-      "Helps you talk with someone you love",
+      "Helps you talk with a loved one",
       "someone i love, in love, romance, dating, partner, girlfriend, boyfriend, wife, husband, fiance, fiancee, amour",
     ),
     defineTopic(null, "Knows Paris street by street", "paris, parisian"),

@@ -1,12 +1,66 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 
-import { Screen } from "@/components/screen";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { ErrorBanner } from "@/components/error-banner";
+import { OfflineBanner } from "@/components/offline-banner";
+import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { useUpdateAccount } from "@/hooks/use-account";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useLearner } from "@/hooks/use-learner";
+import { useToast } from "@/hooks/use-toast";
+import { playHaptic } from "@/lib/haptics";
+import type { ScreenProps } from "@/lib/routes";
 
-export function ChangeTutorScreen(): ReactElement {
+import { Globe } from "./globe/globe";
+import { NightSky } from "./night-sky";
+import { TutorCard } from "./tutor-card";
+import { TutorPicker } from "./tutor-picker";
+
+const OPENING_SPIN_DEGREES = 90;
+
+export function ChangeTutorScreen({ navigation }: ScreenProps<"ChangeTutor">): ReactElement {
+  const { tutor: currentTutor } = useLearner();
+  const [selectedTutor, setSelectedTutor] = useState(currentTutor);
+  const updateAccount = useUpdateAccount();
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  const isCurrentTutor = selectedTutor.id === currentTutor.id;
+
+  function confirmChange(): void {
+    playHaptic("success");
+    showToast(`${selectedTutor.name} is now your tutor.`);
+    navigation.goBack();
+  }
+
   return (
-    <Screen>
-      <ScreenHeader title="ChangeTutor" />
+    <Screen background={<NightSky />}>
+      <ScreenHeader title="Change tutor" />
+      <ScreenContent contentContainerStyle={styles.content}>
+        <OfflineBanner description="Reconnect to change your tutor." />
+        <Globe tutor={selectedTutor} initialSpinDegrees={OPENING_SPIN_DEGREES} />
+        <TutorPicker selectedTutor={selectedTutor} onSelect={setSelectedTutor} />
+        <TutorCard tutor={selectedTutor} />
+      </ScreenContent>
+      <ScreenFooter>
+        <ErrorBanner error={updateAccount.error} />
+        <Button
+          variant="main"
+          label={isCurrentTutor ? `${selectedTutor.name} is your tutor` : `Switch to ${selectedTutor.name}`}
+          isDisabled={isCurrentTutor || isOffline}
+          isBusy={updateAccount.isPending}
+          onPress={() => updateAccount.mutate({ tutorPersonaId: selectedTutor.id }, { onSuccess: confirmChange })}
+        />
+        <AppText variant="caption" color="textSecondary" isCentered>
+          Your progress and memories come with you.
+        </AppText>
+      </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 10, paddingBottom: 6 },
+});

@@ -1,12 +1,90 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { Screen } from "@/components/screen";
-import { ScreenHeader } from "@/components/screen-header";
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { Icon } from "@/components/icon";
+import { MicrophoneBanner } from "@/components/microphone-banner";
+import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
+import { MOTION } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useLearner } from "@/hooks/use-learner";
+import { useMicrophonePermission } from "@/hooks/use-microphone-permission";
+import { useStoredValue } from "@/hooks/use-stored-value";
+import { playHaptic } from "@/lib/haptics";
+import { animateTo } from "@/lib/motion";
+import type { ScreenProps } from "@/lib/routes";
 
-export function TutorRevealScreen(): ReactElement {
+import { Globe } from "./globe/globe";
+import { NightSky } from "./night-sky";
+import { IS_REVEAL_PENDING } from "./reveal-state";
+import { TutorCard } from "./tutor-card";
+
+const REVEAL_SPIN_DEGREES = 400;
+
+function MicrophoneNotice(): ReactElement {
   return (
-    <Screen>
-      <ScreenHeader title="TutorReveal" />
+    <View style={styles.notice}>
+      <Icon name="mic" size={16} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary" style={styles.noticeText}>
+        Next, we’ll ask to use your microphone.
+      </AppText>
+    </View>
+  );
+}
+
+export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): ReactElement {
+  const { user, tutor } = useLearner();
+  const { isGranted, isDenied, requestPermission } = useMicrophonePermission();
+  const [, setIsRevealPending] = useStoredValue(IS_REVEAL_PENDING);
+  const [hasLanded, setHasLanded] = useState(false);
+  const cardStyle = useAnimatedStyle(() => ({ opacity: animateTo(hasLanded ? 1 : 0, MOTION.enterMs) }));
+  const isPermissionUndetermined = !isGranted && !isDenied;
+  useAnnouncement(hasLanded ? `Your tutor is ${tutor.name}, in ${tutor.city}.` : undefined);
+
+  function revealTutor(): void {
+    playHaptic("success");
+    setHasLanded(true);
+  }
+
+  async function enterRoom(): Promise<void> {
+    // After a refusal the screen stays, to show the settings banner. The next tap enters, because texting still works.
+    if (isPermissionUndetermined && !(await requestPermission())) {
+      return;
+    }
+    navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Room" }] });
+    await setIsRevealPending(false);
+  }
+
+  return (
+    <Screen background={<NightSky />}>
+      <ScreenContent contentContainerStyle={styles.content}>
+        <View>
+          <AppText variant="sectionLabel" color="textBrand" isCentered>
+            {hasLanded ? `It’s a match, ${user.displayName}` : "Finding your match…"}
+          </AppText>
+          <AppText role="heading" variant="display" isCentered>
+            Meet your tutor
+          </AppText>
+        </View>
+        <Globe tutor={tutor} initialSpinDegrees={REVEAL_SPIN_DEGREES} onLand={revealTutor} />
+        {/* The hidden card holds its space, so the globe keeps its size when it lands. */}
+        <Animated.View aria-hidden={!hasLanded} style={cardStyle}>
+          <TutorCard tutor={tutor} reasonsTitle={`Why ${tutor.gender === "feminine" ? "she" : "he"}’s your match`} />
+        </Animated.View>
+      </ScreenContent>
+      <ScreenFooter>
+        <MicrophoneBanner description="Your tutor can’t hear you on calls. You can still text." />
+        <Button variant="main" label="Enter room" isDisabled={!hasLanded} onPress={enterRoom} />
+        {isPermissionUndetermined && <MicrophoneNotice />}
+      </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingTop: 12, paddingBottom: 6 },
+  notice: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4, marginTop: 2 },
+  noticeText: { flexShrink: 1 },
+});
