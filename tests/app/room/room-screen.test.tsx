@@ -1,0 +1,75 @@
+import { screen } from "@testing-library/react-native";
+
+import { RoomScreen } from "@/app/room/room-screen";
+import { buildAccount } from "@/tests/app/support/build-account";
+import { advanceTime } from "@/tests/app/support/device-state";
+import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
+import { pressButton } from "@/tests/app/support/press-button";
+import { type AppOptions, type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+
+const ACCOUNT_AFTER_FREE_CALL = buildAccount({ entitlement: { freeCallUsed: true } });
+
+async function renderRoom(options?: AppOptions): Promise<RenderedScreen> {
+  const routes = { "GET /calls": { calls: [], nextCursor: null } };
+  const renderedScreen = await renderScreen("Room", RoomScreen, { routes, ...options });
+  await advanceTime(10);
+  return renderedScreen;
+}
+
+describe("RoomScreen", () => {
+  it("welcomes a learner who has not called yet", async () => {
+    await renderRoom();
+
+    expect(screen.getByText(/Bienvenue, Maya/)).toBeOnTheScreen();
+  });
+
+  it("welcomes a learner back after a call", async () => {
+    await renderRoom({ account: ACCOUNT_AFTER_FREE_CALL });
+
+    expect(screen.getByText(/Te revoilà, Maya/)).toBeOnTheScreen();
+  });
+
+  it("starts a call", async () => {
+    const { navigation } = await renderRoom();
+
+    await pressButton("Call");
+
+    expect(navigation.getCurrentRoute()?.name).toBe("Call");
+  });
+
+  it("opens the paywall after the free call", async () => {
+    const { navigation } = await renderRoom({ account: ACCOUNT_AFTER_FREE_CALL });
+
+    await pressButton("Call");
+
+    expect(navigation.getCurrentRoute()?.name).toBe("Paywall");
+  });
+
+  it("blocks the call when the microphone is refused", async () => {
+    const { navigation } = await renderRoom({
+      services: { mediaAudio: createFakeMediaAudio({ permission: "denied" }) },
+    });
+
+    await pressButton("Call");
+
+    expect(screen.getByText("Microphone is off")).toBeOnTheScreen();
+    expect(navigation.getCurrentRoute()?.name).toBe("Room");
+  });
+
+  it("disables Call while offline", async () => {
+    const { api } = await renderRoom();
+
+    await api.setOffline(true);
+
+    expect(screen.getByText("Offline")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Call" })).toBeDisabled();
+  });
+
+  it("returns to the tabs for Messages", async () => {
+    const { navigation } = await renderRoom();
+
+    await pressButton("Messages");
+
+    expect(navigation.getRootState()?.routes).toMatchObject([{ name: "Tabs", params: { screen: "Messages" } }]);
+  });
+});
