@@ -297,6 +297,7 @@ CREATE INDEX "calls_free_started_index" ON "calls" USING btree ("started_at") WH
 CREATE UNIQUE INDEX "calls_one_open_call_per_user" ON "calls" USING btree ("user_id") WHERE state IN ('ringing', 'active');--> statement-breakpoint
 CREATE INDEX "recording_parts_media_index" ON "recording_parts" USING btree ("media_key");--> statement-breakpoint
 CREATE INDEX "store_subscriptions_user_index" ON "store_subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "goals_pending_index" ON "goals" USING btree ("updated_at") WHERE milestone_status = 'pending';--> statement-breakpoint
 CREATE INDEX "media_user_cache_key_index" ON "media" USING btree ("user_id","cache_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "memory_items_topic_unique" ON "memory_items" USING btree ("user_id","kind","topic_key");--> statement-breakpoint
 CREATE INDEX "memory_items_source_call_index" ON "memory_items" USING btree ("source_call_id");--> statement-breakpoint
