@@ -1,5 +1,6 @@
 import type { Dependencies } from "@/server/dependencies";
 import { findGoal } from "@/server/goals/queries";
+import { formatPromptDate } from "@/server/local-time";
 import { listEventsToFollowUp, listUpcomingEvents } from "@/server/memory/dated-events";
 import { listLatestMemoryItems } from "@/server/memory/queries";
 import { listDuePhrases } from "@/server/phrasebook/queries";
@@ -7,7 +8,7 @@ import { getUser, requireLearner } from "@/server/users/queries";
 import { TUTORS } from "@/shared/characters";
 import { getCurrentMilestone } from "@/shared/goal-progress";
 
-import { formatLocalDate, getPartOfDay } from "./local-time";
+import { getPartOfDay } from "./part-of-day";
 import { loadRecentConversation } from "./recent-conversation";
 import type { TutorContext } from "./tutor-context";
 
@@ -38,7 +39,7 @@ export async function loadTutorContext(
       interests: user.interests,
       goal: goal?.reason ?? null,
       currentMilestone: (goal && getCurrentMilestone(goal)) ?? null,
-      today: formatLocalDate(now, user.timezone),
+      today: formatPromptDate(now, user.timezone),
       partOfDay: getPartOfDay(now, user.timezone),
       memory: memoryItems.map(({ kind, text }) => ({ kind, text })),
       eventsToRehearse: upcomingEvents.map(({ text }) => text),

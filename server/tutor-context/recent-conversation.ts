@@ -6,10 +6,10 @@ import { callSummaries } from "@/server/db/schema/call-summaries";
 import type { CaptionLineRow } from "@/server/db/schema/calls";
 import type { MessageRow } from "@/server/db/schema/messages";
 import type { UserRow } from "@/server/db/schema/users";
+import { formatPromptDate } from "@/server/local-time";
 import { getMemoryState } from "@/server/memory/queries";
 import { listRecentMessages } from "@/server/messages/queries";
 
-import { formatLocalDate } from "./local-time";
 import { takeLatestLines } from "./take-latest-lines";
 import type { ConversationLine, LearnerData } from "./tutor-context";
 
@@ -49,7 +49,7 @@ async function loadLastCall(db: Database, user: UserRow, after: Date): Promise<L
   }
   const lines = (await listCaptions(db, call.id)).map(convertCaptionToLine);
   return {
-    date: formatLocalDate(call.startedAt, user.timezone),
+    date: formatPromptDate(call.startedAt, user.timezone),
     lines: (await isMemoryExtracted(db, call.id))
       ? takeLatestLines(lines.slice(-CLOSING_LINE_COUNT), MAX_CLOSING_LINES_LENGTH)
       : takeLatestLines(lines, MAX_TRANSCRIPT_LENGTH),

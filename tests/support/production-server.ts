@@ -44,8 +44,12 @@ export type ProductionServer = BuiltProcess &
 type ProductionServerOptions = { databaseUrl: string; aiServer: AiProtocolServer; environment?: Environment };
 
 /** Runs a built entry point, such as `index.mjs`, with only the variables in `environment`. */
-export async function spawnBuiltProcess(entryPath: string, environment: Environment): Promise<BuiltProcess> {
-  const child = spawn(process.execPath, [path.join(await buildProductionServer(), entryPath)], {
+export async function spawnBuiltProcess(
+  entryPath: string,
+  environment: Environment,
+  commandArguments: string[] = [],
+): Promise<BuiltProcess> {
+  const child = spawn(process.execPath, [path.join(await buildProductionServer(), entryPath), ...commandArguments], {
     // A developer's .env can name real services, so the process must not load it.
     env: { NODE_ENV: "production", DOTENV_PATH: os.devNull, ...environment },
   });

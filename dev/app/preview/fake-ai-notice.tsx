@@ -1,7 +1,6 @@
+import { DARK_COLORS, FONT_FAMILIES, PALETTE } from "@/constants/theme";
 import { type ReactElement, useEffect, useState } from "react";
 import { createPortal } from "react-dom";
-
-import { DARK_COLORS, FONT_FAMILIES, PALETTE } from "@/constants/theme";
 
 import { useAiStatus } from "./use-ai-status";
 

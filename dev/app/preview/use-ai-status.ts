@@ -1,6 +1,5 @@
-import { useEffect, useState } from "react";
-
 import { type AiStatus, aiStatusSchema } from "@/dev/ai-status";
+import { useEffect, useState } from "react";
 
 const POLL_INTERVAL_MS = 1_000;
 

@@ -46,14 +46,28 @@ function chooseReaction(request: TutorRequest): Reaction {
   );
 }
 
-function buildSentences(request: TutorRequest, reaction: Reaction, question: ScriptLine): OutputSentence[] {
-  const { level, grammaticalGender } = request.learnerData;
-  const fr = applyGender(reaction.fr, grammaticalGender);
-  const firstSentence: OutputSentence =
-    level === "A0" && !reaction.board
-      ? { lang: "en", text: `${reaction.en} Now listen to the French.`, translation: `${fr} Écoute.`, board: null }
-      : { lang: "fr", text: fr, translation: reaction.en, board: reaction.board ?? null };
-  return [firstSentence, { lang: "fr", text: question.fr, translation: question.en, board: null }];
+/** For an A0 learner: reacts in English, and says what the French that follows means. */
+function buildEnglishSentence(reaction: ScriptLine, question: ScriptLine): OutputSentence {
+  const meaning = question.en.replace(/[?!]$/, "");
+  return {
+    lang: "en",
+    text: `${reaction.en} Here is “${meaning}” in French.`,
+    translation: `${reaction.fr} Écoute bien.`,
+    board: null,
+  };
+}
+
+function buildFrenchSentence({ fr, en, board }: Reaction): OutputSentence {
+  return { lang: "fr", text: fr, translation: en, board: board ?? null };
+}
+
+function buildSentences({ learnerData }: TutorRequest, template: Reaction, question: ScriptLine): OutputSentence[] {
+  const reaction = { ...template, fr: applyGender(template.fr, learnerData.grammaticalGender) };
+  const isExplainedInEnglish = learnerData.level === "A0" && !reaction.board;
+  return [
+    isExplainedInEnglish ? buildEnglishSentence(reaction, question) : buildFrenchSentence(reaction),
+    buildFrenchSentence(question),
+  ];
 }
 
 /** The fake can translate only the lines of its script. */

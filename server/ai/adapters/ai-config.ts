@@ -1,9 +1,8 @@
 import { z } from "zod";
 
+import type { AiStage } from "@/server/ai/ai-error";
 import { ConfigurationError, type Environment, parseEnvironment } from "@/server/config/parse-environment";
 import { type CharacterId, characterIdSchema } from "@/shared/characters";
-
-import type { AiStage } from "@/server/ai/ai-error";
 
 export type StageConfig = {
   stage: AiStage;

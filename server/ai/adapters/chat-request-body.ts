@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import type { ChatConfig } from "./ai-config";
 import type { ChatMessage, ChatRequest } from "@/server/ai/chat-model";
+
+import type { ChatConfig } from "./ai-config";
 
 /** Strict mode refuses these keywords. zod still enforces them when it parses the output. */
 const UNSUPPORTED_KEYWORDS = ["default", "minLength", "maxLength"];

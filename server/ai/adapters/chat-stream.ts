@@ -2,6 +2,7 @@ import { createParser } from "eventsource-parser";
 import { z } from "zod";
 
 import { AiError } from "@/server/ai/ai-error";
+
 import { createStreamError, parseServiceJson, serviceErrorSchema } from "./service-error";
 
 const choiceSchema = z.object({
@@ -40,14 +41,16 @@ function parseContent(data: string): string {
 
 /** Yields the non-empty content of each chunk in a streamed chat completion. */
 export async function* readChatStream({ body }: Response): AsyncGenerator<string, void> {
+  let isDone = false;
+  // Reading on after [DONE] keeps the connection reusable, which saves the next turn a TLS handshake.
   for await (const data of body ? readEventData(body) : []) {
-    if (data === "[DONE]") {
-      return;
-    }
-    const content = parseContent(data);
+    isDone ||= data === "[DONE]";
+    const content = isDone ? "" : parseContent(data);
     if (content !== "") {
       yield content;
     }
   }
-  throw new AiError("chat", "The stream ended without [DONE]", { isRetryable: true });
+  if (!isDone) {
+    throw new AiError("chat", "The stream ended without [DONE]", { isRetryable: true });
+  }
 }

@@ -1,7 +1,7 @@
+import type { ChatModel } from "@/server/ai/chat-model";
 import type { Logger } from "@/server/logger";
 
 import type { ChatConfig } from "./ai-config";
-import type { ChatModel } from "@/server/ai/chat-model";
 import { buildChatRequestBody } from "./chat-request-body";
 import { readChatStream } from "./chat-stream";
 import { postRequest } from "./post-request";

@@ -1,3 +1,4 @@
+import type { SpeechSynthesizer } from "@/server/ai/speech-synthesizer";
 import type { Logger } from "@/server/logger";
 
 import type { SpeechConfig } from "./ai-config";
@@ -5,7 +6,6 @@ import { parseWav } from "./parse-wav";
 import { postRequest } from "./post-request";
 import { startRequestDeadline } from "./request-deadline";
 import { retryRequest } from "./retry-request";
-import type { SpeechSynthesizer } from "@/server/ai/speech-synthesizer";
 
 export function createHttpSpeechSynthesizer(config: SpeechConfig, logger: Logger): SpeechSynthesizer {
   return {

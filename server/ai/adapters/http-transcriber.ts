@@ -1,15 +1,15 @@
 import { z } from "zod";
 
+import { AiError } from "@/server/ai/ai-error";
+import type { Transcriber, TranscriptionRequest } from "@/server/ai/transcriber";
+import { TRANSCRIPTION_PROMPTS } from "@/server/ai/transcription-prompts";
 import type { Logger } from "@/server/logger";
 
 import type { TranscriptionConfig } from "./ai-config";
-import { AiError } from "@/server/ai/ai-error";
 import { postRequest } from "./post-request";
 import { startRequestDeadline } from "./request-deadline";
 import { retryRequest } from "./retry-request";
 import { parseServiceJson } from "./service-error";
-import type { Transcriber, TranscriptionRequest } from "@/server/ai/transcriber";
-import { TRANSCRIPTION_PROMPTS } from "@/server/ai/transcription-prompts";
 
 /** Services choose the decoder by the file name. Any other content type is an AAC voice note. */
 const EXTENSION_BY_CONTENT_TYPE: Record<string, string> = {

@@ -1,6 +1,5 @@
-import { decodePcm, type PcmAudio } from "@/shared/audio/pcm";
-
 import { AiError } from "@/server/ai/ai-error";
+import { decodePcm, type PcmAudio } from "@/shared/audio/pcm";
 
 const RIFF_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;

@@ -1,8 +1,9 @@
 import { EventEmitter, on, once } from "node:events";
 import { WebSocket } from "ws";
 
-import type { SpeechConfig } from "./ai-config";
 import { AiError } from "@/server/ai/ai-error";
+
+import type { SpeechConfig } from "./ai-config";
 import { buildAuthorizationHeader } from "./post-request";
 import {
   buildSessionSetupEvent,

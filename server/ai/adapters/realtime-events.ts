@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import { serviceErrorSchema } from "./service-error";
 import type { SynthesisRequest } from "@/server/ai/speech-synthesizer";
+
+import { serviceErrorSchema } from "./service-error";
 
 export const REALTIME_SAMPLE_RATE = 24_000;
 

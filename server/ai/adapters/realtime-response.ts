@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 
+import { AiError } from "@/server/ai/ai-error";
+import type { SynthesisRequest } from "@/server/ai/speech-synthesizer";
 import { decodePcm, type PcmAudio } from "@/shared/audio/pcm";
 
-import { AiError } from "@/server/ai/ai-error";
 import type { RealtimeConnection } from "./realtime-connection";
 import { buildResponseCreateEvent, REALTIME_SAMPLE_RATE, type RealtimeEvent } from "./realtime-events";
 import type { RequestDeadline } from "./request-deadline";
 import { createStreamError } from "./service-error";
-import type { SynthesisRequest } from "@/server/ai/speech-synthesizer";
 
 /** The next sentence waits for a cancelled response to end. After this time the socket is replaced instead. */
 const CANCEL_TIMEOUT_MS = 1_000;

@@ -1,17 +1,17 @@
 import { diffArrays } from "diff";
 import pLimit from "p-limit";
 
+import { AiError } from "@/server/ai/ai-error";
+import type { SpeechSession, SpeechSynthesizer, SynthesisRequest } from "@/server/ai/speech-synthesizer";
 import type { Logger } from "@/server/logger";
 import type { PcmAudio } from "@/shared/audio/pcm";
 import { normalizeForSearch } from "@/shared/normalize-text";
 
 import type { SpeechConfig } from "./ai-config";
-import { AiError } from "@/server/ai/ai-error";
 import { openRealtimeConnection } from "./realtime-connection";
 import { type RealtimeSpeech, runRealtimeResponse } from "./realtime-response";
 import { type RequestDeadline, startRequestDeadline } from "./request-deadline";
 import { retryRequest } from "./retry-request";
-import type { SpeechSession, SpeechSynthesizer, SynthesisRequest } from "@/server/ai/speech-synthesizer";
 
 /** A correct reading can still be transcribed differently, such as "vingt" for "20". An answer shares fewer words. */
 const MIN_WORD_OVERLAP_AFTER_RETRY = 0.5;

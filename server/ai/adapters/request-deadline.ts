@@ -1,5 +1,6 @@
-import type { StageConfig } from "./ai-config";
 import { AiError } from "@/server/ai/ai-error";
+
+import type { StageConfig } from "./ai-config";
 
 export type RequestDeadline = {
   /** Aborts with the caller's reason, or with an `AiError` at the deadline. */

@@ -1,9 +1,9 @@
 import { setTimeout as delay } from "node:timers/promises";
 import pRetry from "p-retry";
 
+import { AiError, type AiStage } from "@/server/ai/ai-error";
 import type { Logger } from "@/server/logger";
 
-import { AiError, type AiStage } from "@/server/ai/ai-error";
 import type { RequestDeadline } from "./request-deadline";
 
 const MAX_RETRIES = 2;

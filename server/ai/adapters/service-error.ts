@@ -1,8 +1,7 @@
 import { z } from "zod";
 
-import { SECOND_MS } from "@/shared/durations";
-
 import { AiError, type AiStage } from "@/server/ai/ai-error";
+import { SECOND_MS } from "@/shared/durations";
 
 const RETRYABLE_CLIENT_STATUSES = [408, 409, 429];
 

@@ -12,10 +12,9 @@ const RECORDING: TranscriptionRequest = { audio: new Uint8Array(), contentType: 
 describe("the scripted call", () => {
   it("shows fixes, board entries and the AI disclosure in ten spoken turns", async ({ server, learner }) => {
     // Without the transcriber, the client queues nothing and the script supplies each line.
-    const call = await startCall({ url: server.url }, learner);
+    const call = await startCall({ url: server.url, clock: server.clock }, learner);
 
     for (let turnIndex = 0; turnIndex < 10; turnIndex += 1) {
-      await server.clock.advanceTime(5_000);
       await call.speakTurn("Bonjour");
     }
 
@@ -31,7 +30,7 @@ describe("the scripted call", () => {
   });
 
   it("hears the same line when speech resumes after a speculative reply", async ({ server, learner }) => {
-    const call = await startCall({ url: server.url }, learner);
+    const call = await startCall({ url: server.url, clock: server.clock }, learner);
     call.sendAudio(await createSpeech("Bonjour"));
     await call.sendSilence(600);
     await expect.poll(() => server.chatModel.getRequests("call_reply")).toHaveLength(2);
