@@ -8,7 +8,7 @@ import { createJobHandler } from "@/server/jobs/job";
 import { type GoalResponse, newGoalRequestSchema } from "@/shared/api/goal";
 
 import { generateMilestones } from "./generate-milestones";
-import { MILESTONES_JOB } from "./milestones-job";
+import { expirePendingMilestones, MILESTONES_JOB } from "./milestones-job";
 import { startNewGoal } from "./start-new-goal";
 
 export function createGoalsFeature(dependencies: Dependencies<"db" | "clock" | "chatModel" | "rateLimiter">): Feature {
@@ -24,5 +24,9 @@ export function createGoalsFeature(dependencies: Dependencies<"db" | "clock" | "
   const milestonesHandler = createJobHandler(MILESTONES_JOB, ({ userId }, { isLastAttempt }) =>
     generateMilestones(dependencies, userId, isLastAttempt),
   );
-  return { router, jobHandlers: [milestonesHandler] };
+  return {
+    router,
+    jobHandlers: [milestonesHandler],
+    tickTasks: [{ name: "expire_pending_milestones", runTask: () => expirePendingMilestones(dependencies) }],
+  };
 }

@@ -66,9 +66,3 @@ export async function addGoalPoints(
       .returning(),
   );
 }
-
-/** Enqueues the milestones again, for a goal whose job failed or whose worker was killed. */
-export async function retryMilestones(db: Database, userId: string): Promise<void> {
-  await db.update(goals).set({ milestoneStatus: "pending" }).where(eq(goals.userId, userId));
-  await enqueueMilestones(db, userId);
-}

@@ -3,7 +3,7 @@ import type { Dependencies } from "@/server/dependencies";
 import { normalizePhrase } from "@/shared/normalize-text";
 import { buildSearchText } from "@/shared/phrase-search";
 
-/** The longest phrase that can be practised. It also keeps the unique index within its row size. */
+/** The longest phrase that can be practiced. It also keeps the unique index within its row size. */
 const MAX_PHRASE_LENGTH = 300;
 
 export type NewPhrase = Pick<PhraseRow, "phrase" | "gloss" | "source"> & Partial<Pick<PhraseRow, "note" | "said">>;

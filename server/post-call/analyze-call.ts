@@ -14,7 +14,7 @@ import { sanitizeLine } from "@/shared/api/fields";
 import { normalizePhrase } from "@/shared/normalize-text";
 
 import { type AnalysisInput, type AnalysisOutput, buildAnalysisRequest } from "./analysis-prompt";
-import { listPractisedPhrases } from "./collect-phrases";
+import { listPracticedPhrases } from "./collect-phrases";
 
 const MAX_HIGHLIGHT_LENGTH = 120;
 
@@ -57,10 +57,10 @@ export async function analyzeCall(
   { db, chatModel }: Dependencies<"db" | "chatModel">,
   { user, call, lines, duePhraseIds }: FinishedCall,
 ): Promise<CallAnalysis> {
-  const [memoryItems, duePhrases, practisedPhrases] = await Promise.all([
+  const [memoryItems, duePhrases, practicedPhrases] = await Promise.all([
     listMemoryItems(db, user.id),
     listPhrasesById(db, duePhraseIds),
-    listPractisedPhrases(db, call.id),
+    listPracticedPhrases(db, call.id),
   ]);
   const knownItems = memoryItems.map(convertToKnownItem);
   const transcript = buildTranscript(lines);
@@ -69,7 +69,7 @@ export async function analyzeCall(
     level: user.level,
     knownItems,
     duePhrases: duePhrases.map(({ phrase }) => phrase),
-    practisedPhrases,
+    practicedPhrases,
     transcript,
   });
 

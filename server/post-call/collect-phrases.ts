@@ -7,7 +7,7 @@ import { practiceAttempts } from "@/server/db/schema/practice-attempts";
 import type { NewPhrase } from "@/server/phrasebook/save-phrases";
 import { normalizePhrase } from "@/shared/normalize-text";
 
-export async function listPractisedPhrases(db: Database, callId: string): Promise<string[]> {
+export async function listPracticedPhrases(db: Database, callId: string): Promise<string[]> {
   const attempts = await db
     .selectDistinct({ targetPhrase: practiceAttempts.targetPhrase })
     .from(practiceAttempts)
@@ -22,15 +22,15 @@ function findHintGloss(lines: CaptionLineRow[], phrase: string): string | null {
   return hints.find((hint) => normalizePhrase(hint.fr) === normalizePhrase(phrase))?.en ?? null;
 }
 
-/** Lists what a call adds to the phrasebook: its board entries, fixes and practised hints. */
+/** Lists what a call adds to the phrasebook: its board entries, fixes and practiced hints. */
 export async function collectPhrases(db: Database, callId: string, lines: CaptionLineRow[]): Promise<NewPhrase[]> {
   const boardEntries = await listBoardEntries(db, callId);
-  const practisedPhrases = await listPractisedPhrases(db, callId);
+  const practicedPhrases = await listPracticedPhrases(db, callId);
   return [
     ...boardEntries.map<NewPhrase>(({ phrase, gloss, note }) => ({ source: "board", phrase, gloss, note })),
     ...lines.flatMap<NewPhrase>(({ fix, fixGloss }) =>
       fix ? { source: "fix", phrase: fix.better, gloss: fixGloss, said: fix.said } : [],
     ),
-    ...practisedPhrases.map<NewPhrase>((phrase) => ({ source: "hint", phrase, gloss: findHintGloss(lines, phrase) })),
+    ...practicedPhrases.map<NewPhrase>((phrase) => ({ source: "hint", phrase, gloss: findHintGloss(lines, phrase) })),
   ];
 }

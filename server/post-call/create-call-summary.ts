@@ -4,7 +4,8 @@ import { listCaptions } from "@/server/calls/queries";
 import { callSummaries } from "@/server/db/schema/call-summaries";
 import type { CallRow } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
-import { addGoalPoints, retryMilestones } from "@/server/goals/queries";
+import { retryMilestones } from "@/server/goals/milestones-job";
+import { addGoalPoints } from "@/server/goals/queries";
 import { enqueueJob } from "@/server/jobs/job";
 import { markEventsFollowedUp } from "@/server/memory/dated-events";
 import { listDuePhrases, updatePhrases } from "@/server/phrasebook/queries";
@@ -42,7 +43,7 @@ export async function createCallSummary(dependencies: Dependencies<"db" | "clock
   const fixes = listDistinctFixes(lines);
   const pointsEarned = calculateCallPoints(fixes.length);
   const goal = await addGoalPoints(dependencies, user.id, pointsEarned);
-  if (goal.milestoneStatus !== "generated") {
+  if (goal.milestoneStatus === "failed") {
     await retryMilestones(db, user.id);
   }
 

@@ -1,9 +1,11 @@
 import { describe, expect } from "vitest";
 
 import { parseRequestInput } from "@/dev/server/ai/learning-responders";
+import { goals } from "@/server/db/schema/goals";
 import { GENERAL_MILESTONES } from "@/server/goals/general-milestones";
 import { addGoalPoints } from "@/server/goals/queries";
 import { type Goal, goalSchema } from "@/shared/api/goal";
+import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { completeCall, deferOutput } from "@/tests/support/test-learning";
 import { createLearner, type TestUser } from "@/tests/support/test-users";
@@ -40,6 +42,16 @@ describe("a goal's milestones", () => {
     await server.runPendingJobs();
 
     expect(await getGoal(learner)).toMatchObject({ milestones: GENERAL_MILESTONES, hasPendingMilestones: false });
+  });
+
+  it("stop being pending five minutes after their job was lost", async ({ server, learner }) => {
+    await server.runPendingJobs();
+    await server.db.update(goals).set({ milestoneStatus: "pending" });
+
+    await server.clock.advanceTime(5 * MINUTE_MS);
+    await server.runPendingJobs();
+
+    expect((await getGoal(learner)).hasPendingMilestones).toBe(false);
   });
 
   it("are requested again after the call that follows a failure", async ({ server }) => {

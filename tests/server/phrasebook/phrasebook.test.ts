@@ -56,7 +56,7 @@ describe("a finished call", () => {
     ]);
   });
 
-  it("saves only the hints that were practised", async ({ server, subscriber }) => {
+  it("saves only the hints that were practiced", async ({ server, subscriber }) => {
     const userId = subscriber.id;
     const { id: callId } = await insertActiveCall(server, userId, {
       lines: [

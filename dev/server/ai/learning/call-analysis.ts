@@ -25,9 +25,9 @@ function findHighlights({ transcript }: AnalysisInput): AnalysisOutput["highligh
 
 function reviewPhrase(
   phrase: string,
-  { transcript, practisedPhrases }: AnalysisInput,
+  { transcript, practicedPhrases }: AnalysisInput,
 ): AnalysisOutput["phraseReviews"] {
-  let wasHelped = practisedPhrases.some((practisedPhrase) => findPhrase(practisedPhrase, phrase));
+  let wasHelped = practicedPhrases.some((practicedPhrase) => findPhrase(practicedPhrase, phrase));
   for (const { speaker, text, fix } of transcript) {
     if (speaker === "tutor") {
       wasHelped ||= Boolean(findPhrase(text, phrase));
