@@ -15,7 +15,7 @@ import { getRegionStyle } from "./art-layout";
 import { Character, type CharacterProps } from "./character";
 import { WallBoard, type WallBoardText } from "./wall-board";
 
-const ROOM_BY_TUTOR = {
+export const ROOM_BY_TUTOR = {
   camille: ROOM_ART.paris,
   bernard: ROOM_ART.lyon,
   karim: ROOM_ART.marseille,
