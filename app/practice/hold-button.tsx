@@ -40,7 +40,6 @@ export function HoldButton({ practice, isCompact }: { practice: Practice; isComp
   // A screen reader cannot hold, so there one activation starts the recording and the next one ends it.
   const toggleRecording = isRecording ? stopActivity : startRecording;
   const holdGesture = Gesture.LongPress()
-    .withTestId("hold-to-practice")
     .enabled(!isScoring)
     .minDuration(0)
     .maxDistance(MAX_DRAG_DISTANCE)

@@ -15,7 +15,7 @@ import { getRegionStyle } from "./art-layout";
 import { Character, type CharacterProps } from "./character";
 import { WallBoard, type WallBoardText } from "./wall-board";
 
-export const ROOM_BY_TUTOR = {
+const ROOM_BY_TUTOR = {
   camille: ROOM_ART.paris,
   bernard: ROOM_ART.lyon,
   karim: ROOM_ART.marseille,
@@ -30,6 +30,10 @@ type RoomProps = Pick<CharacterProps, "expression" | "loudness"> & {
   cropTop?: number;
   board?: WallBoardText;
   isTutorAbsent?: boolean;
+  /** Below 1 the tutor shrinks toward the top of the head, so that the face fits a short view. */
+  tutorScale?: number;
+  /** Drawn over the walls and behind the tutor. */
+  wallOverlay?: ReactNode;
 };
 
 function RoomLayers({
@@ -37,6 +41,8 @@ function RoomLayers({
   cropTop = 0,
   board,
   isTutorAbsent,
+  tutorScale = 1,
+  wallOverlay,
   expression,
   loudness,
   viewSize,
@@ -48,20 +54,22 @@ function RoomLayers({
   const height = ROOM_SIZE.height * scale;
   const offsetY = Math.min(cropTop * scale, height - viewSize.height);
   const cropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: animateTo(-offsetY, MOTION.enterMs) }] }));
+  const tutorStyle = useAnimatedStyle(() => ({ transform: [{ scale: animateTo(tutorScale, MOTION.enterMs) }] }));
 
   return (
     <Animated.View style={[styles.layers, { width, height }, cropStyle]}>
       <ArtLayer source={isDark ? room.backgroundNight : room.backgroundDay} />
       {board && <WallBoard phrase={board.phrase} gloss={board.gloss} scale={scale} />}
+      {wallOverlay}
       {!isTutorAbsent && (
-        <View style={getRegionStyle(ROOM_TUTOR_REGION, scale)}>
+        <Animated.View style={[getRegionStyle(ROOM_TUTOR_REGION, scale), styles.tutor, tutorStyle]}>
           <Character
             characterId={tutorId}
             width={ROOM_TUTOR_REGION.width * scale}
             expression={expression}
             loudness={loudness}
           />
-        </View>
+        </Animated.View>
       )}
       <ArtLayer source={isDark ? room.foregroundNight : room.foregroundDay} />
     </Animated.View>
@@ -88,4 +96,5 @@ const styles = StyleSheet.create({
   scene: { overflow: "hidden" },
   // The whiteboard is at the right edge, so a tall view crops the left.
   layers: { position: "absolute", top: 0, right: 0 },
+  tutor: { transformOrigin: "50% 8%" },
 });

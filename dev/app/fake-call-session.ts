@@ -13,7 +13,7 @@ export type FakeCallSession = {
   /** The call time that heartbeats report. */
   elapsedMs: number;
   sentenceDurationSec: number;
-  /** While true, nothing passes in either direction and no socket reports that it has closed. */
+  /** While true, no socket opens, nothing from the app arrives, and no socket reports that it has closed. */
   isUnreachable: boolean;
   sendEvent(event: ServerEvent): void;
   /** Sends the next turn of the script. `typedText` replaces its learner line. */

@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { getRegionStyle } from "@/components/characters/art-layout";
-import { Character, type Expression } from "@/components/characters/character";
+import type { Expression } from "@/components/characters/character";
 import { RoomScene } from "@/components/characters/room-scene";
-import { ROOM_SIZE, ROOM_TUTOR_REGION } from "@/constants/art-geometry";
+import { ROOM_SIZE } from "@/constants/art-geometry";
 import { MOTION, PALETTE } from "@/constants/theme";
 import { useLearner } from "@/hooks/use-learner";
 import { useTheme } from "@/hooks/use-theme";
@@ -13,10 +12,10 @@ import { bindPunctuation } from "@/lib/bind-punctuation";
 import { animateTo } from "@/lib/motion";
 
 import { useCallController, useCallState } from "../call-context";
-import type { LiveCallState } from "../state/call-state";
-import { selectActivity, selectVisibleBoardEntry } from "../state/selectors";
 import { ROOM_Y, type RoomFraming } from "./room-framing";
 import { Scrim } from "./scrim";
+import type { LiveCallState } from "../state/call-state";
+import { selectActivity, selectVisibleBoardEntry } from "../state/selectors";
 
 const INITIAL_BOARD = { phrase: "Oui, allô\u00A0?", gloss: "Yes, hello?" };
 const SCRIM_HEIGHT = 56;
@@ -28,7 +27,21 @@ function selectExpression(state: LiveCallState): Expression {
   return selectActivity(state) === "thinking" ? "thinking" : "attentive";
 }
 
-/** The tutor is drawn above the scrim that hides the wall board, so that a crop never fades or cuts the face. */
+/** Blends the ceiling into the header. In a cropped room it reaches down past the wall board. */
+function CeilingScrim({ scale, isBoardVisible }: Pick<RoomFraming, "scale" | "isBoardVisible">): ReactElement {
+  const boardBottom = Math.round(ROOM_Y.boardBottom * scale);
+  const coverStyle = useAnimatedStyle(() => ({ opacity: animateTo(isBoardVisible ? 0 : 1, MOTION.enterMs) }));
+  return (
+    <>
+      <Scrim color={PALETTE.night} opaqueEdge="top" top={0} height={ROOM_Y.boardTop * scale} />
+      <Animated.View style={[StyleSheet.absoluteFill, coverStyle]}>
+        <View style={{ height: boardBottom + 1, backgroundColor: PALETTE.night }} />
+        <Scrim color={PALETTE.night} opaqueEdge="top" top={boardBottom} height={SCRIM_HEIGHT} />
+      </Animated.View>
+    </>
+  );
+}
+
 export function CallRoom({ scale, offsetY, isBoardVisible, tutorScale }: RoomFraming): ReactElement {
   const { colors } = useTheme();
   const { tutor } = useLearner();
@@ -36,40 +49,25 @@ export function CallRoom({ scale, offsetY, isBoardVisible, tutorScale }: RoomFra
   const expression = useCallState(selectExpression);
   const { phrase, gloss } = useCallState(selectVisibleBoardEntry) ?? INITIAL_BOARD;
   const cropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: animateTo(offsetY, MOTION.enterMs) }] }));
-  const coverStyle = useAnimatedStyle(() => ({ opacity: animateTo(isBoardVisible ? 0 : 1, MOTION.enterMs) }));
-  const tutorStyle = useAnimatedStyle(() => ({ transform: [{ scale: animateTo(tutorScale, MOTION.enterMs) }] }));
-  const boardBottom = Math.round(ROOM_Y.boardBottom * scale);
-  const deskTop = Math.round(ROOM_Y.desk * scale);
 
   return (
-    <Animated.View style={[styles.room, { height: ROOM_SIZE.height * scale }, cropStyle]}>
+    <Animated.View style={[styles.room, cropStyle]}>
       <RoomScene
         tutorId={tutor.id}
         board={isBoardVisible ? { phrase: bindPunctuation(phrase), gloss } : undefined}
-        isTutorAbsent
-        style={StyleSheet.absoluteFill}
+        expression={expression}
+        loudness={tutorLoudness}
+        tutorScale={tutorScale}
+        wallOverlay={<CeilingScrim scale={scale} isBoardVisible={isBoardVisible} />}
+        style={{ height: Math.floor(ROOM_SIZE.height * scale) }}
       />
-      <Scrim color={PALETTE.night} opaqueEdge="top" top={0} height={ROOM_Y.boardTop * scale} />
-      <Animated.View style={[StyleSheet.absoluteFill, coverStyle]}>
-        <View style={{ height: boardBottom, backgroundColor: PALETTE.night }} />
-        <Scrim color={PALETTE.night} opaqueEdge="top" top={boardBottom} height={SCRIM_HEIGHT} />
-      </Animated.View>
-      <Animated.View style={[getRegionStyle(ROOM_TUTOR_REGION, scale), styles.tutor, tutorStyle]}>
-        <Character
-          characterId={tutor.id}
-          width={ROOM_TUTOR_REGION.width * scale}
-          expression={expression}
-          loudness={tutorLoudness}
-        />
-      </Animated.View>
-      <Scrim color={colors.screenBackground} opaqueEdge="bottom" top={deskTop - SCRIM_HEIGHT} height={SCRIM_HEIGHT} />
-      <View style={[styles.deskCover, { top: deskTop, backgroundColor: colors.screenBackground }]} />
+      <Scrim color={colors.screenBackground} opaqueEdge="bottom" bottom={0} height={SCRIM_HEIGHT} />
+      <View style={[styles.floor, { backgroundColor: colors.screenBackground }]} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   room: { position: "absolute", top: 0, left: 0, right: 0 },
-  tutor: { transformOrigin: "50% 8%" },
-  deskCover: { position: "absolute", left: 0, right: 0, height: "100%" },
+  floor: { position: "absolute", top: "100%", left: 0, right: 0, height: "100%", marginTop: -1 },
 });

@@ -7,16 +7,16 @@ import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useTheme } from "@/hooks/use-theme";
 
 import { useCallController, useCallState } from "../call-context";
-import { selectVisibleBoardEntry } from "../state/selectors";
 import { CallHeader } from "./call-header";
 import { CallRoom } from "./call-room";
 import { CallTimer } from "./call-timer";
 import { calculateRoomFraming } from "./room-framing";
 import { Scrim } from "./scrim";
 import { TimeWarning } from "./time-warning";
+import { selectVisibleBoardEntry } from "../state/selectors";
 
 /** The space under the header that the tutor's face keeps. Text scrolls instead of taking it. */
-const MIN_FACE_HEIGHT = 100;
+const MIN_FACE_HEIGHT = 104;
 
 /** The header and the room. It takes the height that the captions, the card and the controls leave. */
 export function CallStage(): ReactElement {

@@ -15,8 +15,13 @@ const TEXT_VARIANTS = {
 } satisfies Record<string, { french: TextVariant; english: TextVariant }>;
 export type CaptionSize = keyof typeof TEXT_VARIANTS;
 
-/** The tutor's consecutive sentences in French, with their English beneath. */
-export function TutorCaption({ lines, size }: { lines: Caption[]; size: CaptionSize }): ReactElement {
+/** A longer caption is split into its sentences and set smaller, so that each French sentence stays beside its English. */
+const MAX_SHORT_CAPTION_LENGTH = 80;
+const SMALLER_SIZE: Record<CaptionSize, CaptionSize> = { large: "medium", medium: "small", small: "small" };
+
+type TutorCaptionProps = { lines: Caption[]; size: CaptionSize };
+
+function TranslatedText({ lines, size }: TutorCaptionProps): ReactElement {
   const { french, english } = TEXT_VARIANTS[size];
   return (
     <View style={size !== "small" && styles.spaced}>
@@ -30,6 +35,21 @@ export function TutorCaption({ lines, size }: { lines: Caption[]; size: CaptionS
       <AppText variant={english} color="textSecondary">
         {lines.map((line) => line.en).join(" ")}
       </AppText>
+    </View>
+  );
+}
+
+/** The tutor's consecutive sentences in French, with their English beneath. */
+export function TutorCaption({ lines, size }: TutorCaptionProps): ReactElement {
+  const characterCount = lines.reduce((sum, line) => sum + line.fr.length, 0);
+  if (characterCount <= MAX_SHORT_CAPTION_LENGTH) {
+    return <TranslatedText lines={lines} size={size} />;
+  }
+  return (
+    <View style={styles.sentences}>
+      {lines.map((line) => (
+        <TranslatedText key={line.seq} lines={[line]} size={SMALLER_SIZE[size]} />
+      ))}
     </View>
   );
 }
@@ -59,6 +79,7 @@ export function LearnerCaption({ line: { fr, en, fix } }: { line: StoredCaption 
 
 const styles = StyleSheet.create({
   spaced: { gap: 4 },
+  sentences: { gap: 10 },
   learner: { flexDirection: "row", gap: 8 },
   badge: {
     width: 34,

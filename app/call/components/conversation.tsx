@@ -7,11 +7,11 @@ import { FadeIn } from "@/components/fade-in";
 import type { Hint } from "@/shared/call-protocol";
 
 import { useCallController, useCallState } from "../call-context";
-import { selectLastTutorLine, selectOpenCall, selectVisibleBoardEntry } from "../state/selectors";
 import { IsCompactContext } from "./call-layout";
 import { CaptionList } from "./caption-list";
 import { type CaptionSize, TutorCaption } from "./captions";
 import { Whiteboard } from "./whiteboard";
+import { selectLastTutorLine, selectOpenCall, selectVisibleBoardEntry } from "../state/selectors";
 
 function LatestSentence({ size }: { size: CaptionSize }): ReactElement | undefined {
   const line = useCallState(selectLastTutorLine);
@@ -74,6 +74,7 @@ export function Conversation(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  latestSentence: { flexGrow: 0, marginHorizontal: 4 },
+  // When both overflow, the sentence gives up more height than the card.
+  latestSentence: { flexGrow: 0, flexShrink: 20, minHeight: 42, marginHorizontal: 4 },
   hintCard: { flexShrink: 1 },
 });

@@ -12,7 +12,6 @@ import { FREE_CALL_LIMIT_SEC } from "@/shared/call-limits";
 import { MINUTE_MS } from "@/shared/durations";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { selectHasTutorSpoken, selectIsLive } from "../state/selectors";
 import { CallBanner } from "./call-banner";
 import { CallControls } from "./call-controls";
 import { IsCompactContext, MIN_REGULAR_HEIGHT } from "./call-layout";
@@ -21,6 +20,7 @@ import { Conversation } from "./conversation";
 import { StatusPill } from "./status-pill";
 import { TextTurnField } from "./text-turn-field";
 import { TurnControls } from "./turn-controls";
+import { selectHasTutorSpoken, selectIsLive } from "../state/selectors";
 
 const FREE_CALL_CONFIRMATION = {
   title: "End your free call?",

@@ -14,10 +14,10 @@ import { useMicrophonePermission } from "@/hooks/use-microphone-permission";
 import { useServices } from "@/hooks/use-services";
 import { useTheme } from "@/hooks/use-theme";
 
-import type { CallRefusal } from "../state/call-state";
 import { CallHeader, StatusChip } from "./call-header";
 import { describeRefusal } from "./describe-refusal";
 import { Scrim } from "./scrim";
+import type { CallRefusal } from "../state/call-state";
 
 type RefusedCallProps = { refusal: CallRefusal; onRetry(): void };
 

@@ -1,10 +1,13 @@
+import { clamp } from "react-native-reanimated";
+
 import { ROOM_SIZE } from "@/constants/art-geometry";
 import type { LayoutSize } from "@/hooks/use-layout-size";
 
 /** y coordinates in the room art. */
-export const ROOM_Y = { boardTop: 100, boardBottom: 234, shoulders: 410, desk: 468 };
+export const ROOM_Y = { boardTop: 100, boardBottom: 234, shoulders: 410 };
 
 const MIN_TUTOR_SCALE = 0.6;
+const MAX_HEADROOM = 10;
 
 export type RoomFraming = {
   /** Points on screen for each unit of the art. */
@@ -22,11 +25,13 @@ export function calculateRoomFraming(stage: LayoutSize, headerHeight: number, is
   if (!isCardOpen && uncroppedOffsetY + ROOM_Y.shoulders * scale <= stage.height) {
     return { scale, offsetY: uncroppedOffsetY, isBoardVisible: true, tutorScale: 1 };
   }
-  const fittingScale = (stage.height - headerHeight) / ((ROOM_Y.shoulders - ROOM_Y.boardBottom) * scale);
+  const availableHeight = stage.height - headerHeight;
+  const tutorHeight = (ROOM_Y.shoulders - ROOM_Y.boardBottom) * scale;
+  const headroom = clamp(availableHeight - tutorHeight, 0, MAX_HEADROOM);
   return {
     scale,
-    offsetY: headerHeight - ROOM_Y.boardBottom * scale,
+    offsetY: Math.round(headerHeight + headroom - ROOM_Y.boardBottom * scale),
     isBoardVisible: false,
-    tutorScale: Math.min(1, Math.max(MIN_TUTOR_SCALE, fittingScale)),
+    tutorScale: clamp(availableHeight / tutorHeight, MIN_TUTOR_SCALE, 1),
   };
 }

@@ -11,9 +11,9 @@ import { useLearner } from "@/hooks/use-learner";
 import { useTheme, useTint } from "@/hooks/use-theme";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { selectActivity } from "../state/selectors";
 import { PINNED_MAX_FONT_SCALE } from "./call-layout";
 import { Pill } from "./pill";
+import { selectActivity } from "../state/selectors";
 
 function ListeningPill(): ReactElement {
   const { finishTurn, microphoneLevel } = useCallController();

@@ -8,8 +8,8 @@ import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
 import { useTint } from "@/hooks/use-theme";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { selectIsConversing } from "../state/selectors";
 import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+import { selectIsConversing } from "../state/selectors";
 
 type TurnButtonProps = {
   icon: IconName;

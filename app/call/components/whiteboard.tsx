@@ -5,7 +5,7 @@ import { AppText } from "@/components/app-text";
 import { FadeIn } from "@/components/fade-in";
 import { Icon } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
-import { MIN_TOUCH_SIZE, MOTION, PALETTE, RADII } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, MOTION, PALETTE, RADII, type TextVariant } from "@/constants/theme";
 import { bindPunctuation } from "@/lib/bind-punctuation";
 import { applyOpacity } from "@/lib/colors";
 import type { BoardEntry } from "@/shared/api/calls";
@@ -15,6 +15,13 @@ import { IsCompactContext } from "./call-layout";
 /** The phrase, the gloss and the note appear this far apart, over about the length of a spoken sentence. */
 const REVEAL_INTERVAL_MS = 700;
 const STAGGER_STEPS_PER_REVEAL = REVEAL_INTERVAL_MS / MOTION.staggerMs;
+
+function selectPhraseVariant(phrase: string, isCompact: boolean): TextVariant {
+  if (phrase.length <= 24) {
+    return isCompact ? "heading" : "display";
+  }
+  return phrase.length <= 60 ? "title" : "navigationTitle";
+}
 
 export function Whiteboard({ entry, onClose }: { entry: BoardEntry; onClose(): void }): ReactElement {
   const isCompact = useContext(IsCompactContext);
@@ -26,7 +33,7 @@ export function Whiteboard({ entry, onClose }: { entry: BoardEntry; onClose(): v
             Whiteboard
           </AppText>
         )}
-        <AppText variant={isCompact ? "heading" : "display"} isFrench style={styles.phrase}>
+        <AppText variant={selectPhraseVariant(entry.phrase, isCompact)} isFrench style={styles.phrase}>
           {bindPunctuation(entry.phrase)}
         </AppText>
         <FadeIn index={STAGGER_STEPS_PER_REVEAL} riseDistance={6}>

@@ -2,8 +2,6 @@ import type { PracticeAudio } from "@/app/practice/practice-audio";
 import { runOnAbort } from "@/lib/abort-signals";
 import type { StartCallRequest } from "@/shared/api/calls";
 
-import { createCallStore } from "../state/call-store";
-import { selectIsLive, selectLastPlayedSeq } from "../state/selectors";
 import type { CallDependencies } from "./call-dependencies";
 import { maintainConnection } from "./connection";
 import { finishCall } from "./finish-call";
@@ -12,6 +10,8 @@ import { manageMicrophone } from "./microphone";
 import { managePlayback, playInQueue } from "./playback";
 import { manageReplay } from "./replay";
 import { startCall } from "./start-call";
+import { createCallStore } from "../state/call-store";
+import { selectIsLive, selectLastPlayedSeq } from "../state/selectors";
 
 /** One call. The methods are the commands with a side effect; the screen dispatches the others to `store`. */
 export type CallController = CallDependencies<"microphoneLevel" | "store" | "tutorLoudness"> & {

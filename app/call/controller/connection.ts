@@ -3,9 +3,9 @@ import type { CallConnection } from "@/lib/services/call-connection";
 import { callDetailsSchema } from "@/shared/api/calls";
 import { HEARTBEAT_INTERVAL_MS } from "@/shared/call-protocol";
 
+import type { CallDependencies } from "./call-dependencies";
 import type { CallAction } from "../state/reduce-call";
 import { selectLastPlayedSeq, selectOpenCall } from "../state/selectors";
-import type { CallDependencies } from "./call-dependencies";
 
 /** The server answers every heartbeat, so a socket that is silent for this long is dead. */
 const INACTIVITY_TIMEOUT_MS = 5_000;

@@ -5,11 +5,11 @@ import { animateLoudness } from "@/lib/loudness";
 import type { CallAudio } from "@/lib/services/call-audio";
 import { decodeWav } from "@/shared/audio/wav";
 
+import type { CallDependencies } from "./call-dependencies";
+import type { CallSender } from "./connection";
 import type { PlaybackItem } from "../state/call-state";
 import type { CallStore } from "../state/call-store";
 import { selectIsRingbackPlaying, selectPlayingItem } from "../state/selectors";
-import type { CallDependencies } from "./call-dependencies";
-import type { CallSender } from "./connection";
 
 /** Plays `item` after what is already queued. Resolves when it has played or was removed, as an abort of `signal` does. */
 export function playInQueue(store: CallStore, item: PlaybackItem, signal: AbortSignal): Promise<void> {

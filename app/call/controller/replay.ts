@@ -2,10 +2,10 @@ import { runOnAbort } from "@/lib/abort-signals";
 import { fetchSpeech } from "@/lib/api/fetch-speech";
 import type { WavBytes } from "@/lib/services/call-audio";
 
-import { selectIsConversing } from "../state/selectors";
 import type { CallDependencies } from "./call-dependencies";
 import type { CallSender } from "./connection";
 import { playInQueue } from "./playback";
+import { selectIsConversing } from "../state/selectors";
 
 /** Implements Repeat and Slower. A replay that is requested during the tutor's turn starts after it. */
 export function manageReplay(

@@ -2,8 +2,8 @@ import { describeError } from "@/lib/api/describe-error";
 import { hasErrorCode, NetworkError, ServerError } from "@/lib/api/request-errors";
 import { callResponseSchema, type StartCallRequest } from "@/shared/api/calls";
 
-import type { CallPhase, CallRefusal } from "../state/call-state";
 import type { CallDependencies } from "./call-dependencies";
+import type { CallPhase, CallRefusal } from "../state/call-state";
 
 type StartDependencies = CallDependencies<"api" | "requestMicrophonePermission" | "savePendingCallEnd" | "store">;
 

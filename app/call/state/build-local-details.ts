@@ -13,7 +13,7 @@ export function buildLocalDetails(state: LiveCallState, { call, cause, goalPoint
   return {
     call: {
       ...call,
-      state: cause === "hang_up" ? "ended" : "cut_short",
+      state: cause === "normal" ? "ended" : "cut_short",
       endedAt: new Date(nowMs).toISOString(),
       durationSec: Math.round((nowMs - (state.startedAtMs ?? nowMs)) / SECOND_MS),
     },

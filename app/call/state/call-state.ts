@@ -6,8 +6,8 @@ export type CallRefusal =
   | { cause: "tutor_unavailable" | "offline" | "microphone_denied" }
   | { cause: "limit_reached" | "busy"; message: string };
 
-/** The last two are the states that the server can report in `end`, besides a normal end. */
-export type EndCause = "hang_up" | "network_loss" | "cut_short" | "failed";
+/** `normal` is a hang-up or the tutor's goodbye. Only the server reports `cut_short` and `failed`. */
+export type EndCause = "normal" | "network_loss" | "cut_short" | "failed";
 
 export type CallPhase =
   | { status: "idle" | "starting" }

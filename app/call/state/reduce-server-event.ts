@@ -72,7 +72,7 @@ function receiveError(state: LiveCallState, code: CallErrorCode): LiveCallState 
 }
 
 function getEndCause(finalState: CallState): EndCause {
-  return finalState === "cut_short" || finalState === "failed" ? finalState : "hang_up";
+  return finalState === "cut_short" || finalState === "failed" ? finalState : "normal";
 }
 
 export function reduceServerEvent(state: LiveCallState, event: ServerEvent, nowMs: number): LiveCallState {

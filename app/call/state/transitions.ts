@@ -15,7 +15,7 @@ export function hangUp(state: LiveCallState): LiveCallState {
   }
   // A learner who gives up on a lost connection keeps the free call.
   const isConnectionLost = state.phase.status === "reconnecting" && state.lines.length > 0;
-  return endCall(state, isConnectionLost ? "network_loss" : "hang_up");
+  return endCall(state, isConnectionLost ? "network_loss" : "normal");
 }
 
 export function queueSentence(state: LiveCallState, sound: WavBytes): LiveCallState {

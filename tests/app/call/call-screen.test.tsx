@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Profiler, type ReactElement, type ReactNode } from "react";
 
 import type { PracticeResult } from "@/shared/api/practice";
@@ -38,6 +38,27 @@ describe("captions", () => {
     expect(screen.getByText("Hier, j’ai allé je suis allée chez ma sœur.")).toBeOnTheScreen();
   });
 
+  it("replaces the learner's line when its translation arrives", async () => {
+    const { session } = await renderLearnerTurn();
+    const caption = { type: "caption", seq: 3, speaker: "user", fr: "Très bien.", tMs: 0 } as const;
+    await receiveEvent(session, { ...caption, en: "" });
+
+    await receiveEvent(session, { ...caption, en: "Very well." });
+
+    expect(screen.getAllByText("Très bien.")).toHaveLength(1);
+    expect(screen.getByText("Very well.")).toBeOnTheScreen();
+  });
+
+  it("shows a board entry only when its sentence starts", async () => {
+    const { session } = await renderCall();
+    await receiveEvent(session, { type: "board", seq: 2, phrase: "le week-end", gloss: "the weekend", note: null });
+    expect(screen.queryByText("le week-end")).toBeNull();
+
+    await advanceTime(FAKE_SOUND_DURATION_MS);
+
+    expect(screen.getByText("le week-end")).toBeOnTheScreen();
+  });
+
   it("reopens a hidden whiteboard", async () => {
     await renderLearnerTurn();
     await pressControl("Done");
@@ -69,6 +90,16 @@ describe("turn-taking", () => {
 
     expect(getSentEvents(session, "interrupt")).toEqual([{ type: "interrupt", lastPlayedSeq: 1 }]);
     expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  it("drops a reply that was in transit during an interruption", async () => {
+    const { session } = await renderCall();
+    session.isUnreachable = true;
+    await pressControl(/Tap to speak/);
+
+    await act(async () => session.sendNextTurn());
+
+    expect(screen.queryByText("Ah, tu es allée chez Léa !")).toBeNull();
   });
 
   it("shows the tip until the learner has taken a turn", async () => {

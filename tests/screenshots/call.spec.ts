@@ -1,0 +1,179 @@
+import type { Page } from "@playwright/test";
+
+import type { ScriptedTurn } from "@/dev/app/fake-call-script";
+import { createFakeCallSession, type FakeCallSession } from "@/dev/app/fake-call-session";
+import type { ErrorResponse } from "@/shared/api/errors";
+import { holdToPractice, tapButton, waitForLearnerTurn } from "@/tests/e2e/support/call-actions";
+import { expect, test } from "@/tests/e2e/support/fixtures";
+import { createLearner } from "@/tests/support/test-users";
+
+import { captureScreen } from "./capture-screen";
+
+test.use({ microphoneInput: "speech" });
+
+const LONG_LINE = {
+  fr: "Si j’avais su que ta sœur habitait si près de la rivière, je vous aurais conseillé une petite guinguette absolument charmante.",
+  en: "If I had known that your sister lived so close to the river, I would have recommended an absolutely charming little open-air café.",
+};
+const LONG_SCRIPT: ScriptedTurn[] = [
+  { learnerLine: LONG_LINE, sentences: [LONG_LINE, LONG_LINE, LONG_LINE], hint: LONG_LINE },
+  {
+    learnerLine: LONG_LINE,
+    sentences: [{ ...LONG_LINE, board: { phrase: LONG_LINE.fr, gloss: LONG_LINE.en, note: LONG_LINE.en } }],
+    hint: LONG_LINE,
+  },
+];
+
+/** Starts a call whose socket leads to the fake session, so that each state lasts until it is captured. */
+async function startScriptedCall(
+  page: Page,
+  openApp: () => Promise<void>,
+  script?: ScriptedTurn[],
+): Promise<FakeCallSession> {
+  const session = createFakeCallSession(script);
+  await page.routeWebSocket(/\/socket$/, (socket) => {
+    const connection = session.openCallConnection("", {
+      onOpen() {},
+      onEvent: (event) => socket.send(JSON.stringify(event)),
+      onAudio: (wav) => socket.send(Buffer.from(wav)),
+      onClose: () => void socket.close(),
+    });
+    socket.onMessage((frame) => typeof frame === "string" && connection.sendEvent(JSON.parse(frame)));
+  });
+  await openApp();
+  await tapButton(page, "Call now");
+  return session;
+}
+
+/** A hint that has been seen does not open by itself during a capture. */
+async function dismissHint(page: Page): Promise<void> {
+  await tapButton(page, "Say it like this");
+  await tapButton(page, "Say it like this");
+}
+
+test("ringing", async ({ page, server, openApp }) => {
+  await startScriptedCall(page, async () => openApp(await createLearner(server)), []);
+  await expect(page.getByText("Calling Camille…")).toBeVisible();
+  await captureScreen(page, "call-ringing");
+});
+
+test("turns, hint, practice and whiteboard", async ({ page, server, openApp }) => {
+  test.slow();
+  const session = await startScriptedCall(page, async () => openApp(await createLearner(server)));
+  session.elapsedMs = 252_000;
+  await tapButton(page, "Done");
+  await expect(page.getByText("What did you do?")).toBeVisible();
+  await dismissHint(page);
+  await captureScreen(page, "call-listening");
+
+  await tapButton(page, "Say it like this");
+  await captureScreen(page, "call-hint");
+
+  server.transcriber.queueTranscripts("On s’est promis au bord de la rivière.");
+  await holdToPractice(page);
+  await expect(page.getByRole("button", { name: "Replay" })).toBeVisible();
+  await captureScreen(page, "call-score");
+
+  await tapButton(page, "Continue");
+  session.sentenceDurationSec = 90;
+  session.elapsedMs = 1_080_000;
+  await tapButton(page, "Done");
+  await tapButton(page, "Hide whiteboard");
+  await captureScreen(page, "call-speaking");
+
+  session.sendEvent({ type: "warning" });
+  await tapButton(page, "Show whiteboard");
+  await captureScreen(page, "call-whiteboard");
+});
+
+test("practice held", async ({ page, server, openApp }) => {
+  await startScriptedCall(page, async () => openApp(await createLearner(server, { tutorPersonaId: "awa" })));
+  await tapButton(page, "Say it like this");
+  await page.getByRole("button", { name: "Hold to practice" }).hover();
+  await page.mouse.down();
+  await expect(page.getByText("Release to finish")).toBeVisible();
+  await captureScreen(page, "call-practice-held");
+});
+
+test("controls and faults", async ({ page, server, openApp }) => {
+  test.slow();
+  const session = await startScriptedCall(page, async () =>
+    openApp(await createLearner(server, { tutorPersonaId: "bernard" })),
+  );
+  await waitForLearnerTurn(page);
+  await dismissHint(page);
+  await tapButton(page, "Got it");
+  await tapButton(page, "End");
+  await captureScreen(page, "call-end-confirmation");
+  await tapButton(page, "Keep talking");
+
+  await tapButton(page, "Type");
+  await page.getByLabel("Your reply").fill("Oui, je suis allée au marché");
+  await captureScreen(page, "call-typing");
+  await tapButton(page, "Back to speaking");
+
+  await page.getByRole("switch", { name: "Mute" }).click();
+  session.sendEvent({ type: "error", code: "turn_failed" });
+  await captureScreen(page, "call-muted-turn-failed");
+
+  await tapButton(page, "Pause");
+  await page.getByRole("switch", { name: "Slower" }).click();
+  await captureScreen(page, "call-paused");
+  await tapButton(page, "Resume");
+
+  await expect(page.getByText("You’re muted")).toBeVisible();
+  await tapButton(page, "Say it like this");
+  session.sendEvent({ type: "turn_state", state: "thinking" });
+  await captureScreen(page, "call-thinking-not-heard");
+
+  await tapButton(page, "Say it like this");
+  session.sendEvent({ type: "voice_activity", isSpeaking: true });
+  session.isUnreachable = true;
+  session.closeSocket();
+  await captureScreen(page, "call-reconnecting");
+});
+
+test("very long text", async ({ page, server, openApp }) => {
+  await startScriptedCall(
+    page,
+    async () => openApp(await createLearner(server, { tutorPersonaId: "karim" })),
+    LONG_SCRIPT,
+  );
+  await waitForLearnerTurn(page);
+  await dismissHint(page);
+  await captureScreen(page, "call-long-captions");
+  await tapButton(page, "Say it like this");
+  await captureScreen(page, "call-long-hint");
+  await tapButton(page, "Done");
+  await expect(page.getByRole("region", { name: "Whiteboard" })).toBeVisible();
+  await captureScreen(page, "call-long-whiteboard");
+});
+
+test("the tutor cannot pick up", async ({ page, server, openApp }) => {
+  server.aiControls.failingStage = "chat";
+  await openApp(await createLearner(server));
+  await tapButton(page, "Call now");
+  await expect(page.getByText("Not connected")).toBeVisible();
+  await captureScreen(page, "call-unavailable");
+});
+
+test("offline", async ({ page, server, openApp }) => {
+  await page.route("**/calls", (route) => (route.request().method() === "POST" ? route.abort() : route.fallback()));
+  await openApp(await createLearner(server));
+  await tapButton(page, "Call now");
+  await expect(page.getByText("Not connected")).toBeVisible();
+  await captureScreen(page, "call-offline");
+});
+
+test("limit reached", async ({ page, server, openApp }) => {
+  const json: ErrorResponse = {
+    error: { code: "limit_reached", message: "", limit: { name: "freeCallMinutesPerDay", retryAfterSec: 7_200 } },
+  };
+  await page.route("**/calls", (route) =>
+    route.request().method() === "POST" ? route.fulfill({ status: 429, json }) : route.fallback(),
+  );
+  await openApp(await createLearner(server));
+  await tapButton(page, "Call now");
+  await expect(page.getByText("Not connected")).toBeVisible();
+  await captureScreen(page, "call-limit-reached");
+});
