@@ -7,8 +7,10 @@ import { ROOM_BOARD_REGION, ROOM_SIZE } from "@/constants/art-geometry";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useLearner } from "@/hooks/use-learner";
 
-/** The y coordinate of the art that stays at the bottom of the view, so that the face is visible at any height. */
+/** The y coordinate of the art that must be inside the view for the face to be visible. */
 const TUTOR_SHOULDERS_Y = 436;
+/** A view that is too short for the whole whiteboard starts below it. */
+const BELOW_BOARD_Y = 228;
 const OFFER_BOARD = { phrase: "On se rappelle\u00A0?", gloss: "Talk again soon?" };
 const CONFIRMATION_BOARD = { phrase: "C’est parti\u00A0!", gloss: "Here we go!" };
 
@@ -25,7 +27,7 @@ export function PaywallHero(): ReactElement {
       <RoomScene
         tutorId={tutor.id}
         expression="happy"
-        cropTop={cropTop}
+        cropTop={isBoardVisible ? cropTop : BELOW_BOARD_Y}
         board={isBoardVisible ? board : undefined}
         style={StyleSheet.absoluteFill}
       />

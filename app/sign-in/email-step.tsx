@@ -27,7 +27,8 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }: EmailStepProps):
   return (
     <>
       <StepHeading icon="alternate-email" title={isSessionExpired ? "Sign in again" : "What’s your email?"}>
-        {isSessionExpired ? "You were signed out." : "No password needed."} We’ll email you a {CODE_LENGTH}-digit code.
+        {isSessionExpired ? "You were signed out." : "No password needed."}
+        {"\n"}We’ll email you a {CODE_LENGTH}-digit code.
       </StepHeading>
       <TextField
         label="Email"

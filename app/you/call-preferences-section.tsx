@@ -13,7 +13,7 @@ import { describeError } from "@/lib/api/describe-error";
 import { OptionSettingRow } from "./option-setting-row";
 
 function WaitForDoneRow(): ReactElement {
-  const { user, tutor } = useLearner();
+  const { user } = useLearner();
   const showToast = useToast();
   const accountUpdate = useUpdateAccount();
   const label = "Wait until I tap Done";
@@ -27,7 +27,7 @@ function WaitForDoneRow(): ReactElement {
     <ListRow
       leading="pan-tool"
       label={label}
-      description={`${tutor.name} leaves you time to think`}
+      description="Take your time to think"
       trailing={<Toggle label={label} isOn={isOn} onChange={saveSetting} />}
     />
   );

@@ -1,6 +1,6 @@
 import { Router } from "express";
 
-import { getBearerToken, getUserId } from "@/server/auth/authentication";
+import { getBearerToken, getSessionToken, getUserId } from "@/server/auth/authentication";
 import { deleteExpiredCodes } from "@/server/auth/email-code-queries";
 import { redeemCode } from "@/server/auth/redeem-code";
 import { sendCode, type SendCodeDependencies } from "@/server/auth/send-code";
@@ -41,7 +41,7 @@ function createAccountRouter({ db, clock }: Dependencies<"db" | "clock">): Route
 
   router.post("/auth/sign-out", async (request, response) => {
     await deletePushTokens(db, getUserId(response));
-    await revokeToken(db, getBearerToken(request) ?? "");
+    await revokeToken(db, getSessionToken(response));
     response.status(204).end();
   });
 

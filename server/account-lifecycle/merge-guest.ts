@@ -12,7 +12,8 @@ import { scheduleSlots } from "@/server/db/schema/schedule";
 import type { UserRow } from "@/server/db/schema/users";
 import type { Dependencies } from "@/server/dependencies";
 import { getEntitlement, updateEntitlement } from "@/server/entitlements/queries";
-import { addGoalPoints, findGoal, retryMilestones } from "@/server/goals/queries";
+import { enqueueMilestones } from "@/server/goals/milestones-job";
+import { addGoalPoints, findGoal } from "@/server/goals/queries";
 import { mergeMemory } from "@/server/memory/merge-memory";
 import { mergePhrases } from "@/server/phrasebook/queries";
 import { lockUser, updateUser } from "@/server/users/queries";
@@ -46,9 +47,7 @@ async function adoptGuestProfile(db: Database, guest: UserRow, accountId: string
   await db.delete(scheduleSlots).where(eq(scheduleSlots.userId, accountId));
   await moveRows(db, PROFILE_TABLES, guest.id, accountId);
   // A pending milestones job names the guest, so the account needs its own.
-  if ((await findGoal(db, accountId))?.hasPendingMilestones) {
-    await retryMilestones(db, accountId);
-  }
+  await enqueueMilestones(db, accountId);
 }
 
 /**

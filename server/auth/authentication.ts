@@ -17,6 +17,7 @@ export function createAuthenticationMiddleware(dependencies: Dependencies<"db" |
       throw new ApiError("unauthorized", "The bearer token is missing, unknown or expired");
     }
     response.locals.userId = userId;
+    response.locals.token = token;
     // The phone's HTTP cache would keep a user's data after sign-out.
     response.set("Cache-Control", "no-store");
     next();
@@ -26,4 +27,9 @@ export function createAuthenticationMiddleware(dependencies: Dependencies<"db" |
 /** Returns the id of the authenticated user in a route of `Feature.router`. */
 export function getUserId(response: Response): string {
   return response.locals.userId;
+}
+
+/** Returns the token that authenticated the request in a route of `Feature.router`. */
+export function getSessionToken(response: Response): string {
+  return response.locals.token;
 }

@@ -15,7 +15,7 @@ export const PAGE_STYLES = `
   html { background: var(--background) linear-gradient(var(--hero), var(--background)) top / 100% 16rem no-repeat; }
   body {
     max-width: 42rem; margin: 0 auto; padding: 1.5rem 1.25rem 2rem;
-    color: var(--text); font: 1rem/1.55 Inter, system-ui, sans-serif; overflow-wrap: break-word;
+    color: var(--text); font: 1rem/1.55 Inter, -apple-system, "Segoe UI", Roboto, Arial, sans-serif; overflow-wrap: break-word;
   }
   header { color: var(--brand); font-size: 1.25rem; font-weight: 800; letter-spacing: -0.02em; }
   h1 { margin: 2rem 0 0.75rem; font-size: 1.875rem; font-weight: 800; line-height: 1.25; letter-spacing: -0.02em; }

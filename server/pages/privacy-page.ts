@@ -42,7 +42,9 @@ export function renderPrivacyPage(operator: OperatorConfig): string {
     </ul>
 
     <h2>How long we keep it</h2>
-    <p>Until you delete it. When you delete your account, access ends at once, and all its records and files are removed
+    <p>Until you delete it. Deleting a call removes its recording, transcript and summary. Its time and length stay, to
+      count toward your limits.</p>
+    <p>When you delete your account, access ends at once, and all its records and files are removed
       within 30 days. Uninstalling the app doesn’t delete your account.</p>
 
     <h2>Your choices</h2>
