@@ -65,6 +65,15 @@ export async function spawnBuiltProcess(
   };
 }
 
+async function waitForPort({ getOutput, isRunning, exitCode }: BuiltProcess): Promise<number> {
+  await waitUntil(() => LISTENING_LOG_PATTERN.test(getOutput()) || !isRunning(), "the server listens");
+  const match = LISTENING_LOG_PATTERN.exec(getOutput());
+  if (!match) {
+    throw new Error(`The server stopped with exitCode=${await exitCode}: ${getOutput()}`);
+  }
+  return Number(match[1]);
+}
+
 /** Starts the built server with every outside address on `aiServer`. Rejects with its output if it does not start. */
 export async function startProductionServer({
   databaseUrl,
@@ -97,15 +106,11 @@ export async function startProductionServer({
     await fs.rm(temporaryDirectory, { recursive: true, force: true });
   }
 
-  const findPort = (): string | undefined => LISTENING_LOG_PATTERN.exec(serverProcess.getOutput())?.[1];
-  await waitUntil(() => findPort() !== undefined || !serverProcess.isRunning(), "the server listens").finally(
-    () => findPort() ?? stopServer(),
-  );
-  if (findPort() === undefined) {
-    throw new Error(`The server stopped with exitCode=${await serverProcess.exitCode}: ${serverProcess.getOutput()}`);
-  }
-
-  const url = `http://127.0.0.1:${findPort()}`;
+  const port = await waitForPort(serverProcess).catch(async (error: unknown) => {
+    await stopServer();
+    throw error;
+  });
+  const url = `http://127.0.0.1:${port}`;
   return {
     ...serverProcess,
     url,

@@ -5,6 +5,7 @@ import { FakeAiNotice } from "./fake-ai-notice";
 // The transform makes the body the containing block of modals, so that they stay inside the frame.
 const FRAME_CSS = `
   input, textarea, [tabindex="-1"] { outline: none; }
+  textarea { field-sizing: content; }
   * { scrollbar-width: none; }
   @media (min-width: 600px) {
     html { display: flex; align-items: center; justify-content: center; background: #17152e; }

@@ -149,3 +149,8 @@ button.primary {
   color: var(--screen);
   transform: translateX(-50%);
 }
+#clock-steps button {
+  flex: 1;
+  padding: 0 6px;
+  white-space: nowrap;
+}
