@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
@@ -14,7 +14,12 @@ function Celebration(): ReactElement {
   const { user, tutor } = useLearner();
   return (
     <>
-      <Confetti />
+      <View style={styles.rightConfetti}>
+        <Confetti />
+      </View>
+      <View style={styles.leftConfetti}>
+        <Confetti />
+      </View>
       <Avatar characterId={tutor.id} size={88} animation={{ expression: "happy" }} />
       <AppText role="heading" variant="heading" isCentered isFrench>
         {`Bravo, ${user.displayName}\u00A0!`}
@@ -43,5 +48,7 @@ export function GoalCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", gap: 5 },
+  rightConfetti: { position: "absolute", top: 20, right: 6, left: 0 },
+  leftConfetti: { position: "absolute", top: 10, right: 0, left: 10, transform: [{ scaleX: -1 }] },
   reason: { alignSelf: "stretch", letterSpacing: -0.3 },
 });

@@ -42,7 +42,7 @@ export function GoalScreen(): ReactElement {
             tone="brand"
             icon="auto-awesome"
             title={`${tutor.name} is writing your milestones`}
-            description="These general ones will change in a moment."
+            description="The ones ahead will update shortly."
           />
         )}
         <SectionHeader title="Milestones" detail={`${countReachedMilestones(goal.points)} of ${MILESTONE_COUNT}`} />

@@ -37,7 +37,7 @@ function NoMemory(): ReactElement {
     <EmptyState
       art={<Avatar characterId={tutor.id} size={104} />}
       title="No notes yet"
-      description={`Tell ${tutor.name} about your week and the people in it, and the notes will appear here.`}
+      description={`What you tell ${tutor.name} about your week and the people in it will appear here.`}
       action={{ label: "Call now", icon: "call", onPress: startCall, isDisabled: isCallDisabled }}
     />
   );

@@ -24,7 +24,7 @@ function NoPhrases(): ReactElement {
     <EmptyState
       art="menu-book"
       title="No phrases yet"
-      description="Fixes, whiteboard notes and the phrases you practice in calls are saved here."
+      description="Your fixes, whiteboard notes and practiced phrases are saved here."
       action={{ label: "Call now", icon: "call", onPress: startCall, isDisabled: isCallDisabled }}
     />
   );
@@ -38,7 +38,7 @@ function NoMatches(): ReactElement {
       <EmptyState
         art="search-off"
         title="No matches"
-        description={`Try another word, or ask ${tutor.name} “How do I say…?” in your next call.`}
+        description={`Try another word, or ask ${tutor.name} how to say it in your next call.`}
       />
     </View>
   );
@@ -85,7 +85,13 @@ export function PhrasebookScreen(): ReactElement {
         </View>
       )}
       {phrasebook && hasPhrases && (
-        <PhraseList query={query} phrasebook={phrasebook} isSearchResult={isSearchResult} onSelect={selectPhrase} />
+        <PhraseList
+          key={isSearchResult ? "matches" : "all"}
+          query={query}
+          phrasebook={phrasebook}
+          isSearchResult={isSearchResult}
+          onSelect={selectPhrase}
+        />
       )}
       {phrasebook && !hasPhrases && (
         <ScreenContent>

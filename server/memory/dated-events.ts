@@ -3,7 +3,6 @@ import { and, between, desc, eq, inArray, lt } from "drizzle-orm";
 import type { Database } from "@/server/db/database";
 import { type MemoryItemRow, memoryItems } from "@/server/db/schema/memory";
 import type { UserRow } from "@/server/db/schema/users";
-
 import { getLocalDate } from "@/server/local-time";
 
 const MAX_EVENTS_PER_LIST = 3;

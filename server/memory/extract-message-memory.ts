@@ -4,10 +4,10 @@ import { generateOutput } from "@/server/ai/generate-output";
 import type { Database } from "@/server/db/database";
 import { type MessageRow, messages } from "@/server/db/schema/messages";
 import type { Dependencies } from "@/server/dependencies";
+import { formatPromptDate, getLocalDate } from "@/server/local-time";
 import { findUser, lockUser } from "@/server/users/queries";
 
 import { convertToKnownItem } from "./extraction-prompt";
-import { formatPromptDate, getLocalDate } from "@/server/local-time";
 import { buildMessageMemoryRequest, type MessageMemoryInput } from "./message-memory-prompt";
 import { getMemoryState, listMemoryItems, updateMemoryState } from "./queries";
 import { saveExtraction } from "./save-extraction";

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import type { ExtractedItem } from "@/server/memory/extraction-prompt";
 import { formatPromptDate } from "@/server/local-time";
+import type { ExtractedItem } from "@/server/memory/extraction-prompt";
 import { selectEvictedItems } from "@/server/memory/retention";
 import type { TranscriptLine } from "@/server/memory/transcript";
 import { type ValidItem, validateExtractedItems } from "@/server/memory/validate-extracted-items";

@@ -149,17 +149,15 @@ describe("the instructions", () => {
       startedAt: pastTime,
     };
     await server.db.insert(calls).values(Array(callCount).fill(call));
-    await server.db
-      .insert(memoryItems)
-      .values(
-        keys.map((key) => ({
-          userId,
-          kind: "preference" as const,
-          topicKey: key,
-          text: `You like ${key}`,
-          updatedAt: pastTime,
-        })),
-      );
+    await server.db.insert(memoryItems).values(
+      keys.map((key) => ({
+        userId,
+        kind: "preference" as const,
+        topicKey: key,
+        text: `You like ${key}`,
+        updatedAt: pastTime,
+      })),
+    );
     await savePhrases(
       server,
       userId,
