@@ -44,6 +44,8 @@ export function usePendingReply(): UseQueryResult<ReplyText | null> {
     queryFn: messageId ? ({ signal }) => receiveReply(services, messageId, signal) : skipToken,
     retry: (_failureCount, error) => !(error instanceof ServerError && error.status < 500),
     retryDelay: (failureCount) => Math.min(MINUTE_MS, FIRST_RETRY_DELAY_MS * RETRY_DELAY_FACTOR ** failureCount),
+    // A static query is not restarted by `invalidateQueries`.
+    staleTime: "static",
     gcTime: 0,
   });
 }

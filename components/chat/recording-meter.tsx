@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -15,9 +16,15 @@ import type { RecorderState } from "./voice-recorder";
 const COUNTDOWN_SEC = 10;
 const SILENT_LEVELS = Array.from({ length: WAVEFORM_BAR_COUNT }, () => 0);
 
+/** Keeps the screen on while it is shown, because locking the phone stops the recording. */
+function RecordingIndicator(): ReactElement {
+  const { colors } = useTheme();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <View style={[styles.indicator, { backgroundColor: colors.statusError }]} />;
+}
+
 /** The timer and the latest input levels while recording, and the whole clip's waveform once it has stopped. */
 export function RecordingMeter({ status, elapsedMs, levels }: RecorderState): ReactElement {
-  const { colors } = useTheme();
   const isStopped = status === "stopped";
   const elapsedSec = elapsedMs / SECOND_MS;
   const remainingSec = Math.ceil(MAX_VOICE_NOTE_SEC - elapsedSec);
@@ -25,7 +32,7 @@ export function RecordingMeter({ status, elapsedMs, levels }: RecorderState): Re
   useAnnouncement(isStopped ? "Recording stopped. Ready to send." : undefined);
   return (
     <View style={styles.meter}>
-      {!isStopped && <View style={[styles.indicator, { backgroundColor: colors.statusError }]} />}
+      {!isStopped && <RecordingIndicator />}
       <AppText role="timer" variant="rowLabel" color={isNearLimit ? "textError" : "textPrimary"} style={styles.timer}>
         {isNearLimit ? `${remainingSec} s left` : formatDuration(elapsedSec)}
       </AppText>

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import fs from "node:fs";
 import sharp, { type Sharp } from "sharp";
 import type supertest from "supertest";
@@ -17,10 +18,9 @@ export function createSolidImage(width: number, height: number, background = "ro
 
 /** A 12-megapixel JPEG of a little over 9 MB. Noise compresses as poorly as a detailed photo does. */
 export function createLargePhoto(): Promise<Buffer> {
-  const noise = { type: "gaussian", mean: 128, sigma: 30 } as const;
-  return sharp({ create: { width: 4_032, height: 3_024, channels: 3, background: "black", noise } })
-    .jpeg({ quality: 96 })
-    .toBuffer();
+  const raw = { width: 4_032, height: 3_024, channels: 3 } as const;
+  const noise = createHash("shake256", { outputLength: raw.width * raw.height * raw.channels }).digest();
+  return sharp(noise, { raw }).jpeg({ quality: 89 }).toBuffer();
 }
 
 export function postMedia(user: TestUser, bytes: Uint8Array, fileName = "upload"): supertest.Test {

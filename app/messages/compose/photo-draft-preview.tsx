@@ -37,7 +37,11 @@ export function PhotoDraftPreview({ photo, problem, discardPhoto, dismissProblem
       )}
       {photo && (
         <Card style={styles.preview}>
-          <Image source={mediaFiles.getPersistedUri(photo.fileId)} alt="Attached photo" style={styles.thumbnail} />
+          <Image
+            source={mediaFiles.getPersistedUri(photo.fileId)}
+            accessibilityLabel="Attached photo"
+            style={styles.thumbnail}
+          />
           <View style={styles.text}>
             <AppText variant="rowLabel">Photo ready</AppText>
             <AppText variant="caption" color="textSecondary">

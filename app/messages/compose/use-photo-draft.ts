@@ -5,8 +5,8 @@ import { useServices } from "@/hooks/use-services";
 import { type StoredValue, useStoredValue } from "@/hooks/use-stored-value";
 import type { PhotoSource, PickResult } from "@/lib/services/media-files";
 
-import { type LocalMedia, localMediaSchema } from "../outbox/outbox-entry";
 import { type PhotoRefusal, preparePhoto } from "./prepare-photo";
+import { type LocalMedia, localMediaSchema } from "../outbox/outbox-entry";
 
 const PHOTO_DRAFT: StoredValue<LocalMedia | null> = {
   key: "message-photo-draft",

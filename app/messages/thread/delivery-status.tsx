@@ -45,6 +45,6 @@ export function DeliveryStatus({ status, failure, onDelete }: DeliveryStatusProp
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
   progress: { gap: 3, marginTop: 3 },
-  failure: { gap: 10, marginLeft: 40 },
+  failure: { gap: 10, marginLeft: 40, marginVertical: -4 },
   label: { flexShrink: 1, fontSize: 12, textAlign: "right" },
 });

@@ -15,6 +15,7 @@ export function PendingReply(): ReactElement {
   const { tutor } = useLearner();
   const isOffline = useIsOffline();
   const { data: text, failureCount } = usePendingReply();
+  const isRetrying = failureCount > 0 && !text;
   return (
     <View style={styles.reply}>
       {text ? (
@@ -24,7 +25,7 @@ export function PendingReply(): ReactElement {
       ) : (
         !isOffline && <TypingIndicator characterName={tutor.name} />
       )}
-      {(isOffline || failureCount > 0) && (
+      {(isOffline || isRetrying) && (
         <AppText variant="caption" color="textSecondary">
           {isOffline ? `${tutor.name}’s reply will load when you’re online.` : "This is taking a while. Trying again…"}
         </AppText>

@@ -40,7 +40,7 @@ export function PhotoBubble({ media, widthPx, heightPx }: PhotoBubbleProps): Rea
         <Image
           key={String(isOffline && !hasLoaded)}
           source={source}
-          alt="Your photo"
+          accessibilityLabel="Your photo"
           onLoad={() => setHasLoaded(true)}
           style={StyleSheet.absoluteFill}
         />

@@ -56,7 +56,12 @@ export function PhotoViewer({ source, onClose }: { source: MediaSource; onClose(
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.backdrop}>
         <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, dragGesture)}>
           <Animated.View style={[styles.photo, transformStyle]}>
-            <Image source={source} alt="Your photo, full screen" contentFit="contain" style={styles.photo} />
+            <Image
+              source={source}
+              accessibilityLabel="Your photo, full screen"
+              contentFit="contain"
+              style={styles.photo}
+            />
           </Animated.View>
         </GestureDetector>
         <ForceDarkContext value={true}>

@@ -1,11 +1,10 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ReportSheet } from "@/app/reports/report-sheet";
 import { SCREEN_MARGIN } from "@/constants/theme";
 
-import { useOutbox } from "../outbox/use-outbox";
 import { useThread } from "../use-thread";
 import { DaySeparator } from "./day-separator";
 import { LearnerMessage } from "./learner-message";
@@ -13,26 +12,16 @@ import { OlderMessagesStatus } from "./older-messages-status";
 import { PendingReply } from "./pending-reply";
 import type { ThreadItem } from "./thread-items";
 import { TutorMessage } from "./tutor-message";
+import { useAutoScroll } from "./use-auto-scroll";
 import { useReplySpeech } from "./use-reply-speech";
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
-  const { store } = useOutbox();
+  const autoScrollProps = useAutoScroll();
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = useThread();
   const speech = useReplySpeech(items.findLast((item) => item.type === "tutor")?.id);
   const [reportedId, setReportedId] = useState<string>();
-  const listRef = useRef<FlashListRef<ThreadItem>>(null);
-  // Sending scrolls to the new message from anywhere in the history.
-  useEffect(
-    () =>
-      store.subscribe((entries, previousEntries) => {
-        if (entries.length > previousEntries.length) {
-          requestAnimationFrame(() => listRef.current?.scrollToEnd());
-        }
-      }),
-    [store],
-  );
 
   function renderRow(item: ThreadItem): ReactElement {
     switch (item.type) {
@@ -50,7 +39,7 @@ export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
   return (
     <>
       <FlashList
-        ref={listRef}
+        {...autoScrollProps}
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.type}
@@ -60,6 +49,7 @@ export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
         onStartReachedThreshold={1}
         ListHeaderComponent={OlderMessagesStatus}
         keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {reportedId && <ReportSheet target={{ messageId: reportedId }} onClose={() => setReportedId(undefined)} />}

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/app-text";
 import { Bubble, MAX_BUBBLE_WIDTH } from "@/components/chat/bubble";
 import { Icon } from "@/components/icon";
-import { IconButton } from "@/components/icon-button";
 import { Touchable } from "@/components/touchable";
-import { RADII } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
 import type { TutorItem } from "./thread-items";
@@ -34,12 +34,22 @@ export function TutorMessage({ item, speech, onReport }: TutorMessageProps): Rea
   const { id, fr, en, media } = item;
   const isSelected = id === speech.selectedId;
   const isSpeaking = isSelected && speech.status !== "idle";
-  const reportButton = <IconButton icon="outlined-flag" label="Report message" tone="neutral" onPress={onReport} />;
+  const reportButton = (
+    <Touchable aria-label="Report message" onPress={onReport} style={styles.reportButton}>
+      <Icon name="outlined-flag" size={17} color="textSecondary" />
+    </Touchable>
+  );
 
   if (media?.attachment.kind === "voice") {
     return (
       <View style={styles.line}>
         <View style={styles.content}>
+          <View style={styles.noteLabel}>
+            <Icon name="phone-missed" size={15} color="textError" />
+            <AppText variant="caption" weight="medium" color="textSecondary">
+              Missed call
+            </AppText>
+          </View>
           <VoiceNote key={id} media={media} {...media.attachment} isLearner={false}>
             <TutorText fr={fr} en={en} />
           </VoiceNote>
@@ -68,7 +78,9 @@ export function TutorMessage({ item, speech, onReport }: TutorMessageProps): Rea
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: 8 },
+  line: { flexDirection: "row", alignItems: "center" },
+  reportButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+  noteLabel: { flexDirection: "row", alignItems: "center", gap: 6, marginLeft: 14, marginVertical: 4 },
   content: { maxWidth: MAX_BUBBLE_WIDTH },
   badge: {
     position: "absolute",

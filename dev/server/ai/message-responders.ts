@@ -1,13 +1,13 @@
+import { LABEL_BY_MEDIA_KIND } from "@/server/message-replies/prompts";
 import type { ReplyOutput } from "@/server/message-replies/stream-reply";
 
 import { findRuleReaction, isGoodbye } from "./call-reactions";
 import type { Reaction, ScriptLine } from "./call-script";
 import { findCommonFix } from "./common-fixes";
 import type { FakeResponders } from "./fake-responder";
+import { buildMemorySteps } from "./personal-steps";
 import { reactToPhoto } from "./photo-reaction";
 import { readTutorRequest, type TutorRequest } from "./read-tutor-request";
-import { buildMemorySteps } from "./personal-steps";
-import { LABEL_BY_MEDIA_KIND } from "@/server/message-replies/prompts";
 
 const GREETING_PATTERN = /^(salut|bonjour|bonsoir|coucou)\b/i;
 const DAY_REQUEST_PATTERN = /about my day/i;
