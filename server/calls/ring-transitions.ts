@@ -11,7 +11,7 @@ import { idSchema } from "@/shared/api/fields";
 export type RingReference = { userId: string; callId: string };
 
 export const MISSED_CALLS_JOB: JobDefinition<{ callIds: string[] }> = {
-  name: "notify-missed-calls",
+  name: "notify_missed_calls",
   payloadSchema: z.object({ callIds: z.array(idSchema) }),
   maxAttempts: 3,
 };

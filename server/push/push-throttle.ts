@@ -6,7 +6,7 @@ import { pushThrottles } from "@/server/db/schema/push";
 import { SECOND_MS } from "@/shared/durations";
 
 /** Expo allows a project 600. The margin absorbs the jitter between a reservation and its request. */
-const MESSAGES_PER_SECOND = 560;
+const MESSAGES_PER_SECOND = 540;
 
 /**
  * Reserves the next free interval for `messageCount` messages, and waits until it starts.

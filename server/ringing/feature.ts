@@ -14,8 +14,8 @@ export function createRingingFeature(dependencies: RingingDependencies): Feature
   return {
     router: createRingingRouter(dependencies, timers),
     tickTasks: [
-      { name: "ring-due-slots", runTask: () => ringDueSlots(dependencies) },
-      { name: "check-push-receipts", runTask: () => checkPushReceipts(dependencies) },
+      { name: "ring_due_slots", runTask: () => ringDueSlots(dependencies) },
+      { name: "check_push_receipts", runTask: () => checkPushReceipts(dependencies) },
     ],
     jobHandlers: [createJobHandler(MISSED_CALLS_JOB, ({ callIds }) => notifyMissedCalls(dependencies, callIds))],
     start: () => monitorRingTimeouts(dependencies, timers),

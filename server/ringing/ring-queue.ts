@@ -1,6 +1,7 @@
 import { and, eq, inArray, lte } from "drizzle-orm";
 
 import type { Database } from "@/server/db/database";
+import { runExclusiveTransaction } from "@/server/db/exclusive-transaction";
 import { type QueuedRingRow, queuedRings } from "@/server/db/schema/schedule";
 import { users } from "@/server/db/schema/users";
 import type { PushDependencies } from "@/server/push/push-delivery";
@@ -8,7 +9,6 @@ import { MAX_MESSAGES_PER_REQUEST } from "@/server/push/push-sender";
 import { queueDueSlots } from "@/server/schedule/queue-due-slots";
 import { MAX_RING_DELAY_MS } from "@/shared/ring-rules";
 
-import { runRingingTransaction } from "./queries";
 import { type RingBatch, sendRingAlerts } from "./ring-alerts";
 import { startRings } from "./start-rings";
 
@@ -35,7 +35,7 @@ async function dequeueDueRings(transaction: Database, now: Date, userId?: string
 
 /** Returns null when no ring is due. */
 function startNextBatch({ db, clock }: PushDependencies, userId?: string): Promise<RingBatch | null> {
-  return runRingingTransaction(db, async (transaction) => {
+  return runExclusiveTransaction(db, "rings", async (transaction) => {
     const now = clock.now();
     const dueRings = await dequeueDueRings(transaction, now, userId);
     const timelyRings = dueRings.filter(({ dueAt }) => now.getTime() - dueAt.getTime() <= MAX_RING_DELAY_MS);
@@ -54,7 +54,6 @@ export async function startQueuedRings(dependencies: PushDependencies, userId?: 
 
 /** The minute tick. Any number of processes can run it at once, and the next tick finishes an interrupted one. */
 export async function ringDueSlots(dependencies: PushDependencies): Promise<void> {
-  const { db, clock } = dependencies;
-  await runRingingTransaction(db, (transaction) => queueDueSlots(transaction, clock.now()));
+  await queueDueSlots(dependencies.db, dependencies.clock.now());
   await Promise.all(Array.from({ length: CONCURRENT_BATCH_COUNT }, () => startQueuedRings(dependencies)));
 }

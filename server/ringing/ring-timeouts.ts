@@ -2,12 +2,12 @@ import { and, eq, gte, lte, min } from "drizzle-orm";
 
 import { expireOverdueRings } from "@/server/calls/ring-transitions";
 import { type Database, getFirstRow } from "@/server/db/database";
+import { runExclusiveTransaction } from "@/server/db/exclusive-transaction";
 import { calls } from "@/server/db/schema/calls";
 import { rings } from "@/server/db/schema/schedule";
 import type { PushDependencies } from "@/server/push/push-delivery";
 import { MAX_RING_DELAY_MS, RING_TIMEOUT_MS } from "@/shared/ring-rules";
 
-import { runRingingTransaction } from "./queries";
 import { type RingBatch, sendRingAlerts } from "./ring-alerts";
 import type { TimerGroup } from "./timer-group";
 
@@ -42,7 +42,7 @@ export async function monitorRingTimeouts(dependencies: PushDependencies, timers
   const now = clock.now();
   let nextRunAt = new Date(now.getTime() + RING_TIMEOUT_MS);
   try {
-    const restartedBatch = await runRingingTransaction(db, async (transaction) => {
+    const restartedBatch = await runExclusiveTransaction(db, "rings", async (transaction) => {
       const batch = await restartUnpushedRings(transaction, now);
       await expireOverdueRings(transaction, now);
       return batch;
