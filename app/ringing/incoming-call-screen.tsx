@@ -72,7 +72,7 @@ export function IncomingCallScreen({ route }: ScreenProps<"IncomingCall">): Reac
   return (
     <Screen background={<LinearGradient colors={BACKGROUND_COLORS} style={StyleSheet.absoluteFill} />}>
       <View style={[styles.line, styles.header]}>
-        <Image source={appIcon} alt="" style={styles.appIcon} />
+        <Image source={appIcon} accessibilityLabel="" style={styles.appIcon} />
         <AppText variant="rowLabel" style={styles.lineText}>
           Ouiallo · {kind === "test" ? "Test call" : "Scheduled call"}
         </AppText>

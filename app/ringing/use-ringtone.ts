@@ -17,7 +17,8 @@ export function useRingtone(isEnabled: boolean): void {
     if (!isEnabled || !isInForeground) {
       return;
     }
-    audioFocus.requestFocus(() => Vibration.cancel());
+    // This stops any other sound. The ring itself is never interrupted, so it has nothing to stop.
+    audioFocus.requestFocus(() => {});
     const player = mediaAudio.createPlayer(ringtone, { isLooping: true });
     player.play();
     Vibration.vibrate([0, RING_VIBRATION_MS, RING_VIBRATION_MS], true);

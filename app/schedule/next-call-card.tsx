@@ -17,10 +17,10 @@ const HALO_DIAMETERS = [150, 114];
 const CAPTION_BY_STATUS: Record<NextCall["status"], string> = {
   loading: "",
   unavailable: "It updates when you’re online.",
-  empty: "Pick a time, and your phone rings like a real call.",
-  paused: "Turn a call time back on when you’re ready.",
+  empty: "Pick a time that suits you.",
+  paused: "Turn a time on to resume.",
   plan_required: "Your call times are saved.",
-  notifications_off: "It only rings while Ouiallo is open.",
+  notifications_off: "It only rings in the app.",
   scheduled: "It rings like a real phone call.",
 };
 

@@ -33,7 +33,7 @@ export function RingWarning({ hasSlots }: { hasSlots: boolean }): ReactElement |
         tone="warning"
         icon="notifications-off"
         title="Notifications are off"
-        description="Your phone needs them to ring."
+        description="Turn them on, so your phone can ring for a call."
         action={
           status === "denied"
             ? { label: "Open settings", onPress: openSystemSettings }

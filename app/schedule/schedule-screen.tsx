@@ -10,6 +10,7 @@ import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SectionHeader } from "@/components/section-header";
 import { Skeleton } from "@/components/skeleton";
+import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useLearner } from "@/hooks/use-learner";
 import { useToast } from "@/hooks/use-toast";
@@ -23,19 +24,21 @@ import { formatTimezone } from "./format-schedule";
 import { NextCallCard } from "./next-call-card";
 import { RingWarning } from "./ring-warning";
 import { createNewDraft, type SlotDraft } from "./slot-draft";
-import { SlotList, SlotSuggestions } from "./slot-list";
+import { SlotList } from "./slot-list";
 import { SlotSheet } from "./slot-sheet";
-import { TestRingRow } from "./test-ring-row";
+import { SlotSuggestions } from "./slot-suggestions";
+import { TestRingLink } from "./test-ring-link";
 import { useSaveSchedule, useSchedule } from "./use-schedule";
 import { WeekOverview } from "./week-overview";
 
-function TimezoneNote(): ReactElement {
+function TimezoneRow({ canTestRing }: { canTestRing: boolean }): ReactElement {
   return (
     <View style={styles.timezone}>
       <Icon name="public" size={17} color="textSecondary" />
       <AppText variant="caption" color="textSecondary" style={styles.timezoneText}>
         Time zone: {formatTimezone(getDeviceTimezone())}, from your phone
       </AppText>
+      {canTestRing && <TestRingLink />}
     </View>
   );
 }
@@ -67,8 +70,7 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
         ) : (
           <SlotSuggestions onOpenDraft={setDraft} isDisabled={isOffline} />
         )}
-        <TimezoneNote />
-        {hasTutorAccess(entitlement) && !isOffline && <TestRingRow />}
+        <TimezoneRow canTestRing={hasTutorAccess(entitlement) && !isOffline} />
       </ScreenContent>
       <ScreenFooter>
         {isFull && (
@@ -111,6 +113,13 @@ export function ScheduleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  timezone: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: 4 },
+  timezone: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -8,
+    paddingHorizontal: 4,
+  },
   timezoneText: { flex: 1 },
 });

@@ -71,7 +71,7 @@ export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): Rea
 
   return (
     <Sheet title={draft.editedSlot ? "Edit call time" : "Add a call time"} onClose={onClose} footer={footer}>
-      <AppText variant="sectionLabel" color="textSecondary">
+      <AppText variant="sectionLabel" color="textSecondary" style={styles.label}>
         Days
       </AppText>
       <WeekdayChipRow>
@@ -87,7 +87,7 @@ export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): Rea
           />
         ))}
       </WeekdayChipRow>
-      <AppText variant="sectionLabel" color="textSecondary" style={styles.timeLabel}>
+      <AppText variant="sectionLabel" color="textSecondary" style={styles.label}>
         Time
       </AppText>
       <TimeWheel time={parseLocalTime(draft.localTime)} onChange={changeTime} hasError={draftError !== null} />
@@ -96,7 +96,7 @@ export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): Rea
 }
 
 const styles = StyleSheet.create({
-  timeLabel: { marginTop: 8 },
+  label: { marginTop: 8, marginBottom: -4 },
   // As tall as the spacing error, so that the wheel stays under the finger when that error appears.
   banner: { minHeight: 80, marginBottom: 8 },
 });

@@ -31,6 +31,8 @@ type WheelProps = {
 /** A column that selects the label at its centre. A screen reader adjusts it like a slider. */
 export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false }: WheelProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  // Several scroll events can arrive between two renders, so they are not compared with `selectedIndex`.
+  const centeredIndexRef = useRef(selectedIndex);
   const copyCount = isLooping ? LOOP_COPY_COUNT : 1;
   const rowCount = labels.length * copyCount;
   // The indexes before 0 and after the last row are blank rows, which let each end reach the centre.
@@ -53,7 +55,8 @@ export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const index = clampRowIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT)) % labels.length;
-    if (index !== selectedIndex) {
+    if (index !== centeredIndexRef.current) {
+      centeredIndexRef.current = index;
       playHaptic("selection");
       onChange(index);
     }

@@ -1,8 +1,7 @@
-import { z } from "zod";
-
 import type { PermissionStatus } from "@/lib/services/media-audio";
 import type { CallAlertEvent, PushNotifications } from "@/lib/services/push-notifications";
 import { callAlertDataSchema } from "@/shared/api/ringing";
+import { z } from "zod";
 
 /** Set this key of `localStorage` to "denied" to preview the app with notifications off. */
 export const BROWSER_NOTIFICATION_PERMISSION_KEY = "notification-permission";

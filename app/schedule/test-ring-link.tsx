@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/list-row";
-import { RowGroup } from "@/components/row-group";
-import { useLearner } from "@/hooks/use-learner";
+import { TextLink } from "@/components/text-link";
 import { useToast } from "@/hooks/use-toast";
 import { describeError } from "@/lib/api/describe-error";
 import { TEST_RING_DELAY_SEC } from "@/shared/ring-rules";
@@ -10,8 +8,7 @@ import { TEST_RING_DELAY_SEC } from "@/shared/ring-rules";
 import { useNotificationPermission } from "./use-notification-permission";
 import { useTestRing } from "./use-schedule";
 
-export function TestRingRow(): ReactElement {
-  const { tutor } = useLearner();
+export function TestRingLink(): ReactElement {
   const showToast = useToast();
   const { requestPermission } = useNotificationPermission();
   const testRing = useTestRing();
@@ -27,14 +24,5 @@ export function TestRingRow(): ReactElement {
     });
   }
 
-  return (
-    <RowGroup>
-      <ListRow
-        leading="ring-volume"
-        label="Test the ring"
-        description={`${tutor.name} calls you in ${TEST_RING_DELAY_SEC} seconds`}
-        onPress={requestTestRing}
-      />
-    </RowGroup>
-  );
+  return <TextLink label="Test the ring" onPress={requestTestRing} />;
 }
