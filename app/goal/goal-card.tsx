@@ -48,7 +48,7 @@ export function GoalCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", gap: 5 },
-  rightConfetti: { position: "absolute", top: 20, right: 6, left: 0 },
-  leftConfetti: { position: "absolute", top: 10, right: 0, left: 10, transform: [{ scaleX: -1 }] },
+  rightConfetti: { position: "absolute", top: 12, right: 6, left: 0 },
+  leftConfetti: { position: "absolute", top: 12, right: 0, left: 6, transform: [{ scaleX: -1 }] },
   reason: { alignSelf: "stretch", letterSpacing: -0.3 },
 });

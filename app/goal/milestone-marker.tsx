@@ -7,7 +7,7 @@ import { LIGHT_COLORS, PALETTE, RADII } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { MILESTONE_COUNT } from "@/shared/goal-progress";
 
-export type MilestoneStatus = "reached" | "current" | "upcoming";
+type MilestoneStatus = "reached" | "current" | "upcoming";
 
 type MilestoneMarkerProps = { index: number; status: MilestoneStatus };
 
