@@ -16,8 +16,8 @@ function getGreetingText({ displayName, hasCalledBefore }: GreetingProps): { fr:
     };
   }
   return {
-    fr: `Bienvenue, ${displayName}\u00A0!\nOn fait connaissance\u00A0?`,
-    en: `Welcome, ${displayName}! Shall we get acquainted?`,
+    fr: `Entre, ${displayName}\u00A0!\nOn fait connaissance\u00A0?`,
+    en: `Come in, ${displayName}! Shall we get acquainted?`,
   };
 }
 

@@ -7,6 +7,7 @@ import { Button } from "@/components/button";
 import { Icon } from "@/components/icon";
 import { MicrophoneBanner } from "@/components/microphone-banner";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
+import { Skeleton } from "@/components/skeleton";
 import { MOTION } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLearner } from "@/hooks/use-learner";
@@ -69,10 +70,13 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
           </AppText>
         </View>
         <Globe tutor={tutor} initialSpinDegrees={REVEAL_SPIN_DEGREES} onLand={revealTutor} />
-        {/* The hidden card holds its space, so the globe keeps its size when it lands. */}
-        <Animated.View aria-hidden={!hasLanded} style={cardStyle}>
-          <TutorCard tutor={tutor} reasonsTitle={`Why ${tutor.gender === "feminine" ? "she" : "he"}’s your match`} />
-        </Animated.View>
+        <View>
+          {!hasLanded && <Skeleton height={236} width="100%" style={styles.cardSkeleton} />}
+          {/* The hidden card holds its space, so the globe keeps its size when it lands. */}
+          <Animated.View aria-hidden={!hasLanded} style={cardStyle}>
+            <TutorCard tutor={tutor} reasonsTitle={`Why ${tutor.gender === "feminine" ? "she" : "he"}’s your match`} />
+          </Animated.View>
+        </View>
       </ScreenContent>
       <ScreenFooter>
         <MicrophoneBanner description="Your tutor can’t hear you on calls. You can still text." />
@@ -85,6 +89,7 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
 
 const styles = StyleSheet.create({
   content: { gap: 8, paddingTop: 12, paddingBottom: 6 },
+  cardSkeleton: { position: "absolute" },
   notice: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4, marginTop: 2 },
   noticeText: { flexShrink: 1 },
 });

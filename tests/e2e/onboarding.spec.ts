@@ -8,7 +8,7 @@ test("a newcomer reaches the tutor's room, and Home after a restart", async ({ p
   await openApp();
 
   await completeOnboarding(page);
-  await expect(page.getByText("Bienvenue, Maya")).toBeVisible();
+  await expect(page.getByText("Entre, Maya")).toBeVisible();
   await page.reload();
 
   await expect(page.getByText("Your first call is on us")).toBeVisible();

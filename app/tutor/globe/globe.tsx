@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle, Path } from "react-native-svg";
 
@@ -10,7 +10,12 @@ import type { Tutor } from "@/shared/characters";
 import { CityPin } from "./city-pin";
 import { CITY_OFFSET_Y, projectCoarseLand, projectDetailedMap } from "./globe-paths";
 import { Atmosphere, Sphere } from "./sphere";
+import { Stars } from "./stars";
 import { useGlobeSpin } from "./use-globe-spin";
+
+// `Globe` renders on every frame of the spin, and these never change.
+const MemoizedStars = memo(Stars);
+const MemoizedAtmosphere = memo(Atmosphere);
 
 type GlobeProps = {
   tutor: Tutor;
@@ -42,9 +47,10 @@ export function Globe({ tutor, ...spinOptions }: GlobeProps): ReactElement {
 
   return (
     <View accessible role="img" aria-label={label} onLayout={handleLayout} style={styles.area}>
+      <MemoizedStars />
       {size !== undefined && (
         <View style={[styles.globe, { width: size, height: size }]}>
-          <Atmosphere />
+          <MemoizedAtmosphere />
           <View style={StyleSheet.absoluteFill}>
             <Sphere landPath={projectCoarseLand(center)} />
           </View>
@@ -57,7 +63,7 @@ export function Globe({ tutor, ...spinOptions }: GlobeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: 150, alignItems: "center", justifyContent: "center" },
+  area: { flexGrow: 1, minHeight: 140, alignItems: "center", justifyContent: "center" },
   // Out of the flow, so that the globe's size does not feed back into the measured area.
   globe: { position: "absolute" },
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 import { ONBOARDING_DRAFT, QUESTION_IDS } from "@/app/onboarding/onboarding-draft";
 import { OnboardingScreen } from "@/app/onboarding/onboarding-screen";
@@ -252,6 +253,17 @@ describe("going back", () => {
 
     expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("Read Camus");
   });
+
+  if (Platform.OS === "android") {
+    it("opens the previous question at the system's back button", async () => {
+      await renderQuestion("level");
+
+      await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+      await flushUpdates();
+
+      expect(screen.getByRole("radio", { name: "Move to Canada" })).toBeChecked();
+    });
+  }
 
   it("leads from the first question to Welcome", async () => {
     const { navigation } = await renderOnboarding();

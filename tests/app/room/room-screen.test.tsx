@@ -20,7 +20,7 @@ describe("RoomScreen", () => {
   it("welcomes a learner who has not called yet", async () => {
     await renderRoom();
 
-    expect(screen.getByText(/Bienvenue, Maya/)).toBeOnTheScreen();
+    expect(screen.getByText(/Entre, Maya/)).toBeOnTheScreen();
   });
 
   it("welcomes a learner back after a call", async () => {
