@@ -12,6 +12,10 @@ export type TurnRunner = {
   getConsecutiveFailureCount(): number;
 };
 
+function isCancellation(error: unknown, signal: AbortSignal): boolean {
+  return signal.aborted && (error instanceof AiError || (error instanceof Error && error.name === "AbortError"));
+}
+
 export function createTurnRunner({ socket, deadlines, logger, signal: sessionSignal }: SessionContext): TurnRunner {
   let turnController = new AbortController();
   let consecutiveFailureCount = 0;
@@ -36,7 +40,7 @@ export function createTurnRunner({ socket, deadlines, logger, signal: sessionSig
         await turn(turnController.signal);
         consecutiveFailureCount = 0;
       } catch (error) {
-        if (!turnController.signal.aborted) {
+        if (!isCancellation(error, turnController.signal)) {
           // A failed turn can have another AI request still running.
           cancelTurn();
           reportFailure(error);

@@ -6,8 +6,8 @@ import { type ClientEvent, HEARTBEAT_INTERVAL_MS, type ServerEvent, serverEventS
 import { splitIntoFrames } from "./call-client-audio";
 import { waitUntil } from "./wait-until";
 
-/** A server event, or a binary frame. `receivedAtMs` is on the scale of `performance.now()`. */
-export type ReceivedEvent = ServerEvent | { type: "audio"; wav: Buffer; receivedAtMs: number };
+/** A server event, or a binary frame. */
+export type ReceivedEvent = ServerEvent | { type: "audio"; wav: Buffer };
 type EventOf<Type extends ReceivedEvent["type"]> = Extract<ReceivedEvent, { type: Type }>;
 
 export type TestCallSocket = {
@@ -16,6 +16,8 @@ export type TestCallSocket = {
   listEvents<Type extends ReceivedEvent["type"]>(type: Type): EventOf<Type>[];
   /** Resolves with the `occurrence`-th event of this type, counted from 1, whether it has arrived already or not. */
   waitForEvent<Type extends ReceivedEvent["type"]>(type: Type, occurrence?: number): Promise<EventOf<Type>>;
+  /** On the scale of `performance.now()`. */
+  getArrivalTimeMs(event: ReceivedEvent): number;
   /** Resolves with the close code. */
   waitForClose(): Promise<number>;
   sendEvent(event: ClientEvent): void;
@@ -36,12 +38,14 @@ export async function openCallSocket(
 ): Promise<TestCallSocket> {
   const webSocket = new WebSocket(`${serverUrl}/calls/${callId}/socket`);
   const events: ReceivedEvent[] = [];
+  const arrivalTimesMs = new Map<ReceivedEvent, number>();
   const closeCode = new Promise<number>((resolve) => webSocket.once("close", resolve));
   webSocket.on("message", (data: Buffer, isBinary) => {
     const event: ReceivedEvent = isBinary
-      ? { type: "audio", wav: data, receivedAtMs: performance.now() }
+      ? { type: "audio", wav: data }
       : serverEventSchema.parse(JSON.parse(data.toString()));
     events.push(event);
+    arrivalTimesMs.set(event, performance.now());
     onEvent?.(event);
   });
   await once(webSocket, "open");
@@ -61,6 +65,7 @@ export async function openCallSocket(
       await waitUntil(() => listEvents(type).length >= occurrence, `occurrence=${occurrence} of type=${type} arrives`);
       return listEvents(type)[occurrence - 1]!;
     },
+    getArrivalTimeMs: (event) => arrivalTimesMs.get(event)!,
     waitForClose: () => closeCode,
     sendEvent,
     sendAudio: (samples) => splitIntoFrames(samples).forEach((frame) => webSocket.send(frame)),

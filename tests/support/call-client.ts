@@ -1,4 +1,5 @@
-import type { StandIns } from "@/dev/server/create-stand-ins";
+import type { AdjustableClock } from "@/dev/server/adjustable-clock";
+import type { FakeTranscriber } from "@/dev/server/ai/fake-transcriber";
 import { type CallDetails, callDetailsSchema, type Caption, type EndCallRequest } from "@/shared/api/calls";
 import { calculateDurationMs } from "@/shared/audio/pcm";
 import { CALL_SAMPLE_RATE, type TurnState } from "@/shared/call-protocol";
@@ -11,8 +12,8 @@ import { waitUntil } from "./wait-until";
 /** Longer than the end-of-turn timeout of every level and pace. */
 const END_OF_TURN_SILENCE_MS = 3_000;
 
-/** A test server, or only the address of a server in another process. */
-type CallServer = { url: string } & Partial<Pick<StandIns, "transcriber" | "clock">>;
+/** A test server, or a built server, whose clock cannot be advanced. */
+type CallServer = { url: string; transcriber?: FakeTranscriber; clock?: Partial<AdjustableClock> };
 
 type ConnectOptions = {
   lastPlayedSeq?: number;
@@ -64,7 +65,7 @@ export async function connectToCall(
 
   // The server refuses audio that runs far ahead of its clock.
   async function sendAudioInTime(samples: Int16Array): Promise<void> {
-    await server.clock?.advanceTime(Math.round(calculateDurationMs({ samples, sampleRate: CALL_SAMPLE_RATE })));
+    await server.clock?.advanceTime?.(Math.round(calculateDurationMs({ samples, sampleRate: CALL_SAMPLE_RATE })));
     socket.sendAudio(samples);
     await client.flushFrames();
   }

@@ -29,7 +29,13 @@ function getEndOfTurnTimeoutMs({ learner }: SessionContext): number {
   return calculateEndOfTurnTimeoutMs(learner.level, learner.pace);
 }
 
-async function transcribeTurn({ session, detector, signal }: PauseScope, speech: TurnSpeech): Promise<Utterance> {
+async function waitForEndOfTurn({ session, detector, signal }: PauseScope, timeoutMs: number): Promise<void> {
+  await detector.waitForSilence(timeoutMs, signal);
+  session.turnState.setState("thinking");
+}
+
+async function transcribeTurn(scope: PauseScope, speech: TurnSpeech): Promise<Utterance> {
+  const { session, detector, signal } = scope;
   if (speech.segmentCount > MAX_SPECULATIVE_PAUSES) {
     await detector.waitForSilence(getEndOfTurnTimeoutMs(session), signal);
   }
@@ -41,18 +47,17 @@ async function transcribeTurn({ session, detector, signal }: PauseScope, speech:
     return { text, speech, transcriptionMs: Math.round(performance.now() - startedAtMs) };
   } catch (error) {
     // The learner may be in mid-sentence, in which case the next pause tries again.
-    await detector.waitForSilence(getEndOfTurnTimeoutMs(session), signal);
+    await waitForEndOfTurn(scope, getEndOfTurnTimeoutMs(session));
     throw error;
   }
 }
 
 /** Prepares the reply during the silence, and resolves when it is ready and the silence has lasted `timeoutMs`. */
 async function replyAfterSilence(scope: PauseScope, timeoutMs: number, cause: ReplyCause): Promise<Reply> {
-  const { session, detector, signal } = scope;
-  const reply = prepareReply(session, { cause, history: session.transcript.getHistory(), signal });
-  await detector.waitForSilence(timeoutMs, signal);
-  session.turnState.setState("thinking");
-  return reply;
+  const { session, signal } = scope;
+  const pendingReply = prepareReply(session, { cause, history: session.transcript.getHistory(), signal });
+  await waitForEndOfTurn(scope, timeoutMs);
+  return pendingReply;
 }
 
 async function offerHintCompletion({ session, signal }: PauseScope, text: string): Promise<void> {
