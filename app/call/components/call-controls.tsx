@@ -50,9 +50,9 @@ function RoundButton({ icon, label, appearance, ...touchableProps }: RoundButton
 }
 
 export function CallControls({ onEndPress }: { onEndPress(): void }): ReactElement {
-  const { setSpeakerOn, store } = useCallController();
+  const { store } = useCallController();
   const [isMuted, toggleMute] = useCallSetting("isMuted");
-  const isSpeakerOn = useCallState((state) => state.isSpeakerOn);
+  const [isSpeakerOn, toggleSpeaker] = useCallSetting("isSpeakerOn");
   const isHintOpen = useCallState((state) => state.openCard === "hint");
   const hasHint = useCallState((state) => selectIsConversing(state) && state.hint !== null);
 
@@ -72,7 +72,7 @@ export function CallControls({ onEndPress }: { onEndPress(): void }): ReactEleme
         icon="volume-up"
         label="Speaker"
         appearance={isSpeakerOn ? "on" : "off"}
-        onPress={() => setSpeakerOn(!isSpeakerOn)}
+        onPress={toggleSpeaker}
       />
       <RoundButton
         aria-expanded={isHintOpen}

@@ -8,7 +8,6 @@ import { ROOM_SIZE } from "@/constants/art-geometry";
 import { MOTION, PALETTE } from "@/constants/theme";
 import { useLearner } from "@/hooks/use-learner";
 import { useTheme } from "@/hooks/use-theme";
-import { bindPunctuation } from "@/lib/bind-punctuation";
 import { animateTo } from "@/lib/motion";
 
 import { useCallController, useCallState } from "../call-context";
@@ -47,14 +46,14 @@ export function CallRoom({ scale, offsetY, isBoardVisible, tutorScale }: RoomFra
   const { tutor } = useLearner();
   const { tutorLoudness } = useCallController();
   const expression = useCallState(selectExpression);
-  const { phrase, gloss } = useCallState(selectVisibleBoardEntry) ?? INITIAL_BOARD;
+  const board = useCallState(selectVisibleBoardEntry) ?? INITIAL_BOARD;
   const cropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: animateTo(offsetY, MOTION.enterMs) }] }));
 
   return (
     <Animated.View style={[styles.room, cropStyle]}>
       <RoomScene
         tutorId={tutor.id}
-        board={isBoardVisible ? { phrase: bindPunctuation(phrase), gloss } : undefined}
+        board={isBoardVisible ? board : undefined}
         expression={expression}
         loudness={tutorLoudness}
         tutorScale={tutorScale}

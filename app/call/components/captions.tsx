@@ -28,7 +28,7 @@ function TranslatedText({ lines, size }: TutorCaptionProps): ReactElement {
       <View>
         {lines.map((line) => (
           <AppText key={line.seq} variant={french} weight={size === "small" ? "semiBold" : "bold"} isFrench>
-            {bindPunctuation(line.fr)}
+            {line.fr}
           </AppText>
         ))}
       </View>

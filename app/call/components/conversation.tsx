@@ -75,6 +75,6 @@ export function Conversation(): ReactElement {
 
 const styles = StyleSheet.create({
   // When both overflow, the sentence gives up more height than the card.
-  latestSentence: { flexGrow: 0, flexShrink: 20, minHeight: 42, marginHorizontal: 4 },
+  latestSentence: { flexGrow: 0, flexShrink: 20, minHeight: 44, marginHorizontal: 4 },
   hintCard: { flexShrink: 1 },
 });

@@ -6,7 +6,6 @@ import { FadeIn } from "@/components/fade-in";
 import { Icon } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
 import { MIN_TOUCH_SIZE, MOTION, PALETTE, RADII, type TextVariant } from "@/constants/theme";
-import { bindPunctuation } from "@/lib/bind-punctuation";
 import { applyOpacity } from "@/lib/colors";
 import type { BoardEntry } from "@/shared/api/calls";
 
@@ -27,14 +26,14 @@ export function Whiteboard({ entry, onClose }: { entry: BoardEntry; onClose(): v
   const isCompact = useContext(IsCompactContext);
   return (
     <FadeIn role="region" aria-label="Whiteboard" style={styles.board}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.content}>
         {!isCompact && (
           <AppText variant="sectionLabel" style={styles.label}>
             Whiteboard
           </AppText>
         )}
         <AppText variant={selectPhraseVariant(entry.phrase, isCompact)} isFrench style={styles.phrase}>
-          {bindPunctuation(entry.phrase)}
+          {entry.phrase}
         </AppText>
         <FadeIn index={STAGGER_STEPS_PER_REVEAL} riseDistance={6}>
           <AppText style={styles.gloss}>{entry.gloss}</AppText>
@@ -62,6 +61,7 @@ const styles = StyleSheet.create({
     borderColor: PALETTE.boardFrame,
     backgroundColor: PALETTE.boardPaper,
   },
+  scroll: { flexGrow: 0 },
   content: { gap: 2, paddingHorizontal: 16, paddingVertical: 12 },
   label: { color: PALETTE.boardAccent, marginVertical: 2 },
   phrase: { color: PALETTE.boardPhrase, marginRight: 24 },

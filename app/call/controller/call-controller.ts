@@ -1,5 +1,4 @@
 import type { PracticeAudio } from "@/app/practice/practice-audio";
-import { runOnAbort } from "@/lib/abort-signals";
 import type { StartCallRequest } from "@/shared/api/calls";
 
 import type { CallDependencies } from "./call-dependencies";
@@ -11,7 +10,7 @@ import { managePlayback, playInQueue } from "./playback";
 import { manageReplay } from "./replay";
 import { startCall } from "./start-call";
 import { createCallStore } from "../state/call-store";
-import { selectIsLive, selectLastPlayedSeq } from "../state/selectors";
+import { selectLastPlayedSeq } from "../state/selectors";
 
 /** One call. The methods are the commands with a side effect; the screen dispatches the others to `store`. */
 export type CallController = CallDependencies<"microphoneLevel" | "store" | "tutorLoudness"> & {
@@ -20,12 +19,11 @@ export type CallController = CallDependencies<"microphoneLevel" | "store" | "tut
   interruptTutor(): void;
   finishTurn(): void;
   sendText(text: string): void;
-  setSpeakerOn(isSpeakerOn: boolean): void;
 };
 
 /** Connects the parts of a call to one store. Nothing runs before `startCall`, or after the call has ended. */
 export function createCallController(services: Omit<CallDependencies, "store">): CallController {
-  const { callAudio, microphoneLevel, tutorLoudness } = services;
+  const { microphoneLevel, tutorLoudness } = services;
   const store = createCallStore();
   const dependencies = { ...services, store };
 
@@ -34,7 +32,6 @@ export function createCallController(services: Omit<CallDependencies, "store">):
   managePlayback(dependencies, sender);
   manageReplay(dependencies, sender);
   manageHintTimer(store);
-  store.runWhile(selectIsLive, (signal) => runOnAbort(signal, callAudio.resetAudio));
   store.runWhile(
     ({ phase }) => phase.status === "ending" && phase,
     (_signal, phase) => void finishCall(dependencies, phase),
@@ -67,10 +64,6 @@ export function createCallController(services: Omit<CallDependencies, "store">):
       interruptTutor();
       sender.sendEvent({ type: "text_turn", text });
       store.dispatch({ type: "text_sent", text });
-    },
-    setSpeakerOn(isSpeakerOn) {
-      callAudio.setSpeakerOn(isSpeakerOn);
-      store.dispatch({ type: "settings_changed", settings: { isSpeakerOn } });
     },
   };
 }

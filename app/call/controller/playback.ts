@@ -9,7 +9,7 @@ import type { CallDependencies } from "./call-dependencies";
 import type { CallSender } from "./connection";
 import type { PlaybackItem } from "../state/call-state";
 import type { CallStore } from "../state/call-store";
-import { selectIsRingbackPlaying, selectPlayingItem } from "../state/selectors";
+import { selectIsLive, selectIsRingbackPlaying, selectPlayingItem } from "../state/selectors";
 
 /** Plays `item` after what is already queued. Resolves when it has played or was removed, as an abort of `signal` does. */
 export function playInQueue(store: CallStore, item: PlaybackItem, signal: AbortSignal): Promise<void> {
@@ -77,5 +77,13 @@ export function managePlayback(
 
   store.runWhile(selectIsRingbackPlaying, (signal) => void playRingback(callAudio, signal));
   store.runWhile(selectPlayingItem, (signal, item) => playItem(item, signal).catch(() => handleFailure(item)));
+  store.runWhile(
+    (state) => selectIsLive(state) && !state.isSpeakerOn,
+    (signal) => {
+      callAudio.setSpeakerOn(false);
+      runOnAbort(signal, () => callAudio.setSpeakerOn(true));
+    },
+  );
+  store.runWhile(selectIsLive, (signal) => runOnAbort(signal, callAudio.resetAudio));
   queueChimeOnWarning(store);
 }

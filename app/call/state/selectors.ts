@@ -74,7 +74,7 @@ export function selectIsAwaitingSpeech(state: LiveCallState): boolean {
   return selectIsStreaming(state) && state.turnState === "listening" && state.speechStartedAtMs === null;
 }
 
-export type CallActivity =
+type CallActivity =
   "calling" | "reconnecting" | "ending" | "paused" | "practicing" | "speaking" | "thinking" | "muted" | "listening";
 
 /** What the call is doing, as the learner sees it. The earlier conditions take precedence. */
