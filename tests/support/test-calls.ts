@@ -1,5 +1,5 @@
-import { insertCaptionLine, type NewCaptionLine } from "@/server/calls/caption-lines";
 import { endCall, type FinishedState } from "@/server/call-session/end-call";
+import { insertCaptionLine, type NewCaptionLine } from "@/server/calls/caption-lines";
 import { getFirstRow } from "@/server/db/database";
 import { type CallRow, calls } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";

@@ -1,6 +1,6 @@
-import type { CallSocket } from "../socket/call-socket";
 import { createTurnDetector, type TurnDetector } from "./turn-detector";
 import type { VoiceDetector } from "./voice-detector";
+import type { CallSocket } from "../socket/call-socket";
 
 /** Routes the app's audio to the current learner turn. Audio outside a turn, or while paused, is dropped. */
 export type Microphone = {

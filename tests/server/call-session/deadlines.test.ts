@@ -1,10 +1,10 @@
 import { describe, expect } from "vitest";
 
+import { updateEntitlement } from "@/server/entitlements/queries";
 import { MINUTE_MS, SECOND_MS } from "@/shared/durations";
 import { connectToCall, dialCall, startCall } from "@/tests/support/call-client";
 import { buildCallReplyOutput } from "@/tests/support/call-reply-output";
 import { insertActiveCall } from "@/tests/support/test-calls";
-import { updateEntitlement } from "@/server/entitlements/queries";
 
 import { it, typeUnansweredTurn } from "./fixtures";
 
