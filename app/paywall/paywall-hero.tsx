@@ -9,7 +9,7 @@ import { useLearner } from "@/hooks/use-learner";
 
 /** The y coordinate of the art that must be inside the view for the face to be visible. */
 const TUTOR_SHOULDERS_Y = 436;
-/** A view that is too short for the whole whiteboard starts below it. */
+/** In a view that is too short for the whole whiteboard, the safe area starts at this y coordinate. */
 const BELOW_BOARD_Y = 228;
 const OFFER_BOARD = { phrase: "On se rappelle\u00A0?", gloss: "Talk again soon?" };
 const CONFIRMATION_BOARD = { phrase: "C’est parti\u00A0!", gloss: "Here we go!" };
@@ -19,15 +19,16 @@ export function PaywallHero(): ReactElement {
   const insets = useSafeAreaInsets();
   const [size = ROOM_SIZE, handleLayout] = useLayoutSize();
   const scale = size.width / ROOM_SIZE.width;
-  const cropTop = Math.max(0, TUTOR_SHOULDERS_Y - size.height / scale);
-  const isBoardVisible = (ROOM_BOARD_REGION.y - cropTop) * scale >= insets.top;
+  const minCropTop = Math.max(0, TUTOR_SHOULDERS_Y - size.height / scale);
+  const isBoardVisible = (ROOM_BOARD_REGION.y - minCropTop) * scale >= insets.top;
+  const cropTop = isBoardVisible ? minCropTop : Math.max(minCropTop, BELOW_BOARD_Y - insets.top / scale);
   const board = entitlement.active ? CONFIRMATION_BOARD : OFFER_BOARD;
   return (
     <View onLayout={handleLayout} style={styles.hero}>
       <RoomScene
         tutorId={tutor.id}
         expression="happy"
-        cropTop={isBoardVisible ? cropTop : BELOW_BOARD_Y}
+        cropTop={cropTop}
         board={isBoardVisible ? board : undefined}
         style={StyleSheet.absoluteFill}
       />
