@@ -98,6 +98,15 @@ describe("memory from messages", () => {
 });
 
 describe("a deleted item", () => {
+  it("is absent from the request for a later text reply", async ({ server, subscriber }) => {
+    await exchangeMessage(server, subscriber, "Ma sœur s’appelle Zoé.");
+    await deleteLatestMemoryItem(subscriber);
+
+    await exchangeMessage(server, subscriber, "Bonne nuit !");
+
+    expect(JSON.stringify(server.chatModel.getRequests("message_reply").at(-1)?.messages)).not.toContain("Zoé");
+  });
+
   it("does not return from a message that was already extracted", async ({ server, subscriber }) => {
     await exchangeMessage(server, subscriber, "Mon frère s’appelle Tom.");
     await deleteLatestMemoryItem(subscriber);
