@@ -49,10 +49,10 @@ type ExpoPushApi = {
 export function createExpoPushApi(environment: Environment): ExpoPushApi {
   const { EXPO_PUSH_URL, EXPO_ACCESS_TOKEN } = parseEnvironment(pushEnvironmentSchema, environment);
   const baseUrl = EXPO_PUSH_URL.replace(/\/+$/, "");
-  const headers = {
+  const headers = new Headers({
     "Content-Type": "application/json",
     ...(EXPO_ACCESS_TOKEN && { Authorization: `Bearer ${EXPO_ACCESS_TOKEN}` }),
-  };
+  });
 
   return {
     async postJson(path, body, responseSchema) {
