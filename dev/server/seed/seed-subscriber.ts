@@ -38,13 +38,14 @@ async function seedAccount(dependencies: SeedDependencies): Promise<string> {
 }
 
 async function seedMessages({ db, clock }: SeedDependencies, userId: string): Promise<void> {
-  const rows = SEED_MESSAGES.map(({ ageMinutes, ...message }) => ({
-    ...message,
-    id: randomUUID(),
-    userId,
-    createdAt: new Date(clock.now().getTime() - ageMinutes * MINUTE_MS),
-  }));
-  await db.insert(messages).values(rows);
+  let previousId: string | null = null;
+  for (const { ageMinutes, ...message } of SEED_MESSAGES) {
+    const id = randomUUID();
+    const replyToId = message.sender === "tutor" ? previousId : null;
+    const createdAt = new Date(clock.now().getTime() - ageMinutes * MINUTE_MS);
+    await db.insert(messages).values({ ...message, id, userId, replyToId, createdAt });
+    previousId = id;
+  }
 }
 
 /** Creates Maya and her history unless she exists, and returns her user id. */
