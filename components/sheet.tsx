@@ -83,6 +83,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
+                style={styles.scrollView}
                 contentContainerStyle={styles.content}
               >
                 {children}
@@ -105,6 +106,8 @@ const styles = StyleSheet.create({
   handle: { alignSelf: "center", width: 36, height: 4, borderRadius: 2 },
   title: { marginRight: 36 },
   closeButton: { position: "absolute", top: 17, right: 10 },
+  // A ScrollView grows by default, and Yoga would then stretch the sheet to the full height.
+  scrollView: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: PADDING, paddingBottom: 16 },
   footer: { gap: 4, paddingHorizontal: PADDING, paddingBottom: 12 },
 });
