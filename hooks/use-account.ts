@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { PERSISTED_QUERY_META } from "@/lib/query-client";
 import { type Account, accountSchema, type AccountUpdate } from "@/shared/api/account";
@@ -23,13 +29,16 @@ export function useAccountQuery(): UseQueryResult<Account> {
   });
 }
 
+/** Merges fields from a response into the cached account. It cancels a load in progress, which could predate them. */
+export async function cacheAccount(queryClient: QueryClient, fields: Partial<Account>): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
+  queryClient.setQueryData<Account>(ACCOUNT_QUERY_KEY, (account) => account && { ...account, ...fields });
+}
+
 export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpdate> {
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: (body) => api.requestJson("PATCH", "/me", accountSchema, { body }),
-    onSuccess: async (account) => {
-      await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
-      queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
-    },
+    onSuccess: (account) => cacheAccount(queryClient, account),
   });
 }

@@ -11,17 +11,28 @@ const PROBE_INTERVAL_MS = 3_000;
  */
 export function monitorConnectivity(apiUrl: string, api: ApiClient): () => void {
   let probeInterval: ReturnType<typeof setInterval> | undefined;
+  let probeController = new AbortController();
 
-  function probeServer(): void {
-    api.sendRequest("GET", "/health").then(
-      () => onlineManager.setOnline(true),
-      () => onlineManager.setOnline(false),
-    );
+  async function probeServer(): Promise<void> {
+    const [probe] = await Promise.allSettled([api.sendRequest("GET", "/health", { signal: probeController.signal })]);
+    if (probe.status === "fulfilled") {
+      onlineManager.setOnline(true);
+    }
+  }
+
+  function stopProbing(): void {
+    clearInterval(probeInterval);
+    // A probe from before the reconnection would otherwise time out after it, and clear the flag again.
+    probeController.abort();
+    probeController = new AbortController();
   }
 
   const unsubscribeFromFlag = onlineManager.subscribe((isOnline) => {
-    clearInterval(probeInterval);
-    probeInterval = isOnline ? undefined : setInterval(probeServer, PROBE_INTERVAL_MS);
+    if (isOnline) {
+      stopProbing();
+    } else {
+      probeInterval = setInterval(probeServer, PROBE_INTERVAL_MS);
+    }
   });
 
   // By default NetInfo probes a Google address and expects status 204.
@@ -30,13 +41,13 @@ export function monitorConnectivity(apiUrl: string, api: ApiClient): () => void 
     if (isConnected === false) {
       onlineManager.setOnline(false);
     } else if (!onlineManager.isOnline()) {
-      probeServer();
+      void probeServer();
     }
   });
 
   return () => {
     unsubscribeFromNetInfo();
     unsubscribeFromFlag();
-    clearInterval(probeInterval);
+    stopProbing();
   };
 }

@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { IS_REVEAL_PENDING } from "@/app/tutor/reveal-state";
-import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { cacheAccount } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
 import { useStoredValue } from "@/hooks/use-stored-value";
-import type { ApiClient } from "@/lib/api/api-client";
+import { AI_RESPONSE_TIMEOUT_MS, type ApiClient } from "@/lib/api/api-client";
 import type { AppRuntime } from "@/lib/app-runtime";
 import { type Account, accountSchema } from "@/shared/api/account";
 import {
@@ -21,11 +21,11 @@ type TypedAnswer = { questionId: QuestionId; text: string };
 type SpokenAnswer = { questionId: QuestionId; clipUri: string };
 export type FreeAnswer = TypedAnswer | SpokenAnswer;
 
-/** The server can wait for two AI services in sequence, and a slow one does not mean that the app is offline. */
-const ANSWER_TIMEOUT_MS = 30_000;
-
 function postAnswer(api: ApiClient, body: AnswerRequest): Promise<AnswerResponse> {
-  return api.requestJson("POST", "/onboarding/answers", answerResponseSchema, { body, timeoutMs: ANSWER_TIMEOUT_MS });
+  return api.requestJson("POST", "/onboarding/answers", answerResponseSchema, {
+    body,
+    timeoutMs: AI_RESPONSE_TIMEOUT_MS,
+  });
 }
 
 async function interpretText(api: ApiClient, { questionId, text }: TypedAnswer): Promise<AnswerResponse> {
@@ -69,9 +69,6 @@ export function useCompleteOnboarding(): UseMutationResult<Account, Error, Parti
       await setIsRevealPending(true);
       return api.requestJson("POST", "/onboarding", accountSchema, { body });
     },
-    onSuccess: async (account) => {
-      await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
-      queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
-    },
+    onSuccess: (account) => cacheAccount(queryClient, account),
   });
 }

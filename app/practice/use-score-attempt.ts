@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useServices } from "@/hooks/use-services";
+import { AI_RESPONSE_TIMEOUT_MS } from "@/lib/api/api-client";
 import { playHaptic } from "@/lib/haptics";
 import type { WavBytes } from "@/lib/services/call-audio";
 import { type PracticeRequest, type PracticeResult, practiceResultSchema } from "@/shared/api/practice";
@@ -17,7 +18,10 @@ export function useScoreAttempt(
       const uri = mediaFiles.writeTemporaryFile(wav, "wav");
       try {
         const body: PracticeRequest = { ...attempt, audioKey: await api.uploadMedia(await mediaFiles.openFile(uri)) };
-        return await api.requestJson("POST", "/practice-attempts", practiceResultSchema, { body });
+        return await api.requestJson("POST", "/practice-attempts", practiceResultSchema, {
+          body,
+          timeoutMs: AI_RESPONSE_TIMEOUT_MS,
+        });
       } finally {
         mediaFiles.deleteFile(uri);
       }

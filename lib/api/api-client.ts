@@ -5,9 +5,13 @@ import { uploadResponseSchema } from "@/shared/api/media";
 
 import { NetworkError, ServerError } from "./request-errors";
 
-export const RESPONSE_TIMEOUT_MS = 10_000;
+const RESPONSE_TIMEOUT_MS = 10_000;
+/** For a request that waits for AI services. The server reports a slow one first, so the app does not go offline. */
+export const AI_RESPONSE_TIMEOUT_MS = 30_000;
 /** `fetch` reports no upload progress, so an upload gets the time that it needs at this rate (128 kbit/s). */
 const MIN_UPLOAD_BYTES_PER_MS = 16;
+/** The statuses with which a proxy reports that it cannot reach the server. */
+const GATEWAY_ERROR_STATUSES = [502, 503, 504];
 
 type HttpMethod = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 type RequestOptions = { body?: object; signal?: AbortSignal; timeoutMs?: number };
@@ -37,13 +41,16 @@ type ApiClientOptions = {
   onUnreachable(): void;
 };
 
-async function readServerError(response: Response): Promise<ServerError> {
+async function readResponseError(response: Response): Promise<ServerError | NetworkError> {
+  const { status } = response;
   // A proxy in front of the server answers with its own error pages.
-  const body = errorResponseSchema.safeParse(await response.json().catch(() => null)).data;
-  return new ServerError(
-    response.status,
-    body?.error ?? { code: "internal_error", message: `status=${response.status}` },
-  );
+  const body = errorResponseSchema.safeParse(await response.json().catch(() => null));
+  if (body.success) {
+    return new ServerError(status, body.data.error);
+  }
+  return GATEWAY_ERROR_STATUSES.includes(status)
+    ? new NetworkError(`The proxy answered with status=${status}`)
+    : new ServerError(status, { code: "internal_error", message: `Unrecognized error body with status=${status}` });
 }
 
 export function createApiClient({ apiUrl, getToken, onUnauthorized, onUnreachable }: ApiClientOptions): ApiClient {
@@ -87,7 +94,11 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized, onUnreachabl
       onUnauthorized(token);
     }
     if (!response.ok) {
-      throw await readServerError(response);
+      const error = await readResponseError(response);
+      if (error instanceof NetworkError) {
+        onUnreachable();
+      }
+      throw error;
     }
     return response;
   };

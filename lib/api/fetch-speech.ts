@@ -3,7 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { SpeechRequest } from "@/shared/api/speech";
 import { MINUTE_MS } from "@/shared/durations";
 
-import type { ApiClient } from "./api-client";
+import { AI_RESPONSE_TIMEOUT_MS, type ApiClient } from "./api-client";
 
 const SPEECH_CACHE_MS = 5 * MINUTE_MS;
 
@@ -15,7 +15,7 @@ export function fetchSpeech(
   return queryClient.fetchQuery({
     queryKey: ["speech", request],
     queryFn: async () => {
-      const response = await api.sendRequest("POST", "/speech", { body: request });
+      const response = await api.sendRequest("POST", "/speech", { body: request, timeoutMs: AI_RESPONSE_TIMEOUT_MS });
       return new Uint8Array(await response.arrayBuffer());
     },
     networkMode: "always",

@@ -58,6 +58,15 @@ describe("SpeakButton", () => {
     expect(services.mediaAudio.players).toMatchObject([{ state: "released" }]);
   });
 
+  it("keeps waiting for a slow speech service after 10 s", async () => {
+    await renderScreen("Phrasebook", TwoPhrases, { routes: { "POST /speech": () => new Promise(() => {}) } });
+    await listenTo("Bonjour");
+
+    await advanceTime(11_000);
+
+    expect(screen.getByRole("button", { name: "Listen to Bonjour" })).toBeBusy();
+  });
+
   it("reports a failed speech service", async () => {
     await renderScreen("Phrasebook", TwoPhrases, {
       routes: { "POST /speech": createErrorResponse(503, "ai_unavailable") },

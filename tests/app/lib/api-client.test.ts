@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { type ApiClient, createApiClient } from "@/lib/api/api-client";
 import { describeError } from "@/lib/api/describe-error";
 import { NetworkError, ServerError } from "@/lib/api/request-errors";
@@ -69,13 +67,24 @@ describe("createApiClient", () => {
     expect(onUnauthorized).toHaveBeenCalledWith("test-token");
   });
 
-  it("converts a proxy's error page to a server error", async () => {
+  it("reports the server as unreachable when a proxy answers 502", async () => {
     installFakeApi({ "GET /me": new Response("<h1>Bad Gateway</h1>", { status: 502 }) });
 
-    await expect(createClient().requestJson("GET", "/me", z.object({}))).rejects.toMatchObject({
-      status: 502,
-      code: "internal_error",
-    });
+    await expect(createClient().sendRequest("GET", "/me")).rejects.toBeInstanceOf(NetworkError);
+
+    expect(onUnreachable).toHaveBeenCalledTimes(1);
+  });
+
+  it("keeps the error code of the server's own 503", async () => {
+    installFakeApi({ "POST /speech": createErrorResponse(503, "ai_unavailable") });
+
+    await expect(createClient().sendRequest("POST", "/speech")).rejects.toMatchObject({ code: "ai_unavailable" });
+  });
+
+  it("converts any other error page to a server error", async () => {
+    installFakeApi({ "GET /me": new Response("<h1>Forbidden</h1>", { status: 403 }) });
+
+    await expect(createClient().sendRequest("GET", "/me")).rejects.toMatchObject({ code: "internal_error" });
   });
 });
 
