@@ -15,9 +15,9 @@ async function readStoredValue<Value>({ key, schema, defaultValue }: StoredValue
 export function useStoredValue<Value>(
   storedValue: StoredValue<Value>,
 ): [Value | undefined, (value: Value) => Promise<void>] {
-  const { key } = storedValue;
+  const { key, defaultValue } = storedValue;
   const queryClient = useQueryClient();
-  const { data } = useQuery({
+  const { data, isError } = useQuery({
     queryKey: ["stored-value", key],
     queryFn: () => readStoredValue(storedValue),
     networkMode: "always",
@@ -30,5 +30,6 @@ export function useStoredValue<Value>(
     },
     [key, queryClient],
   );
-  return [data, setValue];
+  // Screens wait for the value, so a failed read must not leave it undefined.
+  return [isError ? defaultValue : data, setValue];
 }

@@ -48,6 +48,8 @@ export function createPersistOptions(): PersistQueryClientProviderProps["persist
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
+      // A restored mutation has no function, and would block every later mutation of its scope.
+      shouldDehydrateMutation: () => false,
       serializeData: keepFirstPage,
     },
   };

@@ -1,9 +1,11 @@
 import { useIsRestoring } from "@tanstack/react-query";
 import { type ReactElement, useMemo } from "react";
+import { StyleSheet } from "react-native";
 
 import { OnboardingScreen } from "@/app/onboarding/onboarding-screen";
 import { SignInScreen } from "@/app/sign-in/sign-in-screen";
 import { WelcomeScreen } from "@/app/welcome/welcome-screen";
+import { FadeIn } from "@/components/fade-in";
 import { useAccountQuery } from "@/hooks/use-account";
 import { convertToLearner, LearnerContext } from "@/hooks/use-learner";
 import { useSessionState } from "@/hooks/use-session-state";
@@ -54,9 +56,11 @@ export function RootNavigator(): ReactElement | null {
   const stage = getAppStage(status, account);
   return (
     <LearnerContext value={learner}>
-      <ThemedNavigationContainer key={stage}>
-        {stage === "learner" ? <LearnerNavigator /> : <EntryNavigator stage={stage} />}
-      </ThemedNavigationContainer>
+      <FadeIn key={stage} riseDistance={0} style={StyleSheet.absoluteFill}>
+        <ThemedNavigationContainer>
+          {stage === "learner" ? <LearnerNavigator /> : <EntryNavigator stage={stage} />}
+        </ThemedNavigationContainer>
+      </FadeIn>
     </LearnerContext>
   );
 }
