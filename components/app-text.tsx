@@ -10,6 +10,7 @@ import {
   TYPOGRAPHY,
 } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
+import { bindPunctuation } from "@/lib/bind-punctuation";
 
 /** Large system text grows a heading only to this size, so that a word still fits on a line. */
 const MAX_SCALED_FONT_SIZE = 38;
@@ -19,13 +20,12 @@ export type AppTextProps = TextProps & {
   color?: ColorToken;
   weight?: FontWeight;
   isCentered?: boolean;
-  /** Makes a screen reader pronounce the text as French. */
+  /** Keeps ? and ! on their word's line, and selects VoiceOver's French voice. Android has no such property. */
   isFrench?: boolean;
 };
 
-/** French puts a space before some punctuation. Making it a no-break space keeps the mark on its word's line. */
-function bindFrenchPunctuation(child: ReactNode): ReactNode {
-  return typeof child === "string" ? child.replace(/ (?=[?!:;»])/g, "\u00A0").replace(/« /g, "«\u00A0") : child;
+function bindChildPunctuation(child: ReactNode): ReactNode {
+  return typeof child === "string" ? bindPunctuation(child) : child;
 }
 
 export function AppText({
@@ -53,7 +53,7 @@ export function AppText({
         style,
       ]}
     >
-      {isFrench ? Children.map(children, bindFrenchPunctuation) : children}
+      {isFrench ? Children.map(children, bindChildPunctuation) : children}
     </Text>
   );
 }

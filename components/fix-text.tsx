@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { TextVariant } from "@/constants/theme";
 import { useTint } from "@/hooks/use-theme";
+import { bindPunctuation } from "@/lib/bind-punctuation";
 import { adaptFixToText, diffFix, type FixSegment } from "@/lib/diff-fix";
 import type { Fix } from "@/shared/api/call-summary";
 import { findPhrase } from "@/shared/find-phrase";
@@ -25,7 +26,7 @@ function Segments({ segments }: { segments: FixSegment[] }): ReactElement[] {
   return segments.map(({ kind, text }, index) => (
     <Fragment key={index}>
       {index > 0 && " "}
-      <TextSpan {...spanPropsByKind[kind]}>{text}</TextSpan>
+      <TextSpan {...spanPropsByKind[kind]}>{bindPunctuation(text)}</TextSpan>
     </Fragment>
   ));
 }
@@ -34,14 +35,14 @@ function Segments({ segments }: { segments: FixSegment[] }): ReactElement[] {
 export function InlineFix({ text, fix }: { text: string; fix: Fix | null | undefined }): ReactElement {
   const range = fix && findPhrase(text, fix.said);
   if (!fix || !range) {
-    return <>{text}</>;
+    return <>{bindPunctuation(text)}</>;
   }
   const segments = diffFix(adaptFixToText(fix, text.slice(range.start, range.end)));
   return (
     <>
-      {text.slice(0, range.start)}
+      {bindPunctuation(text.slice(0, range.start))}
       <Segments segments={segments} />
-      {text.slice(range.end)}
+      {bindPunctuation(text.slice(range.end))}
     </>
   );
 }
