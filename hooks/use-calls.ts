@@ -16,14 +16,19 @@ import { useServices } from "./use-services";
 
 const CALL_LIST_QUERY_KEY = ["calls", "list"];
 const LAST_CALL_QUERY_KEY = ["calls", "last"];
-const SUMMARY_POLL_INTERVAL_MS = 1_000;
+const POLL_INTERVAL_MS = 1_000;
 
 function getCallQueryKey(callId: string): string[] {
   return ["calls", "details", callId];
 }
 
-function getPollInterval(details: CallDetails | null | undefined): number | false {
-  return details?.summary?.isPending || details?.call.state === "active" ? SUMMARY_POLL_INTERVAL_MS : false;
+function isSummaryPending({ call, summary }: CallDetails): boolean {
+  return call.state === "active" || summary?.isPending === true;
+}
+
+/** The server joins the audio of a call's lines into one recording after the call has ended. */
+function isRecordingPending({ call, captions }: CallDetails): boolean {
+  return call.recordingKey === null && captions.some((caption) => caption.recordingOffsetMs !== null);
 }
 
 /** Finished calls, newest first. */
@@ -51,12 +56,12 @@ export function useLastCall(): UseQueryResult<CallDetails | null> {
       const [call] = (await api.requestJson("GET", "/calls", callPageSchema, { signal })).calls;
       return call ? api.requestJson("GET", `/calls/${call.id}`, callDetailsSchema, { signal }) : null;
     },
-    refetchInterval: (query) => getPollInterval(query.state.data),
+    refetchInterval: ({ state: { data } }) => (data && isSummaryPending(data) ? POLL_INTERVAL_MS : false),
     meta: PERSISTED_QUERY_META,
   });
 }
 
-/** Polls until the call's summary is complete. */
+/** Polls until the call's summary and recording are complete. */
 export function useCallDetails(callId: string): UseQueryResult<CallDetails> {
   const { api, queryClient } = useServices();
   const queryKey = getCallQueryKey(callId);
@@ -72,7 +77,8 @@ export function useCallDetails(callId: string): UseQueryResult<CallDetails> {
       return lastCall?.call.id === callId ? lastCall : undefined;
     },
     initialDataUpdatedAt: 0,
-    refetchInterval: (query) => getPollInterval(query.state.data),
+    refetchInterval: ({ state: { data } }) =>
+      data && (isSummaryPending(data) || isRecordingPending(data)) ? POLL_INTERVAL_MS : false,
   });
 }
 

@@ -6,6 +6,7 @@ import { Card } from "@/components/card";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useLearner } from "@/hooks/use-learner";
 import { formatDate, formatLongDate } from "@/lib/format";
+import { formatSalutation } from "@/lib/format-salutation";
 
 const EVENING_START_HOUR = 18;
 
@@ -20,8 +21,8 @@ export function HomeHeader({ isBeforeFirstCall }: { isBeforeFirstCall: boolean }
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" isFrench numberOfLines={2}>
-          {isBeforeFirstCall ? "Bienvenue" : selectGreeting(now)}, {user.displayName} !
+        <AppText role="heading" variant="heading" isFrench>
+          {formatSalutation(isBeforeFirstCall ? "Bienvenue" : selectGreeting(now), user.displayName)} !
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {isBeforeFirstCall ? "Welcome! Your tutor is ready." : formatLongDate(now)}

@@ -13,6 +13,7 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLearner } from "@/hooks/use-learner";
 import { useStartCall } from "@/hooks/use-start-call";
 import { ForceDarkContext } from "@/hooks/use-theme";
+import { formatSalutation } from "@/lib/format-salutation";
 import { FREE_CALL_LIMIT_SEC } from "@/shared/call-limits";
 
 import { NextCallLink } from "./next-call";
@@ -23,7 +24,10 @@ const CLOSE_UP_FRAME = { cropTop: 231, style: { aspectRatio: 390 / 202 } };
 function RoomLink({ hasBoard }: { hasBoard: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { user, tutor } = useLearner();
-  const board = { phrase: `Allô, ${user.displayName} ?`, gloss: `Hello, ${user.displayName}?` };
+  const board = {
+    phrase: `${formatSalutation("Allô", user.displayName)} ?`,
+    gloss: `${formatSalutation("Hello", user.displayName)}?`,
+  };
   return (
     <Touchable aria-label={`Enter ${tutor.name}’s room`} onPress={() => navigation.navigate("Room")} pressedScale={1}>
       <RoomScene tutorId={tutor.id} {...(hasBoard ? { ...FRAME_WITH_BOARD, board } : CLOSE_UP_FRAME)}>

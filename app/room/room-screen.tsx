@@ -20,7 +20,7 @@ import { RoomHeader } from "./room-header";
 /** Keeps the tutor's face in view. With less space the greeting scrolls. */
 const MIN_SCENE_HEIGHT = 392;
 /** The question that makes a tutor write on the whiteboard. */
-const DEFAULT_BOARD_TEXT = { phrase: "Comment dit\u2011on…\u00A0?", gloss: "How do you say…?" };
+const DEFAULT_BOARD_TEXT = { phrase: "Comment dit\u2011on… ?", gloss: "How do you say…?" };
 
 export function RoomScreen({ navigation }: ScreenProps<"Room">): ReactElement {
   const { colors } = useTheme();

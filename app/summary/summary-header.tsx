@@ -6,15 +6,22 @@ import { AppText } from "@/components/app-text";
 import { Character } from "@/components/characters/character";
 import { Confetti } from "@/components/confetti";
 import { StatisticsStrip } from "@/components/statistics-strip";
+import type { TextVariant } from "@/constants/theme";
 import { useLearner } from "@/hooks/use-learner";
 import { useTheme } from "@/hooks/use-theme";
 import { formatDuration, formatLongDate } from "@/lib/format";
+import { formatSalutation } from "@/lib/format-salutation";
 import type { CallSummary } from "@/shared/api/call-summary";
 import type { Call } from "@/shared/api/calls";
 import { TUTORS } from "@/shared/characters";
 
-/** A longer name does not fit beside the tutor at the display size. */
-const MAX_DISPLAY_SIZE_NAME_LENGTH = 10;
+/** Returns the largest size at which the name in `salutation` fits on one line beside the tutor. */
+function selectHeadingVariant(salutation: string): TextVariant {
+  if (salutation.length <= 13) {
+    return "display";
+  }
+  return salutation.length <= 17 ? "heading" : "title";
+}
 
 type SummaryHeaderProps = { call: Call; summary: CallSummary; isAfterCall: boolean };
 
@@ -22,6 +29,7 @@ export function SummaryHeader({ call, summary, isAfterCall }: SummaryHeaderProps
   const { colors, isDark } = useTheme();
   const { displayName } = useLearner().user;
   const isCutShort = call.state === "cut_short";
+  const salutation = formatSalutation(isCutShort ? "Merci" : "Bravo", displayName);
 
   return (
     <View>
@@ -31,12 +39,8 @@ export function SummaryHeader({ call, summary, isAfterCall }: SummaryHeaderProps
           <TextWithAiBadge variant="caption" weight="semiBold" color="textSecondary">
             Call with {TUTORS[call.tutorPersonaId].name}
           </TextWithAiBadge>
-          <AppText
-            role="heading"
-            isFrench
-            variant={displayName.length > MAX_DISPLAY_SIZE_NAME_LENGTH ? "title" : "display"}
-          >
-            {isCutShort ? "Merci" : "Bravo"}, {displayName}&nbsp;!
+          <AppText role="heading" isFrench variant={selectHeadingVariant(salutation)}>
+            {salutation} !
           </AppText>
           <AppText color="textSecondary">
             {isAfterCall ? "One call closer to your goal." : formatLongDate(call.startedAt)}

@@ -11,7 +11,7 @@ export function CutShortNotice({ call }: { call: Call }): ReactElement | null {
   if (call.state !== "cut_short") {
     return null;
   }
-  const isFreeCallKept = call.isFreeCall && !entitlement.freeCallUsed;
+  const isFreeCallKept = call.isFreeCall && !entitlement.freeCallUsed && !entitlement.active;
   const description = isFreeCallKept
     ? "Your progress counts, and you still have your free call."
     : "Your progress so far still counts.";

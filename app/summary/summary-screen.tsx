@@ -1,19 +1,19 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
+import { HeroBackground } from "@/components/hero-background";
 import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SectionHeader } from "@/components/section-header";
 import { Skeleton } from "@/components/skeleton";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useCallDetails } from "@/hooks/use-calls";
 import { useLearner } from "@/hooks/use-learner";
-import { useTheme } from "@/hooks/use-theme";
 import type { ScreenProps } from "@/lib/routes";
-import type { CallDetails } from "@/shared/api/calls";
+import type { Call, CallDetails } from "@/shared/api/calls";
 
 import { HighlightsCard } from "./highlights-card";
 import { FixesSection, RecalledSection } from "./learning-sections";
@@ -51,9 +51,21 @@ function Summary({
   );
 }
 
+function RecordingButton({ call }: { call: Call }): ReactElement {
+  const navigation = useAppNavigation();
+  const hasAudio = call.recordingKey !== null;
+  return (
+    <Button
+      variant="secondary"
+      icon={hasAudio ? "graphic-eq" : "notes"}
+      label={hasAudio ? "Listen to this call" : "Read the transcript"}
+      onPress={() => navigation.navigate("Recording", { callId: call.id }, { pop: true })}
+    />
+  );
+}
+
 export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">): ReactElement {
   const { callId, isAfterCall = false } = route.params;
-  const { colors } = useTheme();
   const { entitlement } = useLearner();
   const detailsQuery = useCallDetails(callId);
   const details = detailsQuery.data;
@@ -68,9 +80,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">): Re
   }
 
   return (
-    <Screen
-      background={<LinearGradient colors={[colors.heroBackground, colors.screenBackground]} style={styles.gradient} />}
-    >
+    <Screen background={<HeroBackground />}>
       {!isAfterCall && <ScreenHeader title="Summary" />}
       <ScreenContent contentContainerStyle={isAfterCall && styles.contentWithoutHeader}>
         {details ? (
@@ -85,20 +95,12 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">): Re
       </ScreenContent>
       <ScreenFooter>
         {isAfterCall && <Button variant="main" label="Continue" onPress={leaveSummary} />}
-        {!isAfterCall && details?.summary && (
-          <Button
-            variant="secondary"
-            icon="graphic-eq"
-            label="Listen to this call"
-            onPress={() => navigation.navigate("Recording", { callId }, { pop: true })}
-          />
-        )}
+        {!isAfterCall && details?.summary && <RecordingButton call={details.call} />}
       </ScreenFooter>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  gradient: { height: 320 },
   contentWithoutHeader: { paddingTop: 0 },
 });

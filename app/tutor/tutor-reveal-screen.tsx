@@ -13,6 +13,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLearner } from "@/hooks/use-learner";
 import { useMicrophonePermission } from "@/hooks/use-microphone-permission";
 import { useStoredValue } from "@/hooks/use-stored-value";
+import { formatSalutation } from "@/lib/format-salutation";
 import { playHaptic } from "@/lib/haptics";
 import { animateTo } from "@/lib/motion";
 import type { ScreenProps } from "@/lib/routes";
@@ -63,7 +64,7 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
       <ScreenContent contentContainerStyle={styles.content}>
         <View>
           <AppText variant="sectionLabel" color="textBrand" isCentered>
-            {hasLanded ? `It’s a match, ${user.displayName}` : "Finding your match…"}
+            {hasLanded ? formatSalutation("It’s a match", user.displayName) : "Finding your match…"}
           </AppText>
           <AppText role="heading" variant="display" isCentered>
             Meet your tutor

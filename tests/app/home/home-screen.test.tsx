@@ -1,16 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { HomeScreen } from "@/app/home/home-screen";
 import { buildAccount, buildSubscriberAccount } from "@/tests/app/support/build-account";
 import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
 import { advanceTime, setAppState } from "@/tests/app/support/device-state";
 import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
+import { pressButton } from "@/tests/app/support/press-button";
 import { renderScreen } from "@/tests/app/support/render-screen";
-
-async function pressCallNow(): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name: "Call now" }));
-  await advanceTime(10);
-}
 
 describe("Home", () => {
   it("offers the free call before the first call", async () => {
@@ -39,7 +35,7 @@ describe("Home", () => {
   it("opens the room", async () => {
     const { navigation } = await renderScreen("Tabs", HomeScreen);
 
-    fireEvent.press(screen.getByRole("button", { name: "Enter Camille’s room" }));
+    await pressButton("Enter Camille’s room");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Room");
   });
@@ -49,7 +45,7 @@ describe("Call now", () => {
   it("starts the free call", async () => {
     const { navigation } = await renderScreen("Tabs", HomeScreen);
 
-    await pressCallNow();
+    await pressButton("Call now");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Call");
   });
@@ -59,7 +55,7 @@ describe("Call now", () => {
       account: buildAccount({ entitlement: { freeCallUsed: true } }),
     });
 
-    await pressCallNow();
+    await pressButton("Call now");
 
     expect(navigation.getCurrentRoute()).toMatchObject({ name: "Paywall", params: { nextAction: "call" } });
   });
@@ -76,7 +72,7 @@ describe("Call now", () => {
     const mediaAudio = createFakeMediaAudio({ permission: "undetermined", promptAnswer: "denied" });
     const { navigation } = await renderScreen("Tabs", HomeScreen, { services: { mediaAudio } });
 
-    await pressCallNow();
+    await pressButton("Call now");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Tabs");
     expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();

@@ -15,7 +15,11 @@ async function renderSummary(details: CallDetails, account = buildSubscriberAcco
   return rendered;
 }
 
-describe("Summary", () => {
+function renderEarlierSummary(details: CallDetails): Promise<RenderedScreen> {
+  return renderScreen("Summary", SummaryScreen, { params: { callId: CALL_ID }, routes: { [CALL_ROUTE]: details } });
+}
+
+describe("Summary after a call", () => {
   it("shows the duration and the points", async () => {
     await renderSummary(buildCallDetails());
 
@@ -61,6 +65,16 @@ describe("Summary", () => {
     expect(screen.getByText("Elle a trente ans.")).toBeOnTheScreen();
   });
 
+  it.each([
+    ["Mary Jane", "Bravo, Mary Jane !"],
+    ["Maximiliana Wolfeschlegelstein-Hausenber", "Bravo, Maximiliana !"],
+    ["Wolfeschlegelsteinhausen", "Bravo !"],
+  ])("addresses %s as %s", async (displayName, expectedHeading) => {
+    await renderSummary(buildCallDetails(), buildSubscriberAccount({ user: { displayName } }));
+
+    expect(screen.getByText(expectedHeading)).toBeOnTheScreen();
+  });
+
   it("continues to Home for a subscriber", async () => {
     const { navigation } = await renderSummary(buildCallDetails());
 
@@ -75,5 +89,22 @@ describe("Summary", () => {
     fireEvent.press(screen.getByRole("button", { name: "Continue" }));
 
     expect(navigation.getCurrentRoute()?.name).toBe("Paywall");
+  });
+});
+
+describe("Summary of an earlier call", () => {
+  it("offers the transcript of a call without audio", async () => {
+    await renderEarlierSummary(buildCallDetails({ call: { recordingKey: null } }));
+
+    expect(await screen.findByRole("button", { name: "Read the transcript" })).toBeOnTheScreen();
+  });
+
+  it("offers the recording when the server has joined it", async () => {
+    const { api } = await renderEarlierSummary(buildCallDetails({ call: { recordingKey: null } }));
+    await screen.findByText("Highlights");
+
+    api.routes[CALL_ROUTE] = buildCallDetails();
+
+    expect(await screen.findByRole("button", { name: "Listen to this call" })).toBeOnTheScreen();
   });
 });
