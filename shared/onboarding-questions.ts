@@ -13,13 +13,15 @@ export const QUESTION_TEXTS: Record<QuestionId, string> = {
 
 const INTRODUCTION_PATTERN =
   /^(?:(?:hi|hello|hey|bonjour|salut)[,.! ]+)?(?:my name(?: is|['’]s)|i(?: am|['’]m)|it['’]?s|(?:you can |just )?call me|je m['’]appelle|je suis|moi,? c['’]est) (.+?)[.! ]*$/i;
+/** The full stop after an initial, as in "J.R.", does not match. */
+const FINAL_PUNCTUATION_PATTERN = /([^.! ]{3})[.! ]+$/;
 const LIST_SEPARATOR_PATTERN = /[,;.!\n]|\s(?:and|et|&)\s/i;
 const PREFERENCE_PREFIX_PATTERN = /^(?:i (?:really |also )?(?:like|love|enjoy)|i['’]?m into|j['’]aime|j['’]adore) /i;
 
-/** Returns "Maya" for "Hi, I’m Maya!". Text that is not an introduction is returned whole. */
+/** Returns "Maya" for "Hi, I’m Maya!". Other text loses only its final punctuation. */
 export function extractName(text: string): string {
   const line = sanitizeLine(text);
-  return INTRODUCTION_PATTERN.exec(line)?.[1] ?? line;
+  return INTRODUCTION_PATTERN.exec(line)?.[1] ?? line.replace(FINAL_PUNCTUATION_PATTERN, "$1");
 }
 
 /** Keeps the first of the interests that differ only in case, accents or punctuation. */

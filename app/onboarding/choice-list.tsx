@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FadeIn } from "@/components/fade-in";
@@ -7,24 +7,13 @@ import type { PartialProfile, QuestionId } from "@/shared/api/onboarding";
 import { QUESTION_TEXTS } from "@/shared/onboarding-questions";
 
 import { type Choice, CHOICES_BY_QUESTION, findSelectedChoice } from "./answer-choices";
-
-/** Shows the selection, and keeps the second tap of a double tap from answering the next question. */
-const CONFIRMATION_DELAY_MS = 350;
+import { useDelayedConfirmation } from "./use-delayed-confirmation";
 
 type ChoiceListProps = { questionId: QuestionId; answers: PartialProfile; onChoose(choice: Choice): void };
 
 export function ChoiceList({ questionId, answers, onChoose }: ChoiceListProps): ReactElement {
-  const [tappedChoice, setTappedChoice] = useState<Choice>();
+  const [tappedChoice, setTappedChoice] = useDelayedConfirmation(onChoose);
   const selectedChoice = tappedChoice ?? findSelectedChoice(questionId, answers);
-  const confirmChoice = useEffectEvent(onChoose);
-
-  useEffect(() => {
-    if (!tappedChoice) {
-      return undefined;
-    }
-    const timeout = setTimeout(() => confirmChoice(tappedChoice), CONFIRMATION_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [tappedChoice]);
 
   return (
     <View role="radiogroup" aria-label={QUESTION_TEXTS[questionId]} style={styles.list}>

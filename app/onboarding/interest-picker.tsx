@@ -5,6 +5,8 @@ import { Button } from "@/components/button";
 import { Chip } from "@/components/chip";
 import type { IconName } from "@/components/icon";
 
+import { useDelayedConfirmation } from "./use-delayed-confirmation";
+
 const SUGGESTED_INTERESTS = new Map<string, IconName>([
   ["Food", "restaurant"],
   ["Films", "movie"],
@@ -25,6 +27,7 @@ const SUGGESTED_INTERESTS = new Map<string, IconName>([
 type InterestPickerProps = { selectedInterests: string[]; onChange(interests: string[]): void; onConfirm(): void };
 
 export function InterestPicker({ selectedInterests, onChange, onConfirm }: InterestPickerProps): ReactElement {
+  const [, confirmInterests] = useDelayedConfirmation(onConfirm);
   // Interests that were typed or spoken follow the suggestions.
   const interests = [...new Set([...SUGGESTED_INTERESTS.keys(), ...selectedInterests])];
 
@@ -47,9 +50,9 @@ export function InterestPicker({ selectedInterests, onChange, onConfirm }: Inter
         ))}
       </View>
       {selectedInterests.length > 0 ? (
-        <Button label="Continue" onPress={onConfirm} />
+        <Button label="Continue" onPress={confirmInterests} />
       ) : (
-        <Button variant="secondary" label="A bit of everything" onPress={onConfirm} />
+        <Button variant="secondary" label="A bit of everything" onPress={confirmInterests} />
       )}
     </>
   );

@@ -1,14 +1,13 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
+import { HeroBackground } from "@/components/hero-background";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Screen } from "@/components/screen";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useStoredValue } from "@/hooks/use-stored-value";
-import { useTheme } from "@/hooks/use-theme";
 
 import { HostHeader } from "./host-header";
 import { getSpokenText } from "./host-lines";
@@ -59,16 +58,13 @@ function OnboardingChat({ draft, onSaveDraft }: OnboardingChatProps): ReactEleme
 }
 
 export function OnboardingScreen(): ReactElement {
-  const { colors } = useTheme();
   const [draft, saveDraft] = useStoredValue(ONBOARDING_DRAFT);
-  const background = (
-    <LinearGradient colors={[colors.heroBackground, colors.screenBackground]} style={styles.gradient} />
+  return (
+    <Screen background={<HeroBackground />}>{draft && <OnboardingChat draft={draft} onSaveDraft={saveDraft} />}</Screen>
   );
-  return <Screen background={background}>{draft && <OnboardingChat draft={draft} onSaveDraft={saveDraft} />}</Screen>;
 }
 
 const styles = StyleSheet.create({
-  gradient: { height: "40%" },
   chat: { flex: 1 },
   banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
 });

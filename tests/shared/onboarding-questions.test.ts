@@ -9,6 +9,8 @@ describe("extractName", () => {
     ["MY NAME IS Maya.", "Maya"],
     ["je m'appelle Zoé", "Zoé"],
     ["Imani", "Imani"],
+    ["Maya. ", "Maya"],
+    ["Maya !", "Maya"],
     ["J.R.", "J.R."],
     ["美咲", "美咲"],
   ])("reads %j as %j", (text, expectedName) => {

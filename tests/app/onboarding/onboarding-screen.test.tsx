@@ -53,6 +53,11 @@ async function pressControl(role: "button" | "checkbox", name: string): Promise<
   await flushUpdates();
 }
 
+async function confirmInterests(): Promise<void> {
+  fireEvent.press(screen.getByRole("button", { name: "Continue" }));
+  await advanceTime(400);
+}
+
 async function chooseOption(name: string): Promise<void> {
   fireEvent.press(screen.getByRole("radio", { name }));
   await advanceTime(400);
@@ -77,13 +82,22 @@ describe("tapped answers", () => {
     await chooseOption("Move to Canada");
     await chooseOption("Simple conversations");
     await pressControl("checkbox", "Films");
-    await pressControl("button", "Continue");
+    await confirmInterests();
     await chooseOption("Steady");
     await chooseOption("Feminine");
     await pressControl("button", "Meet my tutor");
 
     expect(api.getRequests("POST /onboarding")).toMatchObject([{ body: PROFILE }]);
     expect(api.getRequests("POST /onboarding/answers")).toEqual([]);
+  });
+
+  it("keeps the interests open for the second tap of a double tap", async () => {
+    await renderQuestion("interests");
+
+    fireEvent.press(screen.getByRole("button", { name: "A bit of everything" }));
+    await advanceTime(200);
+
+    expect(screen.queryByRole("radio", { name: "Lively" })).toBeNull();
   });
 
   it("answers one question on a double tap", async () => {
@@ -165,7 +179,7 @@ describe("typed answers", () => {
     await pressControl("checkbox", "Films");
     fireEvent.changeText(screen.getByLabelText("Your answer"), "jazz, FILMS");
 
-    await pressControl("button", "Continue");
+    await confirmInterests();
 
     expect(screen.getByLabelText("Change answer: Films, Jazz")).toBeOnTheScreen();
   });
