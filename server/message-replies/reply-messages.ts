@@ -1,6 +1,8 @@
 import type { ChatMessage } from "@/server/ai/chat-model";
+import type { Database } from "@/server/db/database";
 import type { MessageRow } from "@/server/db/schema/messages";
 import type { Dependencies } from "@/server/dependencies";
+import { getMemoryState } from "@/server/memory/queries";
 import { listRecentMessages } from "@/server/messages/queries";
 import { loadTutorContext } from "@/server/tutor-context/load-tutor-context";
 import { buildTutorMessages } from "@/server/tutor-context/tutor-prompt";
@@ -17,13 +19,20 @@ function convertToChatMessage({ sender, mediaKind, text }: MessageRow): ChatMess
     : { role: "user", text: `${LABEL_BY_MEDIA_KIND[mediaKind]} ${text ?? ""}`.trim() };
 }
 
-/** Returns the thread up to `message`. Later messages are still awaiting their own replies, and are left out. */
+/** Leaves out messages that await their own replies, and those that can state a memory item that was deleted since. */
+async function loadHistory(db: Database, userId: string): Promise<MessageRow[]> {
+  const [rows, { lastDeletedAt }] = await Promise.all([
+    listRecentMessages(db, userId, HISTORY_MESSAGE_COUNT),
+    getMemoryState(db, userId),
+  ]);
+  return rows.filter((row) => !row.isAwaitingReply && (lastDeletedAt === null || row.createdAt > lastDeletedAt));
+}
+
 async function loadConversation(
   { db, mediaStore }: Dependencies<"db" | "mediaStore">,
   message: MessageRow,
 ): Promise<ChatMessage[]> {
-  const recentRows = await listRecentMessages(db, message.userId, HISTORY_MESSAGE_COUNT);
-  const rows = [...recentRows.filter((row) => !row.isAwaitingReply), message];
+  const rows = [...(await loadHistory(db, message.userId)), message];
   const photoRow = rows.slice(-PHOTO_CONTEXT_MESSAGE_COUNT).findLast((row) => row.mediaKind === "photo");
   const jpegImage = photoRow?.mediaKey ? await mediaStore.readFile(photoRow.mediaKey) : undefined;
   return rows.map((row) =>
