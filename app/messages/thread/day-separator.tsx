@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/app-text";
 import { useCurrentTime } from "@/hooks/use-current-time";
 
-import { formatDaySeparator } from "./thread-items";
+import { formatDaySeparator } from "./calendar-days";
 
 export function DaySeparator({ timestamp }: { timestamp: string }): ReactElement {
   const now = useCurrentTime();

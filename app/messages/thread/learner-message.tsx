@@ -19,7 +19,7 @@ import { VoiceNote } from "./voice-note";
 // FlashList reuses a row for other messages. The keys reset the state of a player or an image.
 function LearnerContent({ id, text, media }: LearnerItem): ReactElement {
   const textElement = text ? (
-    <AppText variant="frenchList" weight="medium" color="textOnFill">
+    <AppText variant="frenchList" weight="medium" color="textOnFill" isFrench>
       {text}
     </AppText>
   ) : null;

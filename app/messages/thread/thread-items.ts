@@ -1,7 +1,6 @@
-import { formatDate, formatTime } from "@/lib/format";
 import type { Attachment, Message } from "@/shared/api/messages";
-import { DAY_MS } from "@/shared/durations";
 
+import { calculateDayNumbers } from "./calendar-days";
 import type { OutboxEntry } from "../outbox/outbox-entry";
 
 /** A file on the server, or on this phone until its message is sent. */
@@ -41,15 +40,8 @@ function convertEntry({ id, text, media, failure, createdAt }: OutboxEntry): Lea
   return { type: "learner", id, text, fix: null, media, createdAt, failure, status: failure ? "failed" : "sending" };
 }
 
-/** The number of days from 1970 to the date of `timestamp` in the device's time zone. */
-function getDayNumber(timestamp: string | Date): number {
-  const numericDate = formatDate(timestamp, { year: "numeric", month: "2-digit", day: "2-digit" });
-  const [month, day, year] = numericDate.split("/");
-  return Date.parse(`${year}-${month}-${day}`) / DAY_MS;
-}
-
 function insertDaySeparators(items: ThreadItem[]): ThreadItem[] {
-  const dayNumbers = items.map((item) => getDayNumber(item.createdAt));
+  const dayNumbers = calculateDayNumbers(items.map((item) => item.createdAt));
   return items.flatMap((item, index) =>
     dayNumbers[index] === dayNumbers[index - 1]
       ? [item]
@@ -68,13 +60,4 @@ export function buildThreadItems(messages: Message[], unsentEntries: OutboxEntry
   // After a lost response, a message is in both the thread and the outbox.
   const unconfirmedEntries = unsentEntries.filter((entry) => !messages.some(({ id }) => id === entry.id));
   return insertDaySeparators([...items, ...unconfirmedEntries.map(convertEntry)]);
-}
-
-/** "Today, 9:32 AM", "Yesterday, 9:32 AM", "Monday, 9:32 AM" or "Jan 4, 2027, 9:32 AM" */
-export function formatDaySeparator(timestamp: string, now: Date): string {
-  const ageDays = getDayNumber(now) - getDayNumber(timestamp);
-  const options: Intl.DateTimeFormatOptions =
-    ageDays < 7 ? { weekday: "long" } : { month: "short", day: "numeric", year: "numeric" };
-  const day = ["Today", "Yesterday"][ageDays] ?? formatDate(timestamp, options);
-  return `${day}, ${formatTime(timestamp)}`;
 }
