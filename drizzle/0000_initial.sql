@@ -70,6 +70,7 @@ CREATE TABLE "caption_lines" (
 	"fix" jsonb,
 	"fix_gloss" text,
 	"hint" jsonb,
+	"shown_hint" jsonb,
 	"recording_offset_ms" integer,
 	"is_awaiting_playback" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "caption_lines_call_id_seq_pk" PRIMARY KEY("call_id","seq")

@@ -86,6 +86,8 @@ export const captionLines = pgTable(
     fixGloss: text(),
     /** For the last tutor line of a turn: the latest hint offered for the learner's answer. */
     hint: jsonb().$type<Hint>(),
+    /** The latest `hint` that the learner opened. */
+    shownHint: jsonb().$type<Hint>(),
     recordingOffsetMs: integer(),
     /** True for a tutor sentence that was sent and has not played yet. It is not part of the transcript. */
     isAwaitingPlayback: boolean().notNull().default(false),
