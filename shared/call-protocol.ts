@@ -18,6 +18,7 @@ export const clientEventSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("finish_turn") }),
   z.object({ type: z.literal("text_turn"), text: messageTextSchema }),
   z.object({ type: z.literal("set_speed"), isSlower: z.boolean() }),
+  z.object({ type: z.literal("hint_opened") }),
   z.object({ type: z.literal("pause") }),
   z.object({ type: z.literal("resume") }),
   z.object({ type: z.literal("heartbeat") }),

@@ -9,7 +9,10 @@ const LEASE_CHECK_INTERVAL_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
 export type CallHeartbeat = {
   /** Aborts when the call has been ended elsewhere, or has moved to another socket. */
   leaseLostSignal: AbortSignal;
-  receiveHeartbeat(): void;
+  /** Every frame counts as a heartbeat, so that a client cannot keep its duration at 0 by sending none. */
+  recordActivity(): void;
+  /** Never rejects. */
+  storeHeartbeat(): Promise<void>;
   cancelTimer(): void;
 };
 
@@ -40,10 +43,10 @@ export function startCallHeartbeat(
 
   return {
     leaseLostSignal: leaseLostController.signal,
-    receiveHeartbeat() {
+    recordActivity() {
       receivedAtMs = performance.now();
-      void storeHeartbeat();
     },
+    storeHeartbeat,
     cancelTimer: () => cancelTimer(),
   };
 }

@@ -8,6 +8,7 @@ import { openSessionContext, type SessionContext, type SessionDependencies } fro
 import type { CallSocket } from "./socket/call-socket";
 import type { CallFrame } from "./socket/parse-frame";
 import type { CallLease } from "./storage/call-lease";
+import { recordHintOpened } from "./transcript-events";
 
 export type SessionOutcome = FinishedState | "disconnected" | "lease_lost";
 
@@ -27,10 +28,12 @@ function handleFrame(session: SessionContext, conversation: Conversation, frame:
       return conversation.confirmPlayed(frame.seq);
     case "interrupt":
       return conversation.interruptTutor(frame.lastPlayedSeq);
+    case "hint_opened":
+      return recordHintOpened(session);
     case "set_speed":
       return tutorVoice.setSlower(frame.isSlower);
     case "heartbeat":
-      heartbeat.receiveHeartbeat();
+      void heartbeat.storeHeartbeat();
       return socket.sendEvent({ type: "heartbeat", elapsedMs: deadlines.getElapsedMs() });
     case "authenticate":
     case "invalid":
@@ -42,6 +45,7 @@ function handleFrame(session: SessionContext, conversation: Conversation, frame:
 async function handleFrames(session: SessionContext, conversation: Conversation): Promise<SessionOutcome> {
   for await (const frame of session.socket.frames) {
     session.signal.throwIfAborted();
+    session.heartbeat.recordActivity();
     await handleFrame(session, conversation, frame);
   }
   return "disconnected";

@@ -45,6 +45,14 @@ export async function publishAnalysis(
   }
 }
 
+/** A phrase that the learner read from the hint card does not count as recalled. */
+export async function recordHintOpened({ transcript }: SessionContext): Promise<void> {
+  const line = transcript.listLines().findLast(({ hint }) => hint !== null);
+  if (line) {
+    await transcript.updateLine(line, { shownHint: line.hint });
+  }
+}
+
 export async function publishHint({ transcript, socket }: SessionContext, hint: Hint): Promise<void> {
   const question = transcript.listLines().findLast((line) => line.speaker === "tutor");
   if (question) {

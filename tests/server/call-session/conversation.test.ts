@@ -1,5 +1,6 @@
 import { describe, expect } from "vitest";
 
+import { listCaptions } from "@/server/calls/queries";
 import { createLogger } from "@/server/logger";
 import { calculateRms } from "@/shared/audio/pcm";
 import { decodeWav } from "@/shared/audio/wav";
@@ -111,6 +112,13 @@ describe("a call's conversation", () => {
     await call.typeTurn("Merci.");
 
     expect(getLastHistory(server)).toEqual(["Ça va ?", "I’m lost.", "No problem.", "Merci."]);
+  });
+
+  it("stores which hint the learner opened", async ({ server, call }) => {
+    call.sendEvent({ type: "hint_opened" });
+    await call.flushFrames();
+
+    expect(await listCaptions(server.db, call.callId)).toMatchObject([{ shownHint: { fr: "Oui, bien sûr." } }]);
   });
 
   it("speaks more slowly after set_speed", async ({ server, call }) => {

@@ -1,4 +1,4 @@
-import { describe, expect } from "vitest";
+import { describe, expect, vi } from "vitest";
 
 import { MINUTE_MS, SECOND_MS } from "@/shared/durations";
 import { insertActiveCall, insertFinishedCall } from "@/tests/support/test-calls";
@@ -49,6 +49,18 @@ describe("POST /calls/:id/end", () => {
       call: { state: "cut_short", durationSec: 100 },
       summary: { pointsEarned: 10 },
     });
+  });
+
+  it("counts the time of a client that sends turns but no heartbeats", async ({ server, call, onTestFinished }) => {
+    const getMonotonicMs = performance.now.bind(performance);
+    const monotonicClock = vi.spyOn(performance, "now").mockImplementation(() => getMonotonicMs() + MINUTE_MS);
+    onTestFinished(() => monotonicClock.mockRestore());
+    await call.typeTurn("Ça va bien.");
+    await server.clock.advanceTime(MINUTE_MS);
+
+    const details = await call.endCall("network_loss");
+
+    expect(details.call.durationSec).toBeGreaterThan(30);
   });
 
   it("fails a call that had no tutor audio, and consumes nothing", async ({ learner }) => {
