@@ -118,6 +118,7 @@ CREATE TABLE "media" (
 	"width_px" integer,
 	"height_px" integer,
 	"cache_key" text,
+	"expires_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -301,6 +302,7 @@ CREATE INDEX "recording_parts_media_index" ON "recording_parts" USING btree ("me
 CREATE INDEX "store_subscriptions_user_index" ON "store_subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "goals_pending_index" ON "goals" USING btree ("updated_at") WHERE milestone_status = 'pending';--> statement-breakpoint
 CREATE INDEX "media_user_cache_key_index" ON "media" USING btree ("user_id","cache_key");--> statement-breakpoint
+CREATE INDEX "media_expires_at_index" ON "media" USING btree ("expires_at") WHERE expires_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "memory_items_topic_unique" ON "memory_items" USING btree ("user_id","kind","topic_key");--> statement-breakpoint
 CREATE INDEX "memory_items_source_call_index" ON "memory_items" USING btree ("source_call_id");--> statement-breakpoint
 CREATE INDEX "messages_user_seq_index" ON "messages" USING btree ("user_id","seq");--> statement-breakpoint

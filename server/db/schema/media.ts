@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { createTimestampColumn } from "./columns";
@@ -20,8 +21,15 @@ export const media = pgTable(
     heightPx: integer(),
     /** For `speech`: a hash of the text, voice and speed. */
     cacheKey: text(),
+    /** For an upload: when it is deleted, unless a message or a practice attempt references it by then. */
+    expiresAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [index("media_user_cache_key_index").on(table.userId, table.cacheKey)],
+  (table) => [
+    index("media_user_cache_key_index").on(table.userId, table.cacheKey),
+    index("media_expires_at_index")
+      .on(table.expiresAt)
+      .where(sql`expires_at is not null`),
+  ],
 );
 export type MediaRow = typeof media.$inferSelect;
