@@ -4,7 +4,7 @@ import { getBearerToken, getSessionToken, getUserId } from "@/server/auth/authen
 import { deleteExpiredCodes } from "@/server/auth/email-code-queries";
 import { redeemCode } from "@/server/auth/redeem-code";
 import { sendCode, type SendCodeDependencies } from "@/server/auth/send-code";
-import { revokeToken } from "@/server/auth/tokens";
+import { deleteExpiredTokens, revokeToken } from "@/server/auth/tokens";
 import type { Dependencies } from "@/server/dependencies";
 import type { Feature } from "@/server/feature";
 import { getClientAddress } from "@/server/http/client-address";
@@ -67,6 +67,7 @@ export function createAccountLifecycleFeature(
     tickTasks: [
       { name: "enqueue_unfinished_purges", runTask: () => enqueueUnfinishedPurges(dependencies.db) },
       { name: "delete_expired_codes", runTask: () => deleteExpiredCodes(dependencies) },
+      { name: "delete_expired_tokens", runTask: () => deleteExpiredTokens(dependencies) },
     ],
   };
 }

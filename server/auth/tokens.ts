@@ -1,4 +1,4 @@
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, gt, lte } from "drizzle-orm";
 import { createHash, randomBytes } from "node:crypto";
 
 import type { Database } from "@/server/db/database";
@@ -15,6 +15,10 @@ function hashToken(token: string): string {
   return createHash("sha256").update(token).digest("hex");
 }
 
+function getExpiryCutoff(now: Date): Date {
+  return new Date(now.getTime() - TOKEN_IDLE_TIMEOUT_MS);
+}
+
 export async function issueToken({ db, clock }: Dependencies<"db" | "clock">, userId: string): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString("base64url");
   await db.insert(authTokens).values({ tokenHash: hashToken(token), userId, lastUsedAt: clock.now() });
@@ -28,7 +32,7 @@ export async function authenticateToken(
 ): Promise<string | null> {
   const now = clock.now();
   const matchesToken = eq(authTokens.tokenHash, hashToken(token));
-  const isUnexpired = gt(authTokens.lastUsedAt, new Date(now.getTime() - TOKEN_IDLE_TIMEOUT_MS));
+  const isUnexpired = gt(authTokens.lastUsedAt, getExpiryCutoff(now));
   const [row] = await db.select().from(authTokens).where(and(matchesToken, isUnexpired));
   if (!row) {
     return null;
@@ -45,4 +49,8 @@ export async function revokeToken(db: Database, token: string): Promise<void> {
 
 export async function revokeUserTokens(db: Database, userId: string): Promise<void> {
   await db.delete(authTokens).where(eq(authTokens.userId, userId));
+}
+
+export async function deleteExpiredTokens({ db, clock }: Dependencies<"db" | "clock">): Promise<void> {
+  await db.delete(authTokens).where(lte(authTokens.lastUsedAt, getExpiryCutoff(clock.now())));
 }

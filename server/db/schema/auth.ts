@@ -10,7 +10,10 @@ export const authTokens = pgTable(
     userId: createUserIdColumn(),
     lastUsedAt: createTimestampColumn().notNull(),
   },
-  (table) => [index("auth_tokens_user_index").on(table.userId), index("auth_tokens_last_used_index").on(table.lastUsedAt)],
+  (table) => [
+    index("auth_tokens_user_index").on(table.userId),
+    index("auth_tokens_last_used_index").on(table.lastUsedAt),
+  ],
 );
 
 export type CodePurpose = "sign_in" | "account_deletion";

@@ -1,5 +1,6 @@
 import { describe, expect } from "vitest";
 
+import { authTokens } from "@/server/db/schema/auth";
 import { pushTokens } from "@/server/db/schema/push";
 import { DAY_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
@@ -18,6 +19,17 @@ describe("a token", () => {
     await server.clock.advanceTime(89 * DAY_MS);
 
     expect((await learner.api.get("/me")).status).toBe(200);
+  });
+
+  it("is deleted only once it has expired", async ({ server, learner }) => {
+    await signInWithEmail(server, "inactive@example.com");
+    await server.clock.advanceTime(DAY_MS);
+    await learner.api.get("/me");
+
+    await server.clock.advanceTime(89 * DAY_MS);
+    await server.runPendingJobs();
+
+    expect(await server.db.select().from(authTokens)).toMatchObject([{ userId: learner.id }]);
   });
 
   it("is revoked when its guest signs in", async ({ server, learner }) => {
