@@ -76,6 +76,11 @@ CREATE TABLE "caption_lines" (
 	CONSTRAINT "caption_lines_call_id_seq_pk" PRIMARY KEY("call_id","seq")
 );
 --> statement-breakpoint
+CREATE TABLE "free_call_totals" (
+	"utc_date" date PRIMARY KEY NOT NULL,
+	"total_sec" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "recording_parts" (
 	"call_id" uuid NOT NULL,
 	"offset_ms" integer NOT NULL,
@@ -204,6 +209,7 @@ CREATE TABLE "push_tokens" (
 	"push_token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"platform" text NOT NULL,
+	"auth_token_hash" text,
 	CONSTRAINT "push_tokens_user_unique" UNIQUE("user_id")
 );
 --> statement-breakpoint
@@ -287,6 +293,7 @@ ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_call_id_calls_
 ALTER TABLE "practice_attempts" ADD CONSTRAINT "practice_attempts_audio_key_media_key_fk" FOREIGN KEY ("audio_key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_push_token_push_tokens_push_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."push_tokens"("push_token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_auth_token_hash_auth_tokens_token_hash_fk" FOREIGN KEY ("auth_token_hash") REFERENCES "public"."auth_tokens"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "queued_rings" ADD CONSTRAINT "queued_rings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rings" ADD CONSTRAINT "rings_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,7 +303,6 @@ CREATE INDEX "auth_tokens_last_used_index" ON "auth_tokens" USING btree ("last_u
 CREATE INDEX "call_summaries_pending_index" ON "call_summaries" USING btree ("analysis_retry_at") WHERE completed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "calls_user_started_index" ON "calls" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "calls_recording_index" ON "calls" USING btree ("recording_key");--> statement-breakpoint
-CREATE INDEX "calls_free_started_index" ON "calls" USING btree ("started_at") WHERE is_free_call;--> statement-breakpoint
 CREATE UNIQUE INDEX "calls_one_open_call_per_user" ON "calls" USING btree ("user_id") WHERE state IN ('ringing', 'active');--> statement-breakpoint
 CREATE INDEX "recording_parts_media_index" ON "recording_parts" USING btree ("media_key");--> statement-breakpoint
 CREATE INDEX "store_subscriptions_user_index" ON "store_subscriptions" USING btree ("user_id");--> statement-breakpoint
@@ -316,6 +322,7 @@ CREATE INDEX "practice_attempts_call_index" ON "practice_attempts" USING btree (
 CREATE INDEX "practice_attempts_audio_index" ON "practice_attempts" USING btree ("audio_key");--> statement-breakpoint
 CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "push_tickets_sent_index" ON "push_tickets" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "push_tokens_auth_token_index" ON "push_tokens" USING btree ("auth_token_hash");--> statement-breakpoint
 CREATE INDEX "rate_limits_key_prefix_index" ON "rate_limits" USING btree ("key" varchar_pattern_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_user_target_unique" ON "reports" USING btree ("user_id","target");--> statement-breakpoint
 CREATE INDEX "queued_rings_due_index" ON "queued_rings" USING btree ("due_at");--> statement-breakpoint

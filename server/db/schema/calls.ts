@@ -1,6 +1,7 @@
 import { type NotNull, sql } from "drizzle-orm";
 import {
   boolean,
+  date,
   index,
   integer,
   jsonb,
@@ -51,15 +52,18 @@ export const calls = pgTable(
   (table) => [
     index("calls_user_started_index").on(table.userId, table.startedAt, table.id),
     index("calls_recording_index").on(table.recordingKey),
-    index("calls_free_started_index")
-      .on(table.startedAt)
-      .where(sql`is_free_call`),
     uniqueIndex("calls_one_open_call_per_user")
       .on(table.userId)
       .where(sql`state IN ('ringing', 'active')`),
   ],
 );
 export type CallRow = typeof calls.$inferSelect;
+
+/** The length of all users' free calls for each UTC day. It references no user, so deletion does not reduce it. */
+export const freeCallTotals = pgTable("free_call_totals", {
+  utcDate: date({ mode: "date" }).primaryKey(),
+  totalSec: integer().notNull(),
+});
 
 /** A foreign key to the row's call. Deleting the call deletes the row. */
 export function createCallIdColumn(): NotNull<PgUUIDBuilderInitial<"">> {
