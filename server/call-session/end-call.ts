@@ -1,4 +1,4 @@
-import { sumUserFreeCallSec } from "@/server/calls/call-usage";
+import { addToFreeCallTotal, sumUserFreeCallSec } from "@/server/calls/call-usage";
 import { deleteUnplayedLines } from "@/server/calls/caption-lines";
 import { JOIN_RECORDING_JOB } from "@/server/calls/join-recording";
 import { findOpenCall, getOwnedCall, updateCall } from "@/server/calls/queries";
@@ -46,6 +46,7 @@ async function finishCall(
 
   if (call.isFreeCall) {
     await settleFreeCall(db, finishedCall);
+    await addToFreeCallTotal(db, finishedCall);
   }
   await createCallSummary(dependencies, finishedCall);
   await enqueueJob(db, JOIN_RECORDING_JOB, { callId: call.id });

@@ -1,4 +1,4 @@
-import { sumAllFreeCallSec, sumUserCallSec } from "@/server/calls/call-usage";
+import { getFreeCallTotalSec, sumUserCallSec } from "@/server/calls/call-usage";
 import { findOpenCall } from "@/server/calls/queries";
 import { acceptRing, expireOverdueRings } from "@/server/calls/ring-transitions";
 import { getFirstRow } from "@/server/db/database";
@@ -47,7 +47,7 @@ async function requireCallMinutes(
   if ((await sumUserCallSec(db, userId, dayStart)) >= callMinutesPerDay * SECONDS_PER_MINUTE) {
     throw createLimitError("callMinutesPerDay", retryAfterMs);
   }
-  if (isFreeCall && (await sumAllFreeCallSec(db, dayStart)) >= freeCallMinutesPerDay * SECONDS_PER_MINUTE) {
+  if (isFreeCall && (await getFreeCallTotalSec(db, dayStart)) >= freeCallMinutesPerDay * SECONDS_PER_MINUTE) {
     throw createLimitError("freeCallMinutesPerDay", retryAfterMs);
   }
 }

@@ -1,7 +1,7 @@
 import { and, eq, gte, type SQL, sql } from "drizzle-orm";
 
 import { type Database, getFirstRow } from "@/server/db/database";
-import { calls } from "@/server/db/schema/calls";
+import { type CallRow, calls, freeCallTotals } from "@/server/db/schema/calls";
 
 /** Deleted calls count too, so that deleting a call gives no minutes back. */
 async function sumDurationSec(db: Database, ...conditions: SQL[]): Promise<number> {
@@ -21,6 +21,17 @@ export function sumUserFreeCallSec(db: Database, userId: string): Promise<number
   return sumDurationSec(db, eq(calls.userId, userId), eq(calls.isFreeCall, true));
 }
 
-export function sumAllFreeCallSec(db: Database, since: Date): Promise<number> {
-  return sumDurationSec(db, eq(calls.isFreeCall, true), gte(calls.startedAt, since));
+export async function addToFreeCallTotal(db: Database, { startedAt, durationSec }: CallRow): Promise<void> {
+  await db
+    .insert(freeCallTotals)
+    .values({ utcDate: startedAt, totalSec: durationSec })
+    .onConflictDoUpdate({
+      target: freeCallTotals.utcDate,
+      set: { totalSec: sql`${freeCallTotals.totalSec} + ${durationSec}` },
+    });
+}
+
+export async function getFreeCallTotalSec(db: Database, utcDate: Date): Promise<number> {
+  const [row] = await db.select().from(freeCallTotals).where(eq(freeCallTotals.utcDate, utcDate));
+  return row?.totalSec ?? 0;
 }

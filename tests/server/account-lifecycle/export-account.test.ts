@@ -22,10 +22,11 @@ const EXPORT_PATH_BY_TABLE = {
   users: "user.email",
 };
 
-/** Credentials, and the state of work in progress. */
+/** Credentials, counters, and the state of work in progress. */
 const UNEXPORTED_TABLES = [
   "auth_tokens",
   "email_codes",
+  "free_call_totals",
   "memory_states",
   "push_throttles",
   "push_tickets",
