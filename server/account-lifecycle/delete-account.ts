@@ -4,7 +4,6 @@ import { endOpenCall } from "@/server/call-session/end-call";
 import type { Dependencies } from "@/server/dependencies";
 import { releaseStoreSubscriptions } from "@/server/entitlements/queries";
 import { deleteRateLimitCounters } from "@/server/http/rate-limiter";
-import { deletePushTokens } from "@/server/push/queries";
 import { lockUser, updateUser } from "@/server/users/queries";
 
 import { enqueuePurge } from "./purge-user";
@@ -14,8 +13,8 @@ export function deleteAccount({ db, clock }: Dependencies<"db" | "clock">, userI
   return db.transaction(async (transaction) => {
     const { authSubject: email } = await lockUser(transaction, userId);
     await endOpenCall({ db: transaction, clock }, userId);
+    // The push token cascades from its session, so this also stops rings.
     await revokeUserTokens(transaction, userId);
-    await deletePushTokens(transaction, userId);
     await releaseStoreSubscriptions(transaction, userId);
     if (email !== null) {
       await deleteCodesOfEmail(transaction, email);

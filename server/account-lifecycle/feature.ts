@@ -4,16 +4,17 @@ import { getBearerToken, getSessionToken, getUserId } from "@/server/auth/authen
 import { deleteExpiredCodes } from "@/server/auth/email-code-queries";
 import { redeemCode } from "@/server/auth/redeem-code";
 import { sendCode, type SendCodeDependencies } from "@/server/auth/send-code";
-import { deleteExpiredTokens, revokeToken } from "@/server/auth/tokens";
+import { revokeToken } from "@/server/auth/tokens";
 import type { Dependencies } from "@/server/dependencies";
 import type { Feature } from "@/server/feature";
 import { getClientAddress } from "@/server/http/client-address";
 import { parseInput } from "@/server/http/parse-request";
+import { deleteFailedJobs } from "@/server/jobs/failed-jobs";
 import { createJobHandler } from "@/server/jobs/job";
-import { deletePushTokens } from "@/server/push/queries";
 import { codeRequestSchema, verifyRequestSchema } from "@/shared/api/auth";
 
 import { deleteAccount } from "./delete-account";
+import { expireSessions } from "./expire-sessions";
 import { exportAccount } from "./export-account";
 import { enqueueUnfinishedPurges, PURGE_USER_JOB, purgeUser } from "./purge-user";
 import { signIn } from "./sign-in";
@@ -40,7 +41,6 @@ function createAccountRouter({ db, clock }: Dependencies<"db" | "clock">): Route
   const router = Router();
 
   router.post("/auth/sign-out", async (request, response) => {
-    await deletePushTokens(db, getUserId(response));
     await revokeToken(db, getSessionToken(response));
     response.status(204).end();
   });
@@ -67,7 +67,8 @@ export function createAccountLifecycleFeature(
     tickTasks: [
       { name: "enqueue_unfinished_purges", runTask: () => enqueueUnfinishedPurges(dependencies.db) },
       { name: "delete_expired_codes", runTask: () => deleteExpiredCodes(dependencies) },
-      { name: "delete_expired_tokens", runTask: () => deleteExpiredTokens(dependencies) },
+      { name: "expire_sessions", runTask: () => expireSessions(dependencies) },
+      { name: "delete_failed_jobs", runTask: () => deleteFailedJobs(dependencies.db) },
     ],
   };
 }

@@ -1,8 +1,7 @@
-import { eq, isNotNull, sql } from "drizzle-orm";
+import { eq, isNotNull } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Database } from "@/server/db/database";
-import { calls } from "@/server/db/schema/calls";
 import { media } from "@/server/db/schema/media";
 import { users } from "@/server/db/schema/users";
 import type { Dependencies } from "@/server/dependencies";
@@ -38,17 +37,6 @@ async function deleteFiles(dependencies: Dependencies<"db" | "mediaStore">, user
   }
 }
 
-/** Removes the waiting and failed jobs that are keyed by the user or their calls. Any other job finds nothing to do. */
-async function deleteJobs(db: Database, userId: string): Promise<void> {
-  await db.execute(sql`
-    SELECT FROM graphile_worker.complete_jobs(ARRAY(
-      SELECT id FROM graphile_worker.jobs
-      WHERE split_part(key, ':', 2) IN (
-        SELECT ${userId}::text UNION SELECT ${calls.id}::text FROM ${calls} WHERE ${eq(calls.userId, userId)}
-      )
-    ))`);
-}
-
 /** Removes every file and row of a user who is marked as deleted. Every table with their data cascades from `users`. */
 export function purgeUser({ db, mediaStore }: Dependencies<"db" | "mediaStore">, userId: string): Promise<void> {
   return db.transaction(async (transaction) => {
@@ -58,7 +46,6 @@ export function purgeUser({ db, mediaStore }: Dependencies<"db" | "mediaStore">,
       return;
     }
     await deleteFiles({ db: transaction, mediaStore }, userId);
-    await deleteJobs(transaction, userId);
     await deleteRateLimitCounters(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
   });

@@ -7,16 +7,16 @@ import type { Dependencies } from "@/server/dependencies";
 import { DAY_MS, HOUR_MS } from "@/shared/durations";
 
 const TOKEN_BYTES = 32;
-const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+export const TOKEN_IDLE_TIMEOUT_DAYS = 90;
 /** `lastUsedAt` is written at most this often, so that most requests only read. */
 const LAST_USE_RESOLUTION_MS = HOUR_MS;
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return createHash("sha256").update(token).digest("hex");
 }
 
 function getExpiryCutoff(now: Date): Date {
-  return new Date(now.getTime() - TOKEN_IDLE_TIMEOUT_MS);
+  return new Date(now.getTime() - TOKEN_IDLE_TIMEOUT_DAYS * DAY_MS);
 }
 
 export async function issueToken({ db, clock }: Dependencies<"db" | "clock">, userId: string): Promise<string> {
@@ -51,6 +51,9 @@ export async function revokeUserTokens(db: Database, userId: string): Promise<vo
   await db.delete(authTokens).where(eq(authTokens.userId, userId));
 }
 
-export async function deleteExpiredTokens({ db, clock }: Dependencies<"db" | "clock">): Promise<void> {
-  await db.delete(authTokens).where(lte(authTokens.lastUsedAt, getExpiryCutoff(clock.now())));
+export function deleteExpiredTokens({ db, clock }: Dependencies<"db" | "clock">): Promise<{ userId: string }[]> {
+  return db
+    .delete(authTokens)
+    .where(lte(authTokens.lastUsedAt, getExpiryCutoff(clock.now())))
+    .returning({ userId: authTokens.userId });
 }

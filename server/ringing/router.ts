@@ -1,6 +1,6 @@
 import { type Request, type Response, Router } from "express";
 
-import { getUserId } from "@/server/auth/authentication";
+import { getSessionToken, getUserId } from "@/server/auth/authentication";
 import { declineRing, type RingReference } from "@/server/calls/ring-transitions";
 import type { Dependencies } from "@/server/dependencies";
 import { parseInput, parsePathId } from "@/server/http/parse-request";
@@ -30,7 +30,8 @@ export function createRingingRouter(dependencies: RingingDependencies, timers: T
   }
 
   router.put("/push-token", async (request, response) => {
-    await savePushToken(db, getUserId(response), parseInput(pushRegistrationSchema, request.body));
+    const registration = parseInput(pushRegistrationSchema, request.body);
+    await savePushToken(db, getUserId(response), getSessionToken(response), registration);
     response.status(204).end();
   });
 

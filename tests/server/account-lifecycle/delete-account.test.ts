@@ -3,12 +3,13 @@ import { describe, expect, vi } from "vitest";
 
 import { findOpenCall } from "@/server/calls/queries";
 import { deleteRateLimitCounters } from "@/server/http/rate-limiter";
-import { MINUTE_MS } from "@/shared/durations";
+import { findUser } from "@/server/users/queries";
+import { DAY_MS, MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { requestCode, signInWithEmail } from "@/tests/support/email-codes";
 import { insertActiveCall, insertFinishedCall } from "@/tests/support/test-calls";
 import type { TestServer } from "@/tests/support/test-server";
-import { createGuest, createSubscriber, type TestUser } from "@/tests/support/test-users";
+import { createGuest, createLearner, createSubscriber, type TestUser } from "@/tests/support/test-users";
 import { waitUntil } from "@/tests/support/wait-until";
 
 import { countRowsByTable, insertUserData, listMediaFiles, listTables } from "./user-data";
@@ -34,7 +35,7 @@ describe("the test user", () => {
   it("has a row in every table that can hold user data", async ({ server }) => {
     await createUserWithData(server);
 
-    expect(await listTables(server, "empty")).toEqual(["push_throttles"]);
+    expect(await listTables(server, "empty")).toEqual(["free_call_totals", "push_throttles"]);
   });
 });
 
@@ -117,15 +118,31 @@ describe("the purge", () => {
     expect([await countRowsByTable(server), await listMediaFiles(server)]).toEqual(expected);
   });
 
-  it("removes the user's permanently failed jobs", async ({ server }) => {
-    server.aiControls.failingStage = "chat";
+  it("leaves no permanently failed job after the next minute tick", async ({ server }) => {
     const user = await createUserWithData(server);
-    expect(await server.db.$count(sql`graphile_worker.jobs`)).toBeGreaterThan(0);
-
+    const unblockPurges = blockPurges(server);
     await user.api.delete("/me");
+    await server.runPendingJobs();
+    expect(await server.db.$count(sql`graphile_worker.jobs`)).toBe(1);
+    unblockPurges();
+
+    await server.clock.advanceTime(MINUTE_MS);
     await server.runPendingJobs();
 
     expect(await server.db.$count(sql`graphile_worker.jobs`)).toBe(0);
+  });
+
+  it("returns no minutes to the daily limit of free calls", async ({ startServer }) => {
+    const server = await startServer({ environment: { LIMIT_FREE_CALL_MINUTES_PER_DAY: "5" } });
+    for (const guest of [await createLearner(server), await createLearner(server)]) {
+      await insertFinishedCall(server, guest.id, { durationSec: 150 });
+      await guest.api.delete("/me");
+    }
+    await server.runPendingJobs();
+
+    const response = await (await createLearner(server)).api.post("/calls");
+
+    expect(response.body.error.limit.name).toBe("freeCallMinutesPerDay");
   });
 
   it("is not undone by a summary job that finishes after it", async ({ server }) => {
@@ -159,5 +176,21 @@ describe("the purge", () => {
     await server.runPendingJobs();
 
     expect(await listTables(server, "populated")).toEqual([]);
+  });
+});
+
+describe("after 90 days without use", () => {
+  it("deletes a guest", async ({ server, learner }) => {
+    await server.clock.advanceTime(90 * DAY_MS);
+    await server.runPendingJobs();
+
+    expect(await findUser(server.db, learner.id)).toBeUndefined();
+  });
+
+  it("keeps a user who has an email", async ({ server, subscriber }) => {
+    await server.clock.advanceTime(90 * DAY_MS);
+    await server.runPendingJobs();
+
+    expect(await findUser(server.db, subscriber.id)).toBeDefined();
   });
 });

@@ -1,8 +1,9 @@
-import { sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 
 import { appendRecordingPart } from "@/server/calls/recording-parts";
+import { authTokens } from "@/server/db/schema/auth";
 import { storeSubscriptions } from "@/server/db/schema/entitlements";
 import { memoryItems, memoryStates } from "@/server/db/schema/memory";
 import { messages } from "@/server/db/schema/messages";
@@ -47,6 +48,7 @@ export async function insertUserData(server: TestServer, userId: string): Promis
   const { key: audioKey } = await saveMedia(server, userId, { kind: "audio", contentType: "audio/wav", bytes });
   const messageId = randomUUID();
   const pushToken = `ExponentPushToken[${userId}]`;
+  const [session] = await db.select().from(authTokens).where(eq(authTokens.userId, userId));
   await appendRecordingPart(db, { callId: call.id, mediaKey: audioKey, durationMs: 100 });
   await db.insert(practiceAttempts).values({ userId, audioKey, targetPhrase: "Bonjour", score: 100, createdAt: now });
   await db.insert(messages).values({ id: messageId, userId, sender: "tutor", text: "Salut", createdAt: now });
@@ -60,7 +62,7 @@ export async function insertUserData(server: TestServer, userId: string): Promis
   await db.insert(scheduleSlots).values({ userId, weekday: 1, localTime: "09:00", enabled: true, updatedAt: now });
   await db.insert(queuedRings).values({ userId, kind: "slot", dueAt: new Date("2027-01-18T08:00:00Z") });
   await db.insert(rings).values({ callId: call.id, kind: "slot", isPushPending: false });
-  await db.insert(pushTokens).values({ userId, pushToken, platform: "ios" });
+  await db.insert(pushTokens).values({ userId, pushToken, platform: "ios", authTokenHash: session?.tokenHash });
   await db.insert(pushTickets).values({ id: randomUUID(), pushToken, sentAt: now });
   await db.insert(storeSubscriptions).values({ userId, subscriptionId: randomUUID() });
   await server.rateLimiter.consumeQuota("uploadsPerDay", userId);

@@ -6,6 +6,8 @@ import { DAY_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { signInWithEmail } from "@/tests/support/email-codes";
 
+const PUSH_REGISTRATION = { pushToken: "ExponentPushToken[a]", platform: "ios" };
+
 describe("a token", () => {
   it("expires after 90 days unused", async ({ server, learner }) => {
     await server.clock.advanceTime(90 * DAY_MS);
@@ -49,13 +51,21 @@ describe("POST /auth/sign-out", () => {
     expect([(await phone.api.get("/me")).status, (await tablet.api.get("/me")).status]).toEqual([401, 200]);
   });
 
-  it("deletes the push token", async ({ server, subscriber }) => {
-    await server.db
-      .insert(pushTokens)
-      .values({ userId: subscriber.id, pushToken: "ExponentPushToken[a]", platform: "ios" });
+  it("deletes the phone's push token", async ({ server, subscriber }) => {
+    await subscriber.api.put("/push-token").send(PUSH_REGISTRATION).expect(204);
 
     await subscriber.api.post("/auth/sign-out");
 
     expect(await server.db.select().from(pushTokens)).toEqual([]);
+  });
+
+  it("keeps the push token of another phone", async ({ server }) => {
+    const phone = await signInWithEmail(server, "maya@example.com");
+    const tablet = await signInWithEmail(server, "maya@example.com");
+    await phone.api.put("/push-token").send(PUSH_REGISTRATION);
+
+    await tablet.api.post("/auth/sign-out");
+
+    expect(await server.db.select().from(pushTokens)).toMatchObject([PUSH_REGISTRATION]);
   });
 });
