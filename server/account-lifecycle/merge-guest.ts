@@ -15,6 +15,7 @@ import { getEntitlement, updateEntitlement } from "@/server/entitlements/queries
 import { enqueueMilestones } from "@/server/goals/milestones-job";
 import { addGoalPoints, findGoal } from "@/server/goals/queries";
 import { mergeMemory } from "@/server/memory/merge-memory";
+import { enqueueMessageMemory } from "@/server/memory/message-memory-job";
 import { mergePhrases } from "@/server/phrasebook/queries";
 import { lockUser, updateUser } from "@/server/users/queries";
 
@@ -76,6 +77,8 @@ export async function mergeGuest(
 
   await moveRows(db, HISTORY_TABLES, guestId, accountId);
   await mergeMemory(db, guestId, accountId);
+  // A pending extraction job names the guest, so the account needs its own.
+  await enqueueMessageMemory(db, accountId);
   await mergePhrases(db, guestId, accountId);
   await deleteAccount(dependencies, guestId);
 }

@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
 
+import { messages } from "@/server/db/schema/messages";
 import { saveMedia } from "@/server/media/queries";
 import { it } from "@/tests/server/fixtures";
 import { requestCode, signInWithEmail } from "@/tests/support/email-codes";
@@ -89,6 +91,21 @@ describe("signing in with a known email", () => {
     await server.runPendingJobs();
 
     expect(await countRowsByTable(server)).toMatchObject({ phrases: 1, memory_items: 1 });
+  });
+
+  it("extracts memory from a message that the guest has just sent", async ({ server, learner }) => {
+    await createSubscriber(server, { authSubject: EMAIL });
+    const text = "Ma sœur s’appelle Léa.";
+    await server.db
+      .insert(messages)
+      .values({ id: randomUUID(), userId: learner.id, sender: "user", text, createdAt: server.clock.now() });
+
+    const account = await signInWithEmail(server, EMAIL, learner);
+    await server.runPendingJobs();
+
+    expect((await account.api.get("/memory-items")).body.memoryItems).toMatchObject([
+      { text: expect.stringContaining("Léa") },
+    ]);
   });
 
   it("keeps the account's profile, tutor and goal", async ({ server }) => {
