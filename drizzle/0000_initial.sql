@@ -52,7 +52,7 @@ CREATE TABLE "calls" (
 	"ended_at" timestamp (3) with time zone,
 	"duration_sec" integer DEFAULT 0 NOT NULL,
 	"connection_epoch" integer DEFAULT 0 NOT NULL,
-	"has_open_socket" boolean DEFAULT false NOT NULL,
+	"socket_token_hash" text,
 	"last_caption_seq" integer DEFAULT 0 NOT NULL,
 	"recording_key" uuid,
 	"deleted_at" timestamp (3) with time zone

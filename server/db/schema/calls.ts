@@ -41,8 +41,8 @@ export const calls = pgTable(
     durationSec: integer().notNull().default(0),
     /** Incremented by each `authenticate`. A session may write only while it holds the current value. */
     connectionEpoch: integer().notNull().default(0),
-    /** Whether the socket of `connectionEpoch` is open. It stays true if the server process is killed. */
-    hasOpenSocket: boolean().notNull().default(false),
+    /** Identifies the device whose socket is open. Null once it has closed, unless the server process was killed. */
+    socketTokenHash: text(),
     /** The highest `seq` issued. The `seq` of a discarded sentence is never reused. */
     lastCaptionSeq: integer().notNull().default(0),
     recordingKey: uuid().references(() => media.key, { onDelete: "set null" }),
