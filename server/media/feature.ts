@@ -6,20 +6,22 @@ import type { Feature } from "@/server/feature";
 import { parsePathId } from "@/server/http/parse-request";
 import type { UploadResponse } from "@/shared/api/media";
 
+import { deleteExpiredUploads, UPLOAD_TTL_MS } from "./expired-uploads";
 import { normalizeUpload } from "./normalize-upload";
 import { getOwnedMedia, saveMedia } from "./queries";
 import { receiveUpload } from "./receive-upload";
 import { sendMedia } from "./send-media";
 
 export function createMediaFeature(dependencies: Dependencies<"db" | "mediaStore" | "clock" | "rateLimiter">): Feature {
-  const { db, mediaStore, rateLimiter } = dependencies;
+  const { db, mediaStore, clock, rateLimiter } = dependencies;
   const router = Router();
 
   router.post("/media", async (request, response) => {
     const userId = getUserId(response);
     await rateLimiter.consumeQuota("uploadsPerDay", userId);
     const content = await normalizeUpload(await receiveUpload(request, response));
-    const { key } = await saveMedia(dependencies, userId, content);
+    const expiresAt = new Date(clock.now().getTime() + UPLOAD_TTL_MS);
+    const { key } = await saveMedia(dependencies, userId, { ...content, expiresAt });
     response.status(201).json({ mediaKey: key } satisfies UploadResponse);
   });
 
@@ -28,5 +30,5 @@ export function createMediaFeature(dependencies: Dependencies<"db" | "mediaStore
     await sendMedia(mediaStore, file, request, response);
   });
 
-  return { router };
+  return { router, tickTasks: [{ name: "delete_expired_uploads", runTask: () => deleteExpiredUploads(dependencies) }] };
 }

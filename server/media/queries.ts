@@ -8,7 +8,7 @@ import { ApiError } from "@/server/http/api-error";
 
 export type MediaContent = { bytes: Uint8Array } & Pick<
   typeof media.$inferInsert,
-  "kind" | "contentType" | "durationMs" | "widthPx" | "heightPx" | "cacheKey"
+  "kind" | "contentType" | "durationMs" | "widthPx" | "heightPx" | "cacheKey" | "expiresAt"
 >;
 
 /** Writes the file before its row, so that a row always has a file. */

@@ -7,7 +7,7 @@ import { idSchema } from "@/shared/api/fields";
 
 import type { ReplyDependencies } from "./attempt-reply";
 import { MISSED_CALL_NOTE_JOB } from "./missed-call-job";
-import { leaveMissedCallNote, type NoteDependencies } from "./missed-call-note";
+import { createMissedCallNote, type NoteDependencies } from "./missed-call-note";
 import { listUsersAwaitingReply } from "./queries";
 import { createReplyRouter } from "./reply-router";
 import { createReplyRunner } from "./reply-runner";
@@ -38,7 +38,7 @@ export function createMessageRepliesFeature(dependencies: ReplyDependencies & No
         }
       }),
       createJobHandler(MISSED_CALL_NOTE_JOB, (missedCall, { isLastAttempt }) =>
-        leaveMissedCallNote(dependencies, missedCall, isLastAttempt),
+        createMissedCallNote(dependencies, missedCall, isLastAttempt),
       ),
     ],
     tickTasks: [{ name: "enqueue_pending_replies", runTask: enqueuePendingReplies }],

@@ -7,7 +7,7 @@ import { idSchema } from "@/shared/api/fields";
 export type MissedCall = { userId: string; callId: string };
 
 export const MISSED_CALL_NOTE_JOB: JobDefinition<MissedCall> = {
-  name: "leave_missed_call_note",
+  name: "create_missed_call_note",
   payloadSchema: z.object({ userId: idSchema, callId: idSchema }),
   maxAttempts: AI_JOB_MAX_ATTEMPTS,
 };

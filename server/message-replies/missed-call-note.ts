@@ -64,7 +64,7 @@ async function generateVoiceNote(dependencies: NoteDependencies, userId: string)
 }
 
 /** Adds the tutor's voice note to the thread, unless the last one is unanswered. The last attempt falls back to text. */
-export async function leaveMissedCallNote(
+export async function createMissedCallNote(
   dependencies: NoteDependencies,
   { userId, callId }: MissedCall,
   isLastAttempt: boolean,

@@ -45,8 +45,8 @@ describe("POST /media with a photo", () => {
     expect((await stored.metadata()).exif).toBeUndefined();
   });
 
-  it("makes the transparent pixels of a PNG white", async ({ learner }) => {
-    const stored = await roundTripImage(learner, createSolidImage(1, 1, "transparent").png());
+  it.for(["png", "webp"] as const)("makes the transparent pixels of a %s white", async (format, { learner }) => {
+    const stored = await roundTripImage(learner, createSolidImage(1, 1, "transparent").toFormat(format));
 
     expect([...(await stored.raw().toBuffer())]).toEqual([255, 255, 255]);
   });
