@@ -45,6 +45,16 @@ function isKnownTimezone(timeZone: string): boolean {
   }
 }
 
-export const timezoneSchema = z.string().trim().max(64).refine(isKnownTimezone, "Expected an IANA time zone name");
+/** `Intl` accepts abbreviations such as "PST", for which `Temporal` throws. */
+function expandTimezoneAbbreviation(timeZone: string): string {
+  return timeZone.length === 3 ? new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone : timeZone;
+}
+
+export const timezoneSchema = z
+  .string()
+  .trim()
+  .max(64)
+  .refine(isKnownTimezone, "Expected an IANA time zone name")
+  .transform(expandTimezoneAbbreviation);
 export const idSchema = z.uuid();
 export const timestampSchema = z.iso.datetime();
