@@ -19,6 +19,8 @@ import { startJobRunner } from "./jobs/job-runner";
 import { createTickJobHandler, startMinuteTick } from "./jobs/minute-tick";
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
+/** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection that the server is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export type RunningServer = { port: number; stop(): Promise<void> };
 
@@ -60,7 +62,8 @@ export function createServer(config: ServerConfig, services: ServerServices): Se
     const jobRunner = await startJobRunner({ pool, logger, handlers, concurrency: config.jobConcurrency });
     const stopMinuteTick = startMinuteTick(dependencies, tickTasks);
 
-    const httpServer = http.createServer(createApp(dependencies, features, middleware));
+    const app = createApp(dependencies, features, middleware);
+    const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
     const closeHttpServer = createGracefulClose(httpServer);
     httpServer.on("upgrade", (request, socket, head) => {
       features.forEach((feature) => feature.handleUpgrade?.(request, socket, head));

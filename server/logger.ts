@@ -11,7 +11,8 @@ function serializeError(error: unknown): object {
   }
   if (error instanceof Error) {
     const cause = error.cause === undefined ? undefined : serializeError(error.cause);
-    return { type: error.constructor.name, message: error.message, stack: error.stack, cause };
+    const code = "code" in error ? error.code : undefined;
+    return { type: error.constructor.name, code, message: error.message, stack: error.stack, cause };
   }
   return { message: String(error) };
 }

@@ -16,3 +16,11 @@ export function stopOnSignal(server: Pick<RunningServer, "stop">, logger: Logger
     process.exit(0);
   });
 }
+
+/** Node would print an uncaught error with all of its fields, which can hold a query's parameters. */
+export function exitOnUncaughtError(logger: Logger): void {
+  process.on("uncaughtException", (error) => {
+    logger.fatal({ error }, "uncaught error");
+    process.exit(1);
+  });
+}

@@ -12,7 +12,7 @@ import { idSchema } from "@/shared/api/fields";
 
 import { loadCallDetails } from "./call-details";
 import { deleteCall } from "./delete-call";
-import { JOIN_RECORDING_JOB, joinRecording } from "./join-recording";
+import { enqueueUnfinishedJoins, JOIN_RECORDING_JOB, joinRecording } from "./join-recording";
 import { getOwnedCall, listFinishedCalls } from "./queries";
 import { expireOverdueRings } from "./ring-transitions";
 import { serializeCall } from "./serialize-call";
@@ -61,5 +61,6 @@ export function createCallsFeature(dependencies: Dependencies<"db" | "mediaStore
   return {
     router,
     jobHandlers: [createJobHandler(JOIN_RECORDING_JOB, ({ callId }) => joinRecording(dependencies, callId))],
+    tickTasks: [{ name: "enqueue_unfinished_joins", runTask: () => enqueueUnfinishedJoins(db) }],
   };
 }

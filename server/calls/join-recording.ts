@@ -1,9 +1,10 @@
-import { eq } from "drizzle-orm";
+import { eq, ne } from "drizzle-orm";
 import { z } from "zod";
 
-import { type CallRow, calls } from "@/server/db/schema/calls";
+import type { Database } from "@/server/db/database";
+import { type CallRow, calls, recordingParts } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
-import type { JobDefinition } from "@/server/jobs/job";
+import { enqueueJob, type JobDefinition } from "@/server/jobs/job";
 import { deleteMedia, saveMedia } from "@/server/media/queries";
 import { findUser, lockUser } from "@/server/users/queries";
 import { idSchema } from "@/shared/api/fields";
@@ -16,8 +17,20 @@ type RecordingDependencies = Dependencies<"db" | "mediaStore" | "clock">;
 export const JOIN_RECORDING_JOB: JobDefinition<{ callId: string }> = {
   name: "join_recording",
   payloadSchema: z.object({ callId: idSchema }),
-  maxAttempts: 25,
+  maxAttempts: 3,
 };
+
+/** Restarts each join whose job has failed or whose worker was killed. */
+export async function enqueueUnfinishedJoins(db: Database): Promise<void> {
+  const unjoinedCalls = await db
+    .selectDistinct({ callId: recordingParts.callId })
+    .from(recordingParts)
+    .innerJoin(calls, eq(calls.id, recordingParts.callId))
+    .where(ne(calls.state, "active"));
+  for (const { callId } of unjoinedCalls) {
+    await enqueueJob(db, JOIN_RECORDING_JOB, { callId }, callId);
+  }
+}
 
 /** MP3 files with the same settings concatenate into a valid file. */
 async function saveJoinedRecording(

@@ -9,12 +9,20 @@ import type { Logger } from "@/server/logger";
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 8_000;
+/** TCP keepalive detects a database host that disappeared without closing its connections. */
+const KEEPALIVE_DELAY_MS = 10_000;
+/** A frozen or disconnected process would otherwise hold its locks, and block every other process. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
 export function createPool(config: Pick<ServerConfig, "databaseUrl" | "databasePoolSize">, logger: Logger): Pool {
   const pool = new Pool({
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // A dropped connection emits "error" on its client, and on the pool if idle. Either crashes the process if unhandled.
   const logConnectionError = (error: Error): void => logger.warn({ error }, "database connection lost");
@@ -24,7 +32,17 @@ export function createPool(config: Pick<ServerConfig, "databaseUrl" | "databaseP
 }
 
 export function createDatabase(pool: Pool): Database {
-  return drizzle(pool, { casing: "snake_case" });
+  const db: Database = drizzle(pool, DRIZZLE_CONFIG);
+  // drizzle-orm 0.45 never releases a connection whose BEGIN fails, so each database outage would shrink the pool.
+  db.transaction = async (operation, transactionConfig) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(operation, transactionConfig);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 /** Returns the row of a query that always yields one, such as `INSERT … RETURNING`. */

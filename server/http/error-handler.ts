@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from "express";
 import { z } from "zod";
 
 import { AiError } from "@/server/ai/ai-error";
+import { isConnectionError } from "@/server/db/connection-error";
 import type { Logger } from "@/server/logger";
 import { MediaStoreError } from "@/server/storage/media-store";
 import type { ErrorCode, ErrorResponse } from "@/shared/api/errors";
@@ -53,6 +54,9 @@ export function convertToApiError(error: unknown): ApiError {
   const clientError = clientErrorSchema.safeParse(error).data;
   if (clientError) {
     return new ApiError(clientError.status === 413 ? "body_too_large" : "invalid_request", clientError.message);
+  }
+  if (isConnectionError(error)) {
+    return new ApiError("server_busy", "The database is unreachable");
   }
   return new ApiError("internal_error", "Unexpected server error");
 }

@@ -36,6 +36,14 @@ function startWorkers({ pool, logger, handlers, concurrency }: JobRunnerOptions)
   });
 }
 
+/** graphile-worker caches a failure of its first poll, and then fails every later poll with it. */
+function onFirstPollFailure({ events }: Runner, listener: () => void): void {
+  const removeListener = (): void => void events.off("worker:getJob:error", listener);
+  events.once("worker:getJob:error", listener);
+  events.once("worker:getJob:empty", removeListener);
+  events.once("job:start", removeListener);
+}
+
 /** Runs jobs until `stop()`, which waits for the running ones. */
 export async function startJobRunner(options: JobRunnerOptions): Promise<{ stop(): Promise<void> }> {
   let isStopping = false;
@@ -47,9 +55,11 @@ export async function startJobRunner(options: JobRunnerOptions): Promise<{ stop(
 
   async function startSupervisedWorkers(): Promise<Runner> {
     const runner = await pRetry(() => startWorkers(options), { ...RESTART_BACKOFF, shouldRetry: () => !isStopping });
+    onFirstPollFailure(runner, () => void runner.stop().catch(logFailure));
     // graphile-worker stops itself when it cannot store a job's result, as when the database restarts.
     void runner.promise.catch(logFailure).then(() => {
       if (!isStopping) {
+        options.logger.warn("job runner restarting");
         runnerPromise = startSupervisedWorkers();
         runnerPromise.catch(logFailure);
       }

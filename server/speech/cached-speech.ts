@@ -12,7 +12,9 @@ import { encodeWav, WAV_CONTENT_TYPE } from "@/shared/audio/wav";
 import { HOST } from "@/shared/characters";
 import { calculateSpeechSpeed } from "@/shared/level-rules";
 
-export type SpeechDependencies = Dependencies<"db" | "mediaStore" | "clock" | "rateLimiter" | "speechSynthesizer">;
+export type SpeechDependencies = Dependencies<
+  "db" | "mediaStore" | "clock" | "logger" | "rateLimiter" | "speechSynthesizer"
+>;
 
 function buildSynthesisRequest(
   user: UserRow,
@@ -31,7 +33,7 @@ export async function loadSpeech(
   userId: string,
   request: SpeechRequest,
 ): Promise<Uint8Array> {
-  const { db, mediaStore, rateLimiter, speechSynthesizer } = dependencies;
+  const { db, mediaStore, logger, rateLimiter, speechSynthesizer } = dependencies;
   const synthesisRequest = buildSynthesisRequest(await getUser(db, userId), request);
   const cacheKey = createHash("sha256").update(JSON.stringify(synthesisRequest)).digest("hex");
 
@@ -45,6 +47,10 @@ export async function loadSpeech(
 
   await rateLimiter.consumeQuota("aiRequestsPerDay", userId);
   const bytes = encodeWav(await synthesizeOnce(speechSynthesizer, synthesisRequest));
-  await saveMedia(dependencies, userId, { kind: "speech", contentType: WAV_CONTENT_TYPE, bytes, cacheKey });
+  try {
+    await saveMedia(dependencies, userId, { kind: "speech", contentType: WAV_CONTENT_TYPE, bytes, cacheKey });
+  } catch (error) {
+    logger.error({ error, userId }, "speech not cached");
+  }
   return bytes;
 }

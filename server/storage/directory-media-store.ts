@@ -1,5 +1,8 @@
+import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
+
+import { ConfigurationError } from "@/server/config/parse-environment";
 
 import { type MediaStore, MediaStoreError } from "./media-store";
 
@@ -24,4 +27,16 @@ export function createDirectoryMediaStore(rootDirectory: string): MediaStore {
       accessFile(key, async (filePath) => (await fs.open(filePath)).createReadStream(range)),
     deleteFile: (key) => accessFile(key, (filePath) => fs.rm(filePath, { force: true })),
   };
+}
+
+/** Creates `rootDirectory` if it is missing. Throws `ConfigurationError` unless a file can be written in it. */
+export async function verifyMediaDirectory(rootDirectory: string): Promise<void> {
+  const probePath = path.join(rootDirectory, `.probe-${randomUUID()}`);
+  try {
+    await fs.mkdir(rootDirectory, { recursive: true });
+    await fs.writeFile(probePath, "");
+    await fs.rm(probePath);
+  } catch (error) {
+    throw new ConfigurationError(`MEDIA_DIRECTORY: Expected a writable directory (${error})`);
+  }
 }
