@@ -15,6 +15,7 @@ import {
   type LearnerLineAnalysis,
 } from "./call-reply";
 import { buildHistoryMessages } from "./history-messages";
+import { getPlanSubject } from "./plan-step";
 import { parseSentenceEvents } from "./sentence-parser";
 
 const MAX_OUTPUT_TOKENS = 1_500;
@@ -27,12 +28,19 @@ export type CallReplyRequest = {
   signal?: AbortSignal;
 };
 
+function buildTurnInstructions({ context, history, turn }: CallReplyRequest): string {
+  const instructions = INSTRUCTIONS_BY_TURN_KIND[turn.kind];
+  return turn.kind === "spoken" || turn.kind === "typed"
+    ? `${instructions}\nThe plan's current subject: ${getPlanSubject(context.learnerData, history)}.`
+    : instructions;
+}
+
 function buildChatRequest({ context, history, turn, signal }: CallReplyRequest): ChatRequest {
   const conversation = buildHistoryMessages(takeLatestLines(history, MAX_TRANSCRIPT_LENGTH));
   if ("text" in turn) {
     conversation.push({ role: "user", text: turn.text });
   }
-  const turnInstructions = INSTRUCTIONS_BY_TURN_KIND[turn.kind];
+  const turnInstructions = buildTurnInstructions({ context, history, turn });
   return {
     outputName: "call_reply",
     outputSchema: callReplyOutputSchema,

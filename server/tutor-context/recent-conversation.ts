@@ -1,18 +1,20 @@
 import { and, eq } from "drizzle-orm";
 
-import { findLastFinishedCall, listCaptions } from "@/server/calls/queries";
+import { listCaptions, listFinishedCalls } from "@/server/calls/queries";
 import type { Database } from "@/server/db/database";
 import { callSummaries } from "@/server/db/schema/call-summaries";
-import type { CaptionLineRow } from "@/server/db/schema/calls";
+import type { CallRow, CaptionLineRow } from "@/server/db/schema/calls";
 import type { MessageRow } from "@/server/db/schema/messages";
 import type { UserRow } from "@/server/db/schema/users";
 import { formatPromptDate } from "@/server/local-time";
 import { getMemoryState } from "@/server/memory/queries";
 import { listRecentMessages } from "@/server/messages/queries";
+import { TUTORS } from "@/shared/characters";
 
 import { takeLatestLines } from "./take-latest-lines";
-import type { ConversationLine, LearnerData } from "./tutor-context";
+import type { ConversationLine, DatedLine, LearnerData } from "./tutor-context";
 
+const MAX_SEARCHED_CALLS = 5;
 const CLOSING_LINE_COUNT = 10;
 const MAX_CLOSING_LINES_LENGTH = 3_000;
 const RECENT_MESSAGE_COUNT = 10;
@@ -31,9 +33,13 @@ export function convertCaptionToLine({
   return { speaker, text: speaker === "tutor" && language === "en" ? en : fr };
 }
 
-function convertMessageToLine({ sender, text, mediaKind }: MessageRow): ConversationLine {
+function convertMessageToLine({ sender, text, mediaKind, createdAt }: MessageRow, timezone: string): DatedLine {
   const attachmentLabel = mediaKind === "none" ? "" : `[${mediaKind}]`;
-  return { speaker: sender, text: `${attachmentLabel} ${text ?? ""}`.trim() };
+  return {
+    date: formatPromptDate(createdAt, timezone),
+    speaker: sender,
+    text: `${attachmentLabel} ${text ?? ""}`.trim(),
+  };
 }
 
 async function isMemoryExtracted(db: Database, callId: string): Promise<boolean> {
@@ -41,19 +47,27 @@ async function isMemoryExtracted(db: Database, callId: string): Promise<boolean>
   return (await db.$count(callSummaries, condition)) > 0;
 }
 
-/** Until its memory is extracted, the whole transcript is the only record of what the learner said in the last call. */
+/** Until its memory is extracted, the whole transcript is the only record of what the learner said in a call. */
+async function selectCallLines(db: Database, call: CallRow, lines: ConversationLine[]): Promise<ConversationLine[]> {
+  return (await isMemoryExtracted(db, call.id))
+    ? takeLatestLines(lines.slice(-CLOSING_LINE_COUNT), MAX_CLOSING_LINES_LENGTH)
+    : takeLatestLines(lines, MAX_TRANSCRIPT_LENGTH);
+}
+
+/** Skips calls without a learner line, which have no topic to continue. */
 async function loadLastCall(db: Database, user: UserRow, after: Date): Promise<LearnerData["lastCall"]> {
-  const call = await findLastFinishedCall(db, user.id);
-  if (!call?.endedAt || call.endedAt <= after) {
-    return null;
+  const latestCalls = await listFinishedCalls(db, user.id, { limit: MAX_SEARCHED_CALLS });
+  for (const call of latestCalls.filter(({ endedAt }) => endedAt && endedAt > after)) {
+    const lines = (await listCaptions(db, call.id)).map(convertCaptionToLine);
+    if (lines.some(({ speaker }) => speaker === "user")) {
+      return {
+        date: formatPromptDate(call.startedAt, user.timezone),
+        tutorName: TUTORS[call.tutorPersonaId].name,
+        lines: await selectCallLines(db, call, lines),
+      };
+    }
   }
-  const lines = (await listCaptions(db, call.id)).map(convertCaptionToLine);
-  return {
-    date: formatPromptDate(call.startedAt, user.timezone),
-    lines: (await isMemoryExtracted(db, call.id))
-      ? takeLatestLines(lines.slice(-CLOSING_LINE_COUNT), MAX_CLOSING_LINES_LENGTH)
-      : takeLatestLines(lines, MAX_TRANSCRIPT_LENGTH),
-  };
+  return null;
 }
 
 /** Omits everything up to the learner's last deletion of a memory item, because it can repeat that item. */
@@ -66,6 +80,8 @@ export async function loadRecentConversation(
     loadLastCall(db, user, after),
     listRecentMessages(db, user.id, RECENT_MESSAGE_COUNT),
   ]);
-  const messageLines = messages.filter(({ createdAt }) => createdAt > after).map(convertMessageToLine);
+  const messageLines = messages
+    .filter(({ createdAt }) => createdAt > after)
+    .map((message) => convertMessageToLine(message, user.timezone));
   return { lastCall, recentMessages: takeLatestLines(messageLines, MAX_RECENT_MESSAGES_LENGTH) };
 }

@@ -3,6 +3,7 @@ import type { GrammaticalGender, Level, Pace } from "@/shared/learner";
 
 /** One line of a call or of the message thread, in the language in which it was spoken or typed. */
 export type ConversationLine = { speaker: "tutor" | "user"; text: string };
+export type DatedLine = ConversationLine & { date: string };
 
 /** What the tutor knows about the learner. It is sent to the model as JSON, and the prompts refer to its keys. */
 export type LearnerData = {
@@ -20,8 +21,8 @@ export type LearnerData = {
   eventsToRehearse: string[];
   eventsToFollowUp: string[];
   duePhrases: { fr: string; en: string | null }[];
-  lastCall: { date: string; lines: ConversationLine[] } | null;
-  recentMessages: ConversationLine[];
+  lastCall: { date: string; tutorName: string; lines: ConversationLine[] } | null;
+  recentMessages: DatedLine[];
 };
 
 export type TutorContext = { tutor: Tutor; learnerData: LearnerData };
