@@ -1,21 +1,18 @@
 import { and, eq } from "drizzle-orm";
 
-import { AiError } from "@/server/ai/ai-error";
 import type { ChatModel } from "@/server/ai/chat-model";
 import { generateOutput } from "@/server/ai/generate-output";
 import type { Database } from "@/server/db/database";
 import { goals } from "@/server/db/schema/goals";
 import type { Dependencies } from "@/server/dependencies";
 import { findUser, lockUser } from "@/server/users/queries";
-import { sanitizeLine } from "@/shared/api/fields";
 import type { Goal } from "@/shared/api/goal";
 import { countReachedMilestones, MILESTONE_COUNT } from "@/shared/goal-progress";
 import type { Level } from "@/shared/learner";
 
 import { buildMilestonesRequest } from "./milestones-prompt";
 import { findGoal } from "./queries";
-
-const MAX_MILESTONE_LENGTH = 100;
+import { selectNewMilestones } from "./select-milestones";
 
 /** Returns all ten milestones: those that `goal` has reached, then new ones. */
 async function requestMilestones(chatModel: ChatModel, goal: Goal, level: Level): Promise<string[]> {
@@ -24,18 +21,12 @@ async function requestMilestones(chatModel: ChatModel, goal: Goal, level: Level)
   if (milestoneCount === 0) {
     return reachedMilestones;
   }
-  const request = buildMilestonesRequest({ reason: goal.reason, level, reachedMilestones, milestoneCount });
-  const newMilestones = (await generateOutput(chatModel, request)).milestones
-    .map(sanitizeLine)
-    .filter((milestone) => milestone !== "" && milestone.length <= MAX_MILESTONE_LENGTH);
-  if (newMilestones.length < milestoneCount) {
-    const message = `Expected milestoneCount=${milestoneCount}, but validCount=${newMilestones.length}`;
-    throw new AiError("chat", message, { isRetryable: true });
-  }
-  return [...reachedMilestones, ...newMilestones.slice(0, milestoneCount)];
+  const input = { reason: goal.reason, level, reachedMilestones, milestoneCount };
+  const { milestones } = await generateOutput(chatModel, buildMilestonesRequest(input));
+  return [...reachedMilestones, ...selectNewMilestones(milestones, input)];
 }
 
-/** During the request the goal can be reworded or replaced, which discards `milestones`, or reach a milestone. */
+/** Saves nothing if the goal was reworded or replaced during the request. A milestone reached meanwhile is kept. */
 function saveMilestones(db: Database, userId: string, requestedGoal: Goal, milestones: string[]): Promise<void> {
   return db.transaction(async (transaction) => {
     await lockUser(transaction, userId);

@@ -6,11 +6,11 @@ import type { UserRow } from "@/server/db/schema/users";
 import { getLocalDate } from "@/server/local-time";
 
 const MAX_EVENTS_PER_LIST = 3;
-const REHEARSAL_WINDOW_DAYS = 14;
+const REHEARSAL_WINDOW_DAYS = 7;
 
 type EventOwner = Pick<UserRow, "id" | "timezone">;
 
-/** Lists the plans to rehearse: those from the user's current day on, soonest first. */
+/** Lists the plans to rehearse: those of the user's current day and the week after it, soonest first. */
 export function listUpcomingEvents(db: Database, user: EventOwner, now: Date): Promise<MemoryItemRow[]> {
   const today = getLocalDate(now, user.timezone);
   const lastDay = today.add({ days: REHEARSAL_WINDOW_DAYS });

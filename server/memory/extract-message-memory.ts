@@ -7,13 +7,13 @@ import type { Dependencies } from "@/server/dependencies";
 import { formatPromptDate, getLocalDate } from "@/server/local-time";
 import { findUser, lockUser } from "@/server/users/queries";
 
-import { convertToKnownItem } from "./extraction-prompt";
+import { buildMemoryInput } from "./extraction-prompt";
 import { buildMessageMemoryRequest, type MessageMemoryInput } from "./message-memory-prompt";
 import { getMemoryState, listMemoryItems, updateMemoryState } from "./queries";
 import { saveExtraction } from "./save-extraction";
 import { validateExtractedItems } from "./validate-extracted-items";
 
-const MAX_MESSAGES_PER_EXTRACTION = 20;
+const MAX_MESSAGES_PER_EXTRACTION = 40;
 
 /** A message that awaits its reply is left for the next job, because a voice note has no transcript until then. */
 async function listMessagesAfter(db: Database, userId: string, afterSeq: number): Promise<MessageRow[]> {
@@ -44,9 +44,9 @@ export async function extractMessageMemory(
     return;
   }
 
-  const knownItems = (await listMemoryItems(db, userId)).map(convertToKnownItem);
+  const memoryInput = buildMemoryInput(await listMemoryItems(db, userId), lastMessage.createdAt, user.timezone);
   const transcript = buildTranscript(newMessages, user.timezone);
-  const { memoryItems } = await generateOutput(chatModel, buildMessageMemoryRequest({ knownItems, transcript }));
+  const { memoryItems } = await generateOutput(chatModel, buildMessageMemoryRequest({ ...memoryInput, transcript }));
   const transcriptDate = getLocalDate(lastMessage.createdAt, user.timezone).toString();
   const items = validateExtractedItems(memoryItems, transcript, transcriptDate);
 
@@ -58,7 +58,7 @@ export async function extractMessageMemory(
     }
     await saveExtraction(transaction, userId, {
       items,
-      knownItems,
+      knownItems: memoryInput.knownItems,
       sourceCallId: null,
       updatedAt: lastMessage.createdAt,
     });

@@ -1,19 +1,19 @@
 import type { Database } from "@/server/db/database";
 import type { MemoryItemRow } from "@/server/db/schema/memory";
 
-import type { KnownItem } from "./extraction-prompt";
+import type { MemoryFact } from "./extraction-prompt";
 import { listMemoryItems } from "./queries";
 import { saveMemoryItems } from "./save-memory-items";
-import type { ValidItem } from "./validate-extracted-items";
+import { isSameTopic } from "./validate-extracted-items";
 
 type Extraction = Pick<MemoryItemRow, "sourceCallId" | "updatedAt"> & {
-  items: ValidItem[];
+  items: MemoryFact[];
   /** The items that the model was shown. */
-  knownItems: KnownItem[];
+  knownItems: MemoryFact[];
 };
 
-function includesTopic(items: KnownItem[], { kind, topicKey }: KnownItem): boolean {
-  return items.some((item) => item.kind === kind && item.topicKey === topicKey);
+function includesTopic(items: MemoryFact[], item: MemoryFact): boolean {
+  return items.some((candidate) => isSameTopic(candidate, item));
 }
 
 /** Stores extracted items, except those whose topic the learner deleted while the model was answering. */

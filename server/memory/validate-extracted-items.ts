@@ -1,44 +1,68 @@
 import { z } from "zod";
 
-import { sanitizeLine } from "@/shared/api/fields";
+import { normalizeListItem } from "@/server/ai/output-list";
 import { normalizeForSearch } from "@/shared/normalize-text";
 
-import { type ExtractedItem, MAX_EXTRACTED_ITEMS } from "./extraction-prompt";
+import { type ExtractedItem, type MemoryFact, MAX_EXTRACTED_ITEMS } from "./extraction-prompt";
 import { isLearnerQuote, type TranscriptLine } from "./transcript";
 
 const MAX_TEXT_LENGTH = 300;
 const MAX_TOPIC_KEY_LENGTH = 100;
 
-function normalizeTopicKey(topicKey: string): string {
-  return normalizeForSearch(topicKey).replace(/[ ']/g, "-");
+export function isSameTopic(first: MemoryFact, second: MemoryFact): boolean {
+  return first.kind === second.kind && first.topicKey === second.topicKey;
 }
 
-const validItemSchema = z.object({
-  topicKey: z.string().overwrite(normalizeTopicKey).min(1).max(MAX_TOPIC_KEY_LENGTH),
-  text: z.string().overwrite(sanitizeLine).min(1).max(MAX_TEXT_LENGTH),
-  eventDate: z.iso.date().nullable().catch(null),
-});
+/** Accepts a weekday or a time around the date. A date before `transcriptDate` is not a plan, so it gives null. */
+function parseEventDate(eventDate: string | null, transcriptDate: string): string | null {
+  const date = z.iso.date().safeParse(eventDate?.match(/\d{4}-\d{2}-\d{2}/)?.[0]).data;
+  return date !== undefined && date >= transcriptDate ? date : null;
+}
 
-export type ValidItem = Omit<ExtractedItem, "quote">;
+function normalizeItem({ kind, topicKey, text, eventDate }: ExtractedItem, transcriptDate: string): MemoryFact {
+  return {
+    kind,
+    topicKey: normalizeForSearch(topicKey).replace(/[ ']/g, "-"),
+    text: normalizeListItem(text),
+    eventDate: parseEventDate(eventDate, transcriptDate),
+  };
+}
 
-/**
- * Returns at most five of the model's items, without those that are malformed or that the learner did not state.
- * A date before `transcriptDate` (YYYY-MM-DD) is not a plan, so it is removed.
- */
+/** Joins the items of one topic, because the last would otherwise replace the others when they are saved. */
+function mergeTopics(items: MemoryFact[]): MemoryFact[] {
+  const mergedItems: MemoryFact[] = [];
+  for (const item of items) {
+    const earlierItem = mergedItems.find((candidate) => isSameTopic(candidate, item));
+    if (!earlierItem) {
+      mergedItems.push({ ...item });
+    } else if (!earlierItem.text.includes(item.text)) {
+      earlierItem.text += `. ${item.text}`;
+      earlierItem.eventDate ??= item.eventDate;
+    }
+  }
+  return mergedItems;
+}
+
+function truncateText(text: string): string {
+  return text.length > MAX_TEXT_LENGTH ? text.slice(0, MAX_TEXT_LENGTH).replace(/\s*\S*$/, "…") : text;
+}
+
+/** Models often quote a learner's line in its corrected form. */
+function appendCorrection(line: TranscriptLine): TranscriptLine {
+  return line.fix ? { ...line, text: `${line.text} ${line.fix.better}` } : line;
+}
+
+/** Returns at most five of the model's items that the learner stated. `transcriptDate` is YYYY-MM-DD. */
 export function validateExtractedItems(
   items: ExtractedItem[],
   transcript: TranscriptLine[],
   transcriptDate: string,
-): ValidItem[] {
-  return items
-    .filter((item) => isLearnerQuote(transcript, item.quote))
-    .flatMap((item) => {
-      const fields = validItemSchema.safeParse(item).data;
-      if (!fields) {
-        return [];
-      }
-      const isPlan = fields.eventDate !== null && fields.eventDate >= transcriptDate;
-      return { ...fields, kind: item.kind, eventDate: isPlan ? fields.eventDate : null };
-    })
-    .slice(0, MAX_EXTRACTED_ITEMS);
+): MemoryFact[] {
+  const statedItems = items
+    .filter(({ quote }) => isLearnerQuote(transcript.map(appendCorrection), quote))
+    .map((item) => normalizeItem(item, transcriptDate))
+    .filter(({ topicKey, text }) => text !== "" && topicKey !== "" && topicKey.length <= MAX_TOPIC_KEY_LENGTH);
+  return mergeTopics(statedItems)
+    .slice(0, MAX_EXTRACTED_ITEMS)
+    .map((item) => ({ ...item, text: truncateText(item.text) }));
 }

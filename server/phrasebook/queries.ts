@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, notInArray, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, isNull, lte, notInArray, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "@/server/db/database";
 import { type PhraseRow, phrases } from "@/server/db/schema/phrases";
@@ -10,21 +10,46 @@ export async function countPhrases(db: Database, userId: string): Promise<number
   return db.$count(phrases, eq(phrases.userId, userId));
 }
 
-/**
- * Lists the phrases to review in a call that starts at `now`, longest waiting first. A phrase that was offered and never
- * came up stays due and moves to the back of the queue, so that it cannot block the others.
- */
-export function listDuePhrases(db: Database, userId: string, now: Date): Promise<PhraseRow[]> {
+function matchDuePhrases(userId: string, now: Date): SQL | undefined {
+  return and(eq(phrases.userId, userId), lte(phrases.dueAt, now));
+}
+
+/** Longest waiting first. An offer restarts the wait, so a phrase that never comes up cannot block the others. */
+function listDueReviewedPhrases(db: Database, userId: string, now: Date): Promise<PhraseRow[]> {
   return db
     .select()
     .from(phrases)
-    .where(and(eq(phrases.userId, userId), lte(phrases.dueAt, now)))
+    .where(and(matchDuePhrases(userId, now), isNotNull(phrases.lastReviewedAt)))
+    .orderBy(sql`greatest(${phrases.dueAt}, ${phrases.lastOfferedAt})`, phrases.seq)
+    .limit(MAX_DUE_PHRASES);
+}
+
+/** Those that no call has offered come first: the latest call's, starting with its fixes. */
+function listDueNewPhrases(db: Database, userId: string, now: Date): Promise<PhraseRow[]> {
+  return db
+    .select()
+    .from(phrases)
+    .where(and(matchDuePhrases(userId, now), isNull(phrases.lastReviewedAt)))
     .orderBy(
-      sql`greatest(${phrases.dueAt}, ${phrases.lastOfferedAt})`,
       sql`${phrases.lastOfferedAt} NULLS FIRST`,
+      desc(phrases.createdAt),
+      desc(eq(phrases.source, "fix")),
       phrases.seq,
     )
     .limit(MAX_DUE_PHRASES);
+}
+
+/**
+ * Lists the phrases to review in a call that starts at `now`. A call saves more phrases than it reviews, so in a
+ * single queue the new ones would delay every repetition by weeks. The two queues alternate instead.
+ */
+export async function listDuePhrases(db: Database, userId: string, now: Date): Promise<PhraseRow[]> {
+  const reviewedPhrases = await listDueReviewedPhrases(db, userId, now);
+  const newPhrases = await listDueNewPhrases(db, userId, now);
+  return Array.from({ length: MAX_DUE_PHRASES }, (_, index) => [reviewedPhrases[index], newPhrases[index]])
+    .flat()
+    .filter((phrase) => phrase !== undefined)
+    .slice(0, MAX_DUE_PHRASES);
 }
 
 export function listPhrasesById(db: Database, phraseIds: string[]): Promise<PhraseRow[]> {

@@ -1,3 +1,5 @@
+import { and, eq, gt, inArray } from "drizzle-orm";
+
 import { type PhraseRow, phrases } from "@/server/db/schema/phrases";
 import type { Dependencies } from "@/server/dependencies";
 import { normalizePhrase } from "@/shared/normalize-text";
@@ -8,7 +10,7 @@ const MAX_PHRASE_LENGTH = 300;
 
 export type NewPhrase = Pick<PhraseRow, "phrase" | "gloss" | "source"> & Partial<Pick<PhraseRow, "note" | "said">>;
 
-/** Saves the phrases that the user does not have yet. A new phrase is due at once, so a next call can review it. */
+/** Saves the phrases that the user does not have yet. They are due at once, as is a saved one that needed a fix. */
 export async function savePhrases(
   { db, clock }: Dependencies<"db" | "clock">,
   userId: string,
@@ -28,4 +30,9 @@ export async function savePhrases(
   if (rows.length > 0) {
     await db.insert(phrases).values(rows).onConflictDoNothing();
   }
+  const fixedPhrases = rows.filter((row) => row.source === "fix").map((row) => row.normalizedPhrase);
+  await db
+    .update(phrases)
+    .set({ dueAt: now })
+    .where(and(eq(phrases.userId, userId), inArray(phrases.normalizedPhrase, fixedPhrases), gt(phrases.dueAt, now)));
 }

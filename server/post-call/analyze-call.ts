@@ -1,22 +1,18 @@
 import { generateOutput } from "@/server/ai/generate-output";
 import type { CallRow, CaptionLineRow } from "@/server/db/schema/calls";
-import type { PhraseRow } from "@/server/db/schema/phrases";
 import type { UserRow } from "@/server/db/schema/users";
 import type { Dependencies } from "@/server/dependencies";
 import { formatPromptDate, getLocalDate } from "@/server/local-time";
-import { convertToKnownItem, type KnownItem } from "@/server/memory/extraction-prompt";
+import { buildMemoryInput, type MemoryFact } from "@/server/memory/extraction-prompt";
 import { listMemoryItems } from "@/server/memory/queries";
-import { isLearnerQuote } from "@/server/memory/transcript";
-import { type ValidItem, validateExtractedItems } from "@/server/memory/validate-extracted-items";
+import type { TranscriptLine } from "@/server/memory/transcript";
+import { validateExtractedItems } from "@/server/memory/validate-extracted-items";
 import { listPhrasesById } from "@/server/phrasebook/queries";
 import type { PhraseReview } from "@/server/phrasebook/save-reviews";
-import { sanitizeLine } from "@/shared/api/fields";
-import { normalizePhrase } from "@/shared/normalize-text";
+import { convertCaptionToLine } from "@/server/tutor-context/recent-conversation";
 
-import { type AnalysisInput, type AnalysisOutput, buildAnalysisRequest } from "./analysis-prompt";
-import { listPracticedPhrases } from "./collect-phrases";
-
-const MAX_HIGHLIGHT_LENGTH = 120;
+import { buildAnalysisRequest } from "./analysis-prompt";
+import { validateHighlights, validateReviews } from "./validate-analysis";
 
 export type FinishedCall = { user: UserRow; call: CallRow; lines: CaptionLineRow[]; duePhraseIds: string[] };
 
@@ -24,60 +20,51 @@ export type FinishedCall = { user: UserRow; call: CallRow; lines: CaptionLineRow
 export type CallAnalysis = {
   highlights: string[];
   phraseReviews: PhraseReview[];
-  memory: { items: ValidItem[]; knownItems: KnownItem[] };
+  memory: { items: MemoryFact[]; knownItems: MemoryFact[] };
 };
 
-type Transcript = AnalysisInput["transcript"];
-
-/** A learner line's `fr` is verbatim in either language. */
-function buildTranscript(lines: CaptionLineRow[]): Transcript {
-  return lines.map(({ speaker, language, fr, en, fix }) =>
-    speaker === "user"
-      ? { speaker: "learner", text: fr, fix: fix ?? undefined }
-      : { speaker: "tutor", text: language === "en" ? en : fr },
-  );
-}
-
-function validateHighlights({ highlights }: AnalysisOutput, transcript: Transcript): string[] {
-  return highlights
-    .filter(({ quote }) => isLearnerQuote(transcript, quote))
-    .map(({ text }) => sanitizeLine(text))
-    .filter((text) => text !== "" && text.length <= MAX_HIGHLIGHT_LENGTH);
-}
-
-function validateReviews(output: AnalysisOutput, transcript: Transcript, duePhrases: PhraseRow[]): PhraseReview[] {
-  const reviews = output.phraseReviews.filter(({ quote }) => isLearnerQuote(transcript, quote));
-  return duePhrases.flatMap(({ id, phrase, normalizedPhrase }) => {
-    const review = reviews.find((candidate) => normalizePhrase(candidate.phrase) === normalizedPhrase);
-    return review ? { phraseId: id, phrase, outcome: review.outcome } : [];
-  });
+function convertToTranscriptLine(line: CaptionLineRow): TranscriptLine {
+  return {
+    speaker: line.speaker === "user" ? "learner" : "tutor",
+    text: convertCaptionToLine(line).text,
+    fix: line.fix ?? undefined,
+    shownHint: line.shownHint?.fr,
+  };
 }
 
 export async function analyzeCall(
-  { db, chatModel }: Dependencies<"db" | "chatModel">,
+  { db, chatModel, logger }: Dependencies<"db" | "chatModel" | "logger">,
   { user, call, lines, duePhraseIds }: FinishedCall,
 ): Promise<CallAnalysis> {
-  const [memoryItems, duePhrases, practicedPhrases] = await Promise.all([
+  const [memoryItems, duePhrases] = await Promise.all([
     listMemoryItems(db, user.id),
     listPhrasesById(db, duePhraseIds),
-    listPracticedPhrases(db, call.id),
   ]);
-  const knownItems = memoryItems.map(convertToKnownItem);
-  const transcript = buildTranscript(lines);
+  const memoryInput = buildMemoryInput(memoryItems, call.startedAt, user.timezone);
+  const transcript = lines.map(convertToTranscriptLine);
   const request = buildAnalysisRequest({
+    ...memoryInput,
     date: formatPromptDate(call.startedAt, user.timezone),
     level: user.level,
-    knownItems,
-    duePhrases: duePhrases.map(({ phrase }) => phrase),
-    practicedPhrases,
+    duePhrases: duePhrases.map(({ phrase }, index) => ({ id: index, phrase })),
     transcript,
   });
 
   const output = await generateOutput(chatModel, request);
   const callDate = getLocalDate(call.startedAt, user.timezone).toString();
+  const highlights = validateHighlights(output.highlights, transcript);
+  const items = validateExtractedItems(output.memoryItems, transcript, callDate);
+  logger.info(
+    {
+      callId: call.id,
+      discardedHighlightCount: output.highlights.length - highlights.length,
+      discardedMemoryItemCount: output.memoryItems.length - items.length,
+    },
+    "call analyzed",
+  );
   return {
-    highlights: validateHighlights(output, transcript),
-    phraseReviews: validateReviews(output, transcript, duePhrases),
-    memory: { items: validateExtractedItems(output.memoryItems, transcript, callDate), knownItems },
+    highlights,
+    phraseReviews: validateReviews(output.phraseReviews, transcript, duePhrases),
+    memory: { items, knownItems: memoryInput.knownItems },
   };
 }

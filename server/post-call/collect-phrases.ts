@@ -7,7 +7,7 @@ import { practiceAttempts } from "@/server/db/schema/practice-attempts";
 import type { NewPhrase } from "@/server/phrasebook/save-phrases";
 import { normalizePhrase } from "@/shared/normalize-text";
 
-export async function listPracticedPhrases(db: Database, callId: string): Promise<string[]> {
+async function listPracticedPhrases(db: Database, callId: string): Promise<string[]> {
   const attempts = await db
     .selectDistinct({ targetPhrase: practiceAttempts.targetPhrase })
     .from(practiceAttempts)
@@ -16,9 +16,8 @@ export async function listPracticedPhrases(db: Database, callId: string): Promis
   return attempts.map((attempt) => attempt.targetPhrase);
 }
 
-/** A line stores only its latest hint, so a hint that was replaced after its practice has no gloss. */
 function findHintGloss(lines: CaptionLineRow[], phrase: string): string | null {
-  const hints = lines.flatMap((line) => line.hint ?? []);
+  const hints = lines.flatMap(({ hint, shownHint }) => [hint, shownHint]).filter((hint) => hint !== null);
   return hints.find((hint) => normalizePhrase(hint.fr) === normalizePhrase(phrase))?.en ?? null;
 }
 

@@ -65,7 +65,7 @@ export async function exchangeMessage(server: TestServer, user: TestUser, text: 
 type DeferredOutput = { waitForRequest(): Promise<void>; resolveOutput(output: object): void };
 
 /** Makes the model's next answer for `outputName` wait for `resolveOutput`. */
-export function deferOutput({ chatModel }: TestServer, outputName: string): DeferredOutput {
+export function deferOutput({ chatModel }: Pick<TestServer, "chatModel">, outputName: string): DeferredOutput {
   const requestCount = chatModel.getRequests(outputName).length;
   let resolveOutput: DeferredOutput["resolveOutput"] = () => {};
   chatModel.queueOutput(outputName, new Promise<object>((resolve) => (resolveOutput = resolve)));

@@ -1,5 +1,7 @@
 import { describe, expect } from "vitest";
 
+import { parseRequestInput } from "@/dev/server/ai/learning-responders";
+import type { MemoryInput } from "@/server/memory/extraction-prompt";
 import { mergeMemory } from "@/server/memory/merge-memory";
 import { saveMemoryItems } from "@/server/memory/save-memory-items";
 import { completeCallSummary } from "@/server/post-call/complete-call-summary";
@@ -46,6 +48,24 @@ describe("memory from a call", () => {
     await completeCall(server, subscriber, ["Finalement, je visite l’appartement lundi."]);
 
     expect(await getMemoryTexts(subscriber)).toEqual(["You have a flat viewing on Monday, January 18"]);
+  });
+
+  it("shows the model a known plan's date, so that an update can keep it", async ({ server, subscriber }) => {
+    await completeCall(server, subscriber, ["Demain, je visite un appartement."]);
+
+    await completeCall(server, subscriber, ["L’appartement est à Belleville."]);
+
+    const { knownItems } = parseRequestInput<MemoryInput>(server.chatModel.getRequests("call_analysis")[1]!);
+    expect(knownItems).toMatchObject([{ eventDate: "2027-01-14" }]);
+  });
+
+  it("stores the valid items of an output that has a malformed one", async ({ server, subscriber }) => {
+    const memoryItems = [{ kind: "event", text: "No quote" }, ...SISTER_ANALYSIS.memoryItems];
+    server.chatModel.queueOutput("call_analysis", { ...SISTER_ANALYSIS, memoryItems });
+
+    await completeCall(server, subscriber, [SISTER_LINE]);
+
+    expect(await getMemoryTexts(subscriber)).toEqual(["Your sister Léa is thirty"]);
   });
 
   it("does not replace a newer item with that of a delayed job", async ({ server, subscriber }) => {

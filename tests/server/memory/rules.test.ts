@@ -2,15 +2,17 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { formatPromptDate } from "@/server/local-time";
-import type { ExtractedItem } from "@/server/memory/extraction-prompt";
+import type { ExtractedItem, MemoryFact } from "@/server/memory/extraction-prompt";
 import { selectEvictedItems } from "@/server/memory/retention";
 import type { TranscriptLine } from "@/server/memory/transcript";
-import { type ValidItem, validateExtractedItems } from "@/server/memory/validate-extracted-items";
+import { validateExtractedItems } from "@/server/memory/validate-extracted-items";
 import { memoryKindSchema } from "@/shared/api/memory";
 
 const TRANSCRIPT: TranscriptLine[] = [
   { speaker: "tutor", text: "Et ton frère Tom ?" },
   { speaker: "learner", text: "Ma sœur s’appelle Léa." },
+  { speaker: "learner", text: "Elle a, euh, trente ans." },
+  { speaker: "learner", text: "J’ai allé à Nantes.", fix: { said: "J’ai allé", better: "Je suis allée" } },
 ];
 const ITEM: ExtractedItem = {
   quote: "ma soeur s'appelle Lea",
@@ -20,13 +22,37 @@ const ITEM: ExtractedItem = {
   eventDate: null,
 };
 
-function validateItem(overrides: Partial<ExtractedItem>): ValidItem | undefined {
+function validateItem(overrides: Partial<ExtractedItem>): MemoryFact | undefined {
   return validateExtractedItems([{ ...ITEM, ...overrides }], TRANSCRIPT, "2027-01-13")[0];
 }
 
 describe("validateExtractedItems", () => {
   it("keeps at most five items", () => {
-    expect(validateExtractedItems(Array(8).fill(ITEM), TRANSCRIPT, "2027-01-13")).toHaveLength(5);
+    const items = Array.from({ length: 8 }, (_, index) => ({ ...ITEM, topicKey: `topic-${index}` }));
+
+    expect(validateExtractedItems(items, TRANSCRIPT, "2027-01-13")).toHaveLength(5);
+  });
+
+  it("joins two facts of one topic", () => {
+    const items = [ITEM, { ...ITEM, topicKey: "Sister Léa", text: "Léa is thirty." }];
+
+    expect(validateExtractedItems(items, TRANSCRIPT, "2027-01-13")).toMatchObject([
+      { text: "Your sister is called Léa. Léa is thirty" },
+    ]);
+  });
+
+  it("truncates a text over 300 characters at a word", () => {
+    expect(validateItem({ text: "sister ".repeat(50) })?.text).toBe(`${"sister ".repeat(41)}sister…`);
+  });
+
+  it.each([
+    ["quotation marks", "« Ma sœur s’appelle Léa »"],
+    ["a filler omitted", "Elle a trente ans"],
+    ["a number in digits", "Elle a 30 ans"],
+    ["two lines joined", "Ma sœur s’appelle Léa... Elle a trente ans"],
+    ["the error corrected", "Je suis allée à Nantes"],
+  ])("accepts a quote with %s", (_description, quote) => {
+    expect(validateItem({ quote })).toBeDefined();
   });
 
   it.each(["Sister Léa", "sister_lea", " SISTER-LEA "])("normalizes the topic key %j", (topicKey) => {
@@ -35,16 +61,19 @@ describe("validateExtractedItems", () => {
 
   it.each([
     ["quotes only the tutor", { quote: "ton frère Tom" }],
+    ["has an invented quote", { quote: "Ma sœur habite à Paris" }],
+    ["quotes part of a word", { quote: "rente" }],
     ["has an empty quote", { quote: "" }],
     ["has no topic", { topicKey: "?" }],
     ["has no text", { text: " " }],
-    ["is over 300 characters", { text: "a".repeat(301) }],
   ])("discards an item that %s", (_description, overrides) => {
     expect(validateItem(overrides)).toBeUndefined();
   });
 
   it.each([
     ["2027-01-13", "2027-01-13"],
+    ["Thursday 2027-01-14", "2027-01-14"],
+    ["2027-01-14T10:00:00", "2027-01-14"],
     ["2027-01-12", null],
     ["2027-02-30", null],
     ["Thursday", null],

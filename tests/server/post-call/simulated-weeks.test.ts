@@ -1,5 +1,6 @@
 import { describe, expect } from "vitest";
 
+import { readTutorRequest } from "@/dev/server/ai/read-tutor-request";
 import { calls } from "@/server/db/schema/calls";
 import { memoryItems } from "@/server/db/schema/memory";
 import { savePhrases } from "@/server/phrasebook/save-phrases";
@@ -9,11 +10,11 @@ import { completeCall, deleteLatestMemoryItem, exchangeMessage, runSocketCall } 
 import type { TestServer } from "@/tests/support/test-server";
 import { createSubscriber, type TestUser } from "@/tests/support/test-users";
 
-/** Calls on each of `dayCount` days, says `turn`, and returns the days on which the instructions had a due phrase. */
-async function listReviewDays(server: TestServer, user: TestUser, dayCount: number, turn: string): Promise<number[]> {
+/** Says `turn` in a call on each of `callDays`, and returns the days on which the instructions had a due phrase. */
+async function listReviewDays(server: TestServer, user: TestUser, callDays: number[], turn: string): Promise<number[]> {
   const reviewDays = [];
-  for (let day = 1; day <= dayCount; day += 1) {
-    await server.clock.advanceTime(DAY_MS);
+  for (const [index, day] of callDays.entries()) {
+    await server.clock.advanceTime((day - (callDays[index - 1] ?? 0)) * DAY_MS);
     const { learnerData } = await runSocketCall(server, user, [turn]);
     if (learnerData.duePhrases.length > 0) {
       reviewDays.push(day);
@@ -32,16 +33,27 @@ describe("a fix", () => {
     expect(learnerData.duePhrases).toEqual([{ fr: "je suis allée", en: "I went" }]);
   });
 
+  it("becomes the subject of the next call after three turns", async ({ server, subscriber }) => {
+    await runSocketCall(server, subscriber, ["J’ai allé au marché."]);
+
+    await runSocketCall(server, subscriber, ["Oui.", "Non.", "Oui.", "Non."]);
+
+    const { turnInstructions } = readTutorRequest(server.chatModel.getRequests("call_reply").at(-1)!);
+    expect(turnInstructions).toContain("The plan's current subject: duePhrases[0].");
+  });
+
   it("comes back less often once it is used unaided", async ({ server, subscriber }) => {
     await runSocketCall(server, subscriber, ["J’ai allé au marché."]);
 
-    expect(await listReviewDays(server, subscriber, 21, "Je suis allée au parc.")).toEqual([1, 4, 18]);
+    const reviewDays = await listReviewDays(server, subscriber, [1, 3, 4, 17, 18, 40], "Je suis allée au parc.");
+
+    expect(reviewDays).toEqual([1, 4, 18]);
   });
 
   it("comes back every day while the learner gets it wrong", async ({ server, subscriber }) => {
     await runSocketCall(server, subscriber, ["J’ai allé au marché."]);
 
-    expect(await listReviewDays(server, subscriber, 3, "J’ai allé au parc.")).toEqual([1, 2, 3]);
+    expect(await listReviewDays(server, subscriber, [1, 2, 3], "J’ai allé au parc.")).toEqual([1, 2, 3]);
   });
 });
 

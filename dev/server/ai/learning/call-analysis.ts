@@ -1,8 +1,12 @@
+import type { TranscriptLine } from "@/server/memory/transcript";
 import type { AnalysisInput, AnalysisOutput } from "@/server/post-call/analysis-prompt";
 import { findPhrase } from "@/shared/find-phrase";
 import { normalizeForSearch } from "@/shared/normalize-text";
 
 import { findMemoryItems } from "./memory-rules";
+
+type DuePhrase = AnalysisInput["duePhrases"][number];
+type OutputReview = AnalysisOutput["phraseReviews"][number];
 
 /** Patterns over `normalizeForSearch` of a learner line that needed no fix. */
 const HIGHLIGHT_RULES = [
@@ -23,28 +27,25 @@ function findHighlights({ transcript }: AnalysisInput): AnalysisOutput["highligh
   });
 }
 
-function reviewPhrase(
-  phrase: string,
-  { transcript, practicedPhrases }: AnalysisInput,
-): AnalysisOutput["phraseReviews"] {
-  let wasHelped = practicedPhrases.some((practicedPhrase) => findPhrase(practicedPhrase, phrase));
-  for (const { speaker, text, fix } of transcript) {
+function reviewPhrase({ id, phrase }: DuePhrase, transcript: TranscriptLine[]): OutputReview {
+  let wasHelped = false;
+  for (const { speaker, text, fix, shownHint = "" } of transcript) {
     if (speaker === "tutor") {
-      wasHelped ||= Boolean(findPhrase(text, phrase));
+      wasHelped ||= Boolean(findPhrase(text, phrase) ?? findPhrase(shownHint, phrase));
     } else if (findPhrase(text, phrase)) {
-      return [{ phrase, quote: text, outcome: wasHelped ? "after_help" : "unaided" }];
+      return { id, quote: text, outcome: wasHelped ? "after_help" : "unaided" };
     } else if (fix && findPhrase(fix.better, phrase)) {
-      return [{ phrase, quote: text, outcome: "incorrect" }];
+      return { id, quote: text, outcome: "incorrect" };
     }
   }
-  return [];
+  return { id, quote: "", outcome: "not_tried" };
 }
 
 export function computeCallAnalysis(input: AnalysisInput): AnalysisOutput {
   const learnerLines = input.transcript.filter(({ speaker }) => speaker === "learner");
   return {
     highlights: findHighlights(input),
-    phraseReviews: input.duePhrases.flatMap((phrase) => reviewPhrase(phrase, input)),
+    phraseReviews: input.duePhrases.map((duePhrase) => reviewPhrase(duePhrase, input.transcript)),
     memoryItems: learnerLines.flatMap(({ text }) => findMemoryItems(text, input.date)),
   };
 }
