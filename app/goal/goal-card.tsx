@@ -7,6 +7,7 @@ import { Avatar } from "@/components/characters/avatar";
 import { Confetti } from "@/components/confetti";
 import { StarRating } from "@/components/star-rating";
 import { useLearner } from "@/hooks/use-learner";
+import { formatSalutation } from "@/lib/format-salutation";
 import { formatCount } from "@/shared/format-count";
 import { MAX_STARS } from "@/shared/goal-progress";
 
@@ -22,7 +23,7 @@ function Celebration(): ReactElement {
       </View>
       <Avatar characterId={tutor.id} size={88} animation={{ expression: "happy" }} />
       <AppText role="heading" variant="heading" isCentered isFrench>
-        {`Bravo, ${user.displayName}\u00A0!`}
+        {`${formatSalutation("Bravo", user.displayName)} !`}
       </AppText>
     </>
   );

@@ -17,7 +17,7 @@ const ROW_BY_SOURCE: Record<Phrase["source"], { leading: IconName; label: string
 
 function describeNextReview(dueAt: string, now: Date): string {
   return new Date(dueAt) <= now
-    ? "In a call soon"
+    ? "Waiting for its turn in a call"
     : `In a call from ${formatDate(dueAt, { month: "short", day: "numeric" })}`;
 }
 

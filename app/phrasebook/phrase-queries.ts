@@ -79,8 +79,7 @@ export function useDeletePhrase(): UseMutationResult<void, Error, string> {
         { queryKey: PHRASES_QUERY_KEY },
         (data) => data && { ...data, pages: data.pages.map((page) => removePhrase(page, phraseId)) },
       );
-      // Other screens show the number of phrases.
-      void queryClient.invalidateQueries();
+      void queryClient.invalidateQueries({ queryKey: PHRASES_QUERY_KEY });
     },
   });
 }

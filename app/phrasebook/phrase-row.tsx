@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { SpeakButton } from "@/components/speak-button";
 import { Touchable } from "@/components/touchable";
-import { bindPunctuation } from "@/lib/bind-punctuation";
 import type { Phrase } from "@/shared/api/phrases";
 
 import { StrengthMeter } from "./strength-meter";
@@ -23,7 +22,7 @@ export function PhraseRow({ phrase, onSelect }: PhraseRowProps): ReactElement {
         style={styles.content}
       >
         <AppText variant="frenchList" isFrench>
-          {bindPunctuation(phrase.phrase)}
+          {phrase.phrase}
         </AppText>
         <View style={styles.glossLine}>
           <AppText variant="caption" color="textSecondary" style={styles.gloss}>

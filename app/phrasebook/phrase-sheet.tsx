@@ -10,7 +10,6 @@ import { MicrophoneBanner } from "@/components/microphone-banner";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Sheet } from "@/components/sheet";
 import { TextLink } from "@/components/text-link";
-import { bindPunctuation } from "@/lib/bind-punctuation";
 import type { Phrase } from "@/shared/api/phrases";
 
 import { PhraseDetails } from "./phrase-details";
@@ -39,7 +38,7 @@ export function PhraseSheet({ phrase, onClose }: { phrase: Phrase; onClose(): vo
         <AppText color="textSecondary">It leaves your phrasebook and won’t come up for review.</AppText>
         <Card>
           <AppText variant="frenchList" isFrench>
-            {bindPunctuation(phrase.phrase)}
+            {phrase.phrase}
           </AppText>
         </Card>
         <ErrorBanner error={deletion.error} />
