@@ -15,6 +15,7 @@ CREATE TABLE "email_codes" (
 --> statement-breakpoint
 CREATE TABLE "call_summaries" (
 	"call_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
 	"highlights" text[] DEFAULT '{}' NOT NULL,
 	"fixes" jsonb NOT NULL,
 	"points_earned" integer NOT NULL,
@@ -272,6 +273,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_summaries" ADD CONSTRAINT "call_summaries_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_summaries" ADD CONSTRAINT "call_summaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "board_entries" ADD CONSTRAINT "board_entries_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_recording_key_media_key_fk" FOREIGN KEY ("recording_key") REFERENCES "public"."media"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +302,7 @@ ALTER TABLE "rings" ADD CONSTRAINT "rings_call_id_calls_id_fk" FOREIGN KEY ("cal
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_tokens_last_used_index" ON "auth_tokens" USING btree ("last_used_at");--> statement-breakpoint
+CREATE INDEX "call_summaries_user_speech_index" ON "call_summaries" USING btree ("user_id","learner_speech_sec");--> statement-breakpoint
 CREATE INDEX "call_summaries_pending_index" ON "call_summaries" USING btree ("analysis_retry_at") WHERE completed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "calls_user_started_index" ON "calls" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "calls_recording_index" ON "calls" USING btree ("recording_key");--> statement-breakpoint
@@ -316,7 +319,8 @@ CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_key");--> 
 CREATE INDEX "messages_awaiting_reply_index" ON "messages" USING btree ("user_id","seq") WHERE is_awaiting_reply;--> statement-breakpoint
 CREATE UNIQUE INDEX "phrases_user_phrase_unique" ON "phrases" USING btree ("user_id","normalized_phrase");--> statement-breakpoint
 CREATE INDEX "phrases_user_seq_index" ON "phrases" USING btree ("user_id","seq");--> statement-breakpoint
-CREATE INDEX "phrases_user_due_index" ON "phrases" USING btree ("user_id","due_at");--> statement-breakpoint
+CREATE INDEX "phrases_reviewed_queue_index" ON "phrases" USING btree ("user_id",greatest(due_at, last_offered_at),"seq") WHERE last_reviewed_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "phrases_new_queue_index" ON "phrases" USING btree ("user_id",last_offered_at NULLS FIRST,created_at DESC,(source = 'fix') DESC,"seq") WHERE last_reviewed_at IS NULL;--> statement-breakpoint
 CREATE INDEX "practice_attempts_user_index" ON "practice_attempts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "practice_attempts_call_index" ON "practice_attempts" USING btree ("call_id");--> statement-breakpoint
 CREATE INDEX "practice_attempts_audio_index" ON "practice_attempts" USING btree ("audio_key");--> statement-breakpoint

@@ -5,11 +5,14 @@ import type { CallSummary, Fix } from "@/shared/api/call-summary";
 
 import { createCallIdColumn } from "./calls";
 import { createTimestampColumn } from "./columns";
+import { createUserIdColumn } from "./users";
 
 export const callSummaries = pgTable(
   "call_summaries",
   {
     callId: createCallIdColumn().primaryKey(),
+    /** Repeats the call's, so that a user's statistics need no join. */
+    userId: createUserIdColumn(),
     highlights: text().array().notNull().default([]),
     fixes: jsonb().$type<Fix[]>().notNull(),
     pointsEarned: integer().notNull(),
@@ -29,6 +32,7 @@ export const callSummaries = pgTable(
     completedAt: createTimestampColumn(),
   },
   (table) => [
+    index("call_summaries_user_speech_index").on(table.userId, table.learnerSpeechSec),
     index("call_summaries_pending_index")
       .on(table.analysisRetryAt)
       .where(sql`completed_at IS NULL`),

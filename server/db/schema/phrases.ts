@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { bigint, doublePrecision, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import type { Phrase } from "@/shared/api/phrases";
@@ -33,7 +34,13 @@ export const phrases = pgTable(
   (table) => [
     uniqueIndex("phrases_user_phrase_unique").on(table.userId, table.normalizedPhrase),
     index("phrases_user_seq_index").on(table.userId, table.seq),
-    index("phrases_user_due_index").on(table.userId, table.dueAt),
+    // These two have the order of the two review queues, so that neither query sorts the user's phrasebook.
+    index("phrases_reviewed_queue_index")
+      .on(table.userId, sql`greatest(due_at, last_offered_at)`, table.seq)
+      .where(sql`last_reviewed_at IS NOT NULL`),
+    index("phrases_new_queue_index")
+      .on(table.userId, sql`last_offered_at NULLS FIRST`, sql`created_at DESC`, sql`(source = 'fix') DESC`, table.seq)
+      .where(sql`last_reviewed_at IS NULL`),
   ],
 );
 export type PhraseRow = typeof phrases.$inferSelect;

@@ -44,6 +44,6 @@ export type QueuedRingRow = typeof queuedRings.$inferSelect;
 export const rings = pgTable("rings", {
   callId: createCallIdColumn().primaryKey(),
   kind: text().$type<RingKind>().notNull(),
-  /** True until the attempt to push has ended, in success or failure. It stays true if the process is killed. */
+  /** True until just before the push request. It stays true if the process is killed before then. */
   isPushPending: boolean().notNull().default(true),
 });
