@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 
 import { endOpenCall } from "@/server/call-session/end-call";
 import type { Database } from "@/server/db/database";
+import { callSummaries } from "@/server/db/schema/call-summaries";
 import { calls } from "@/server/db/schema/calls";
 import { goals } from "@/server/db/schema/goals";
 import { media } from "@/server/db/schema/media";
@@ -21,8 +22,8 @@ import { lockUser, updateUser } from "@/server/users/queries";
 
 import { deleteAccount } from "./delete-account";
 
-/** Tables whose rows cannot conflict between two users. Captions and summaries follow their call. */
-const HISTORY_TABLES = [calls, messages, media, practiceAttempts, reports];
+/** Tables whose rows cannot conflict between two users. Captions follow their call. */
+const HISTORY_TABLES = [calls, callSummaries, messages, media, practiceAttempts, reports];
 const PROFILE_TABLES = [goals, scheduleSlots];
 
 type MovableTable = (typeof HISTORY_TABLES | typeof PROFILE_TABLES)[number];

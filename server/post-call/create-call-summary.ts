@@ -49,6 +49,7 @@ export async function createCallSummary(dependencies: Dependencies<"db" | "clock
 
   await db.insert(callSummaries).values({
     callId: call.id,
+    userId: user.id,
     fixes,
     pointsEarned,
     goalPoints: goal.points,

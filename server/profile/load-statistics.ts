@@ -2,7 +2,6 @@ import { count, eq, sql } from "drizzle-orm";
 
 import { type Database, getFirstRow } from "@/server/db/database";
 import { callSummaries } from "@/server/db/schema/call-summaries";
-import { calls } from "@/server/db/schema/calls";
 import { countPhrases } from "@/server/phrasebook/queries";
 import type { Statistics } from "@/shared/api/account";
 
@@ -14,9 +13,8 @@ export async function loadStatistics(db: Database, userId: string): Promise<Stat
         callCount: count(),
         spokenSec: sql`coalesce(sum(${callSummaries.learnerSpeechSec}), 0)`.mapWith(Number),
       })
-      .from(calls)
-      .innerJoin(callSummaries, eq(callSummaries.callId, calls.id))
-      .where(eq(calls.userId, userId)),
+      .from(callSummaries)
+      .where(eq(callSummaries.userId, userId)),
   );
   return { callCount, spokenMinutes: Math.ceil(spokenSec / 60), phraseCount: await countPhrases(db, userId) };
 }
