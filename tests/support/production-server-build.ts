@@ -7,6 +7,7 @@ import { HOUR_MS } from "@/shared/durations";
 
 /** A bundle imports packages from node_modules, so it must be inside the project. */
 const BUILDS_DIRECTORY = path.resolve("dist", "test-servers");
+const ADJUSTABLE_CLOCK_ENTRY = "adjustable-clock=tests/support/production-server-entry.ts";
 const MAX_BUILD_AGE_MS = 2 * HOUR_MS;
 
 let buildPromise: Promise<string> | undefined;
@@ -22,7 +23,7 @@ async function removeOldBuilds(): Promise<void> {
 
 async function runBuild(): Promise<string> {
   const outputDirectory = path.join(BUILDS_DIRECTORY, `${Date.now()}-${process.pid}`);
-  await promisify(execFile)("npm", ["run", "build", "--", `--outdir=${outputDirectory}`]);
+  await promisify(execFile)("npm", ["run", "build", "--", ADJUSTABLE_CLOCK_ENTRY, `--outdir=${outputDirectory}`]);
   await removeOldBuilds();
   return outputDirectory;
 }

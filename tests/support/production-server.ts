@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { fork } from "node:child_process";
 import { once } from "node:events";
 import fs from "node:fs/promises";
 import os from "node:os";
@@ -26,6 +26,8 @@ export type BuiltProcess = {
   /** Everything written to stdout and stderr so far. */
   getOutput(): string;
   sendSignal(signal: NodeJS.Signals): void;
+  /** Sends `message` over the IPC channel, and resolves when the process replies. */
+  exchangeMessage(message: object): Promise<unknown>;
 };
 
 /** `db` and `clock` belong to the test's process, so that helpers such as `createLearner` accept this server. */
@@ -41,20 +43,29 @@ export type ProductionServer = BuiltProcess &
     stop(): Promise<void>;
   };
 
-type ProductionServerOptions = { databaseUrl: string; aiServer: AiProtocolServer; environment?: Environment };
+type ProductionServerOptions = {
+  databaseUrl: string;
+  aiServer: AiProtocolServer;
+  environment?: Environment;
+  entryPath?: "index.mjs" | "adjustable-clock.mjs";
+  nodeOptions?: string[];
+};
 
 /** Runs a built entry point, such as `index.mjs`, with only the variables in `environment`. */
 export async function spawnBuiltProcess(
   entryPath: string,
   environment: Environment,
   commandArguments: string[] = [],
+  nodeOptions: string[] = [],
 ): Promise<BuiltProcess> {
-  const child = spawn(process.execPath, [path.join(await buildProductionServer(), entryPath), ...commandArguments], {
+  const child = fork(path.join(await buildProductionServer(), entryPath), commandArguments, {
+    silent: true,
+    execArgv: nodeOptions,
     // A developer's .env can name real services, so the process must not load it.
     env: { NODE_ENV: "production", DOTENV_PATH: os.devNull, ...environment },
   });
   let output = "";
-  [child.stdout, child.stderr].forEach((stream) => stream.setEncoding("utf8").on("data", (text) => (output += text)));
+  [child.stdout, child.stderr].forEach((stream) => stream!.setEncoding("utf8").on("data", (text) => (output += text)));
 
   return {
     pid: child.pid!,
@@ -62,6 +73,10 @@ export async function spawnBuiltProcess(
     isRunning: () => child.exitCode === null && child.signalCode === null,
     getOutput: () => output,
     sendSignal: (signal) => child.kill(signal),
+    exchangeMessage(message) {
+      child.send(message);
+      return once(child, "message");
+    },
   };
 }
 
@@ -79,10 +94,12 @@ export async function startProductionServer({
   databaseUrl,
   aiServer,
   environment,
+  entryPath = "index.mjs",
+  nodeOptions,
 }: ProductionServerOptions): Promise<ProductionServer> {
   const temporaryDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "ouiallo-media-"));
   const { host } = new URL(aiServer.environment.AI_BASE_URL!);
-  const serverProcess = await spawnBuiltProcess("index.mjs", {
+  const serverEnvironment = {
     ...DEV_ENVIRONMENT,
     ...RAISED_ADDRESS_LIMITS,
     ...aiServer.environment,
@@ -96,7 +113,8 @@ export async function startProductionServer({
     EXPO_PUSH_URL: `http://${host}/push`,
     MAIL_FROM: "hello@example.com",
     ...environment,
-  });
+  };
+  const serverProcess = await spawnBuiltProcess(entryPath, serverEnvironment, [], nodeOptions);
   const pool = createPool({ databaseUrl, databasePoolSize: 3 }, createLogger("silent"));
   let stopPromise: Promise<void> | undefined;
 

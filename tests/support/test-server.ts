@@ -42,6 +42,10 @@ async function isQueueEmpty({ db }: Dependencies<"db">): Promise<boolean> {
   return rows.length === 0;
 }
 
+export function runPendingJobs(server: Dependencies<"db">): Promise<void> {
+  return waitUntil(() => isQueueEmpty(server), "the job queue is empty");
+}
+
 /** Deletes every row, which is much faster than creating and migrating a database for each test. */
 export async function clearDatabase(databaseUrl: string): Promise<void> {
   const client = await connectClient(databaseUrl);
@@ -75,7 +79,7 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
     ...standIns,
     url,
     api: supertest.agent(url),
-    runPendingJobs: () => waitUntil(() => isQueueEmpty(dependencies), "the job queue is empty"),
+    runPendingJobs: () => runPendingJobs(dependencies),
     stop: () => (stopPromise ??= stop().then(() => fs.rm(mediaDirectory, { recursive: true, force: true }))),
   };
 }
