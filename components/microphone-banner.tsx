@@ -17,7 +17,7 @@ export function MicrophoneBanner(props: Pick<BannerProps, "description" | "style
       tone="warning"
       icon="mic-off"
       title="Microphone is off"
-      description="Calls need it, so your tutor can hear you."
+      description="Your tutor can’t hear you."
       action={{ label: "Open settings", onPress: openSystemSettings }}
       {...props}
     />

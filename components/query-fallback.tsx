@@ -17,13 +17,7 @@ type QueryFallbackProps = {
 export function QueryFallback({ query, children }: QueryFallbackProps): ReactElement {
   const isOffline = useIsOffline();
   if (isOffline) {
-    return (
-      <EmptyState
-        art="cloud-off"
-        title="You’re offline"
-        description="This will load as soon as you’re connected again."
-      />
-    );
+    return <EmptyState art="cloud-off" title="You’re offline" description="This will load when you’re back online." />;
   }
   if (query.error) {
     const action = { label: "Try again", onPress: () => query.refetch() };

@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { AppText } from "./app-text";
 import { Card } from "./card";
 
-export type Statistic = {
+type Statistic = {
   label: string;
   /** Undefined until it has loaded. */
   value: number | undefined;
@@ -17,12 +17,20 @@ export type Statistic = {
 };
 
 const MISSING_VALUE = "–";
+/** Three values share one row, so they grow only this much with the system's text size. */
+const MAX_VALUE_FONT_SCALE = 1.25;
 
 function StatisticColumn({ label, value, formatValue = String, color }: Statistic): ReactElement {
   const displayedValue = useCountUp(value ?? 0);
   return (
     <View accessible role="group" aria-label={value === undefined ? label : `${label}: ${formatValue(value)}`}>
-      <AppText variant="heading" color={color} isCentered numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="heading"
+        color={color}
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+      >
         {value === undefined ? MISSING_VALUE : formatValue(displayedValue)}
       </AppText>
       <AppText variant="caption" weight="medium" color="textSecondary" isCentered>

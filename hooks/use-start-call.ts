@@ -25,7 +25,7 @@ export function useStartCall(): StartCall {
     } else if (await requestPermission()) {
       navigation.navigate("Call", {});
     } else {
-      showToast("Turn on the microphone in Settings to call.");
+      showToast("Turn on the microphone in Settings.");
     }
   }
 

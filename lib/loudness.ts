@@ -12,7 +12,7 @@ export function calculateMeterLevel(levelDb: number): number {
 }
 
 /** Returns the loudness of each `frameMs` of `audio`, from 0 to 1 relative to its loudest frame. */
-export function calculateLoudnessEnvelope({ samples, sampleRate }: PcmAudio, frameMs: number): number[] {
+function calculateLoudnessEnvelope({ samples, sampleRate }: PcmAudio, frameMs: number): number[] {
   const frameLength = Math.round((sampleRate * frameMs) / SECOND_MS);
   const levels = Array.from({ length: Math.ceil(samples.length / frameLength) }, (_, index) =>
     calculateRms(samples.subarray(index * frameLength, (index + 1) * frameLength)),

@@ -23,10 +23,10 @@ export function HomeScreen(): ReactElement {
       <ScreenContent contentContainerStyle={styles.content}>
         <HomeHeader isBeforeFirstCall={isBeforeFirstCall} />
         <OfflineBanner description="Calls need a connection." />
-        <MicrophoneBanner />
         <FadeIn>
           <TutorCard isBeforeFirstCall={isBeforeFirstCall} isNextCallFree={isNextCallFree} />
         </FadeIn>
+        <MicrophoneBanner />
         <FadeIn index={1}>
           <GoalCard />
         </FadeIn>

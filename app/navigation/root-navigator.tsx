@@ -37,7 +37,9 @@ function EntryNavigator({ stage }: { stage: AppStage }): ReactElement {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {stage === "launch" && <Stack.Screen name="Launch" component={LaunchScreen} />}
       {stage === "onboarding" && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
-      {(stage === "welcome" || stage === "onboarding") && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+      {(stage === "welcome" || stage === "onboarding") && (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ animationTypeForReplace: "pop" }} />
+      )}
       <Stack.Screen name="SignIn" component={SignInScreen} />
     </Stack.Navigator>
   );

@@ -43,7 +43,7 @@ export function SummaryHeader({ call, summary, isAfterCall }: SummaryHeaderProps
             {salutation} !
           </AppText>
           <AppText color="textSecondary">
-            {isAfterCall ? "One call closer to your goal." : formatLongDate(call.startedAt)}
+            {isAfterCall ? "You’re one call closer." : formatLongDate(call.startedAt)}
           </AppText>
         </View>
         <View style={styles.tutor}>

@@ -35,14 +35,14 @@ export function LevelChangeNotice({
       tone="success"
       icon="trending-up"
       title={`You’ve moved up to ${levelChange.to}`}
-      description={`${tutorName} will stretch you a little more from now on.`}
+      description={`${tutorName} will stretch you a little more.`}
     />
   ) : (
     <Banner
       tone="brand"
       icon="tune"
       title={`Your level is now ${levelChange.to}`}
-      description={`${tutorName} will keep things a little simpler for a while.`}
+      description={`${tutorName} will keep things simpler for now.`}
     />
   );
 }

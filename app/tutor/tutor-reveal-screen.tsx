@@ -7,7 +7,6 @@ import { Button } from "@/components/button";
 import { Icon } from "@/components/icon";
 import { MicrophoneBanner } from "@/components/microphone-banner";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
-import { Skeleton } from "@/components/skeleton";
 import { MOTION } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLearner } from "@/hooks/use-learner";
@@ -21,7 +20,7 @@ import type { ScreenProps } from "@/lib/routes";
 import { Globe } from "./globe/globe";
 import { NightSky } from "./night-sky";
 import { IS_REVEAL_PENDING } from "./reveal-state";
-import { TutorCard } from "./tutor-card";
+import { TutorCard, TutorCardSkeleton } from "./tutor-card";
 
 const REVEAL_SPIN_DEGREES = 400;
 
@@ -72,7 +71,7 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
         </View>
         <Globe tutor={tutor} initialSpinDegrees={REVEAL_SPIN_DEGREES} onLand={revealTutor} />
         <View>
-          {!hasLanded && <Skeleton height={236} width="100%" style={styles.cardSkeleton} />}
+          {!hasLanded && <TutorCardSkeleton />}
           {/* The hidden card holds its space, so the globe keeps its size when it lands. */}
           <Animated.View aria-hidden={!hasLanded} style={cardStyle}>
             <TutorCard tutor={tutor} reasonsTitle={`Why ${tutor.gender === "feminine" ? "she" : "he"}’s your match`} />
@@ -90,7 +89,6 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
 
 const styles = StyleSheet.create({
   content: { gap: 8, paddingTop: 12, paddingBottom: 6 },
-  cardSkeleton: { position: "absolute" },
   notice: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4, marginTop: 2 },
   noticeText: { flexShrink: 1 },
 });

@@ -41,7 +41,12 @@ async function addRecordedCall(server: TestServer, user: TestUser, previousPoint
   const lines = LINES.map((line, index) => ({ ...line, recordingOffsetMs: index * 40_000 }));
   const call = await insertFinishedCall(server, user.id, { lines, durationSec: 760 });
   const bytes = encodeWav({ samples: new Int16Array(8_000 * 200), sampleRate: 8_000 });
-  const { key } = await saveMedia(server, user.id, { kind: "recording", contentType: WAV_CONTENT_TYPE, bytes });
+  const { key } = await saveMedia(server, user.id, {
+    kind: "recording",
+    contentType: WAV_CONTENT_TYPE,
+    bytes,
+    durationMs: 200_000,
+  });
   await server.db.update(calls).set({ recordingKey: key }).where(eq(calls.id, call.id));
   await server.runPendingJobs();
 }
@@ -87,7 +92,7 @@ test("long content and a call that was cut short", async ({ page, server, openAp
   await page.getByRole("button", { name: "See all" }).click();
   await captureScreen(page, "summary-long-content");
 
-  await page.getByRole("button", { name: "Listen to this call" }).click();
+  await page.getByRole("button", { name: "Read the transcript" }).click();
   await captureScreen(page, "recording-without-audio");
 });
 

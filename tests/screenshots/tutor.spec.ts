@@ -8,8 +8,7 @@ import { insertFinishedCall } from "@/tests/support/test-calls";
 import { createLearner, createSubscriber } from "@/tests/support/test-users";
 
 import { captureScreen } from "./capture-screen";
-
-const LONGEST_NAME = "Maximiliana-Wilhelmina Featherstonehaugh";
+import { LONG_PROFILE } from "./long-content";
 
 async function setRevealPending(page: Page): Promise<void> {
   await page.addInitScript((key) => localStorage.setItem(key, "true"), IS_REVEAL_PENDING.key);
@@ -45,11 +44,15 @@ test("microphone refused", async ({ page, server, openApp }) => {
 
   await enterRoom(page);
   await captureScreen(page, "room-microphone-refused");
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Call now" }).click();
+  await captureScreen(page, "home-microphone-refused");
 });
 
 test("longest name", async ({ page, server, openApp }) => {
   await setRevealPending(page);
-  await openApp(await createLearner(server, { displayName: LONGEST_NAME }));
+  await openApp(await createLearner(server, LONG_PROFILE));
   await expect(page.getByText("It’s a match")).toBeVisible();
   await captureScreen(page, "tutor-reveal-long-name");
 
