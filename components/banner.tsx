@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
@@ -34,7 +35,9 @@ export function Banner({
   action,
   style,
 }: BannerProps): ReactElement {
-  useAnnouncement(title);
+  // Covered screens stay mounted, and several of them can show the same banner.
+  const isScreenFocused = useIsFocused();
+  useAnnouncement(isScreenFocused ? title : undefined);
   const textColor = TONES[tone].text;
   return (
     <Card role="alert" tone={tone} style={[styles.banner, style]}>

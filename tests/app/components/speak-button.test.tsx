@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { SpeakButton } from "@/components/speak-button";
 import { advanceTime, setAppState } from "@/tests/app/support/device-state";
-import { createErrorResponse } from "@/tests/app/support/fake-api";
+import { createErrorResponse, withholdResponse } from "@/tests/app/support/fake-api";
 import { renderScreen } from "@/tests/app/support/render-screen";
 
 function TwoPhrases(): ReactElement {
@@ -59,7 +59,7 @@ describe("SpeakButton", () => {
   });
 
   it("keeps waiting for a slow speech service after 10 s", async () => {
-    await renderScreen("Phrasebook", TwoPhrases, { routes: { "POST /speech": () => new Promise(() => {}) } });
+    await renderScreen("Phrasebook", TwoPhrases, { routes: { "POST /speech": withholdResponse } });
     await listenTo("Bonjour");
 
     await advanceTime(11_000);

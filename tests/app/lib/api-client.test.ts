@@ -1,17 +1,13 @@
 import { type ApiClient, createApiClient } from "@/lib/api/api-client";
 import { describeError } from "@/lib/api/describe-error";
 import { NetworkError, ServerError } from "@/lib/api/request-errors";
-import { API_URL, createErrorResponse, installFakeApi } from "@/tests/app/support/fake-api";
+import { API_URL, createErrorResponse, installFakeApi, withholdResponse } from "@/tests/app/support/fake-api";
 
 const onUnauthorized = jest.fn();
 const onUnreachable = jest.fn();
 
 function createClient(): ApiClient {
   return createApiClient({ apiUrl: API_URL, getToken: () => "test-token", onUnauthorized, onUnreachable });
-}
-
-function withholdResponse(): Promise<Response> {
-  return new Promise(() => {});
 }
 
 afterEach(() => jest.clearAllMocks());

@@ -1,19 +1,19 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { App } from "@/app/app";
 import { IS_REVEAL_PENDING } from "@/app/tutor/reveal-state";
 import type { TokenStore } from "@/lib/services/token-store";
 import { buildAccount, buildNewGuestAccount } from "@/tests/app/support/build-account";
 import { advanceTime, setAppState } from "@/tests/app/support/device-state";
-import { createErrorResponse } from "@/tests/app/support/fake-api";
+import { createErrorResponse, withholdResponse } from "@/tests/app/support/fake-api";
 import { createFakeTokenStore } from "@/tests/app/support/fake-services";
 import { pressButton } from "@/tests/app/support/press-button";
 import { type AppFakes, type AppOptions, createAppFakes } from "@/tests/app/support/render-screen";
 
 const HOME_TEXT = "Your first call is on us.";
 const FIRST_QUESTION = "What should your tutor call you?";
-const UNREADABLE_TOKEN_TEXT = "We couldn’t open your account";
 
 async function launchApp(options: AppOptions = {}): Promise<AppFakes> {
   const fakes = createAppFakes(options);
@@ -28,10 +28,6 @@ async function completeEarlierLaunch(): Promise<void> {
   await screen.findByText(HOME_TEXT);
   await advanceTime(1_000);
   screen.unmount();
-}
-
-function withholdResponse(): Promise<Response> {
-  return new Promise(() => {});
 }
 
 /** Its first read fails, as on a locked phone. */
@@ -128,7 +124,7 @@ describe("a launch with a cache", () => {
 describe("an unreadable token", () => {
   beforeEach(async () => {
     await launchApp({ services: { tokenStore: createLockedTokenStore() } });
-    await screen.findByText(UNREADABLE_TOKEN_TEXT);
+    await screen.findByText("We couldn’t open your account");
   });
 
   it("is read again on the next foreground", async () => {
@@ -152,6 +148,17 @@ describe("the Offline banner", () => {
     await advanceTime(10_000);
 
     expect(screen.getByText("Offline")).toBeOnTheScreen();
+  });
+
+  it("is announced once although a covered screen shows it too", async () => {
+    const { api } = await launchApp();
+    await screen.findByText(HOME_TEXT);
+    await pressButton("Enter Camille’s room");
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await api.setOffline(true);
+
+    expect(announceMessage.mock.calls).toEqual([["Offline"]]);
   });
 
   it("does not return when a probe from before the reconnection times out", async () => {

@@ -25,6 +25,11 @@ export function createErrorResponse(status: number, code: ErrorCode, limit?: Rea
   return Response.json({ error: { code, message: `Test error with code=${code}`, limit } }, { status });
 }
 
+/** A route that never answers. */
+export function withholdResponse(): Promise<Response> {
+  return new Promise(() => {});
+}
+
 /** Replaces the global `fetch`. A request without a route is answered with 404. */
 export function installFakeApi(routes: FakeRoutes, isInitiallyOffline = false): FakeApi {
   const requests: FakeRequest[] = [];
