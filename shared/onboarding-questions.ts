@@ -18,10 +18,15 @@ const FINAL_PUNCTUATION_PATTERN = /([^.! ]{3})[.! ]+$/;
 const LIST_SEPARATOR_PATTERN = /[,;.!\n]|\s(?:and|et|&)\s/i;
 const PREFERENCE_PREFIX_PATTERN = /^(?:i (?:really |also )?(?:like|love|enjoy)|i['’]?m into|j['’]aime|j['’]adore) /i;
 
-/** Returns "Maya" for "Hi, I’m Maya!". Other text loses only its final punctuation. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns "Maya" for "Hi, I’m Maya!" and for "maya.". A name that has a capital letter keeps its case. */
 export function extractName(text: string): string {
   const line = sanitizeLine(text);
-  return INTRODUCTION_PATTERN.exec(line)?.[1] ?? line.replace(FINAL_PUNCTUATION_PATTERN, "$1");
+  const name = INTRODUCTION_PATTERN.exec(line)?.[1] ?? line.replace(FINAL_PUNCTUATION_PATTERN, "$1");
+  return name === name.toLowerCase() ? name.replace(/[^ -]+/g, capitalizeText) : name;
 }
 
 /** Keeps the first of the interests that differ only in case, accents or punctuation. */
@@ -36,5 +41,5 @@ export function extractInterests(text: string): string[] {
     .split(LIST_SEPARATOR_PATTERN)
     .map((item) => sanitizeLine(item).replace(PREFERENCE_PREFIX_PATTERN, ""))
     .filter((item) => item !== "")
-    .map((item) => item.charAt(0).toUpperCase() + item.slice(1));
+    .map(capitalizeText);
 }

@@ -11,6 +11,8 @@ describe("extractName", () => {
     ["Imani", "Imani"],
     ["Maya. ", "Maya"],
     ["Maya !", "Maya"],
+    ["i'm marie-ève", "Marie-Ève"],
+    ["de Vries", "de Vries"],
     ["J.R.", "J.R."],
     ["美咲", "美咲"],
   ])("reads %j as %j", (text, expectedName) => {
