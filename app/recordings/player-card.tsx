@@ -17,8 +17,6 @@ import { TUTORS } from "@/shared/characters";
 import { SeekBar } from "./seek-bar";
 import type { RecordingPlayer } from "./use-recording-player";
 
-const SKIP_MS = 10_000;
-
 function CallHeading({ call }: { call: Call }): ReactElement {
   const navigation = useAppNavigation();
   return (
@@ -49,15 +47,16 @@ export function PlayerCard({
   isTranslationVisible,
   onToggleTranslation,
 }: PlayerCardProps): ReactElement {
-  const { status, positionMs, durationMs, rate, startPlayback, pausePlayback, cycleRate } = player;
+  const { status, rate, startPlayback, pausePlayback, cycleRate, skipBackward, skipForward } = player;
   const isPlaying = status === "playing" || status === "loading";
 
   if (call.recordingKey === null) {
+    const hasRecordedLine = captions.some((caption) => caption.recordingOffsetMs !== null);
     return (
       <Card style={styles.card}>
         <CallHeading call={call} />
         <AppText color="textSecondary">
-          There’s no audio for this call. If it has only just ended, check again in a moment.
+          {hasRecordedLine ? "Preparing the audio…" : "There’s no audio for this call."}
         </AppText>
       </Card>
     );
@@ -65,19 +64,14 @@ export function PlayerCard({
   return (
     <Card style={styles.card}>
       <CallHeading call={call} />
-      <SeekBar captions={captions} positionMs={positionMs} durationMs={durationMs} onSeek={startPlayback} />
+      <SeekBar captions={captions} player={player} />
       <View style={styles.controls}>
         <Touchable aria-label={`Speed ${rate}×`} onPress={cycleRate} style={styles.rateButton}>
           <AppText variant="rowLabel" color="textSecondary" allowFontScaling={false}>
             {rate}×
           </AppText>
         </Touchable>
-        <IconButton
-          icon="replay-10"
-          label="Back 10 seconds"
-          size={52}
-          onPress={() => startPlayback(Math.max(0, positionMs - SKIP_MS))}
-        />
+        <IconButton icon="replay-10" label="Back 10 seconds" size={52} onPress={skipBackward} />
         <IconButton
           icon={isPlaying ? "pause" : "play-arrow"}
           label={isPlaying ? "Pause" : "Play"}
@@ -85,12 +79,7 @@ export function PlayerCard({
           size={58}
           onPress={isPlaying ? pausePlayback : startPlayback}
         />
-        <IconButton
-          icon="forward-10"
-          label="Forward 10 seconds"
-          size={52}
-          onPress={() => startPlayback(Math.min(durationMs, positionMs + SKIP_MS))}
-        />
+        <IconButton icon="forward-10" label="Forward 10 seconds" size={52} onPress={skipForward} />
         <IconButton
           icon="translate"
           label={isTranslationVisible ? "Hide English" : "Show English"}

@@ -27,7 +27,7 @@ function findCaptionIndexAt(captions: StoredCaption[], positionMs: number): numb
 export function RecordingContent({ details }: { details: CallDetails }): ReactElement {
   const { call, captions } = details;
   const isOffline = useIsOffline();
-  const player = useRecordingPlayer(call);
+  const player = useRecordingPlayer(details);
   const { status, positionMs, startPlayback } = player;
   const listRef = useRef<FlashListRef<StoredCaption>>(null);
   const [isFollowing, setIsFollowing] = useState(true);

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -10,47 +10,66 @@ import { formatDuration } from "@/lib/format";
 import type { StoredCaption } from "@/shared/api/calls";
 import { SECOND_MS } from "@/shared/durations";
 
+import { estimateSpeechLevels } from "./estimate-speech-levels";
+import type { RecordingPlayer } from "./use-recording-player";
+
 const BAR_COUNT = 52;
-const LONG_WORD_LENGTH = 9;
+const MIN_DRAG_DISTANCE = 4;
+const SLIDER_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
-/** The recording is streamed and never decoded here, so each bar takes the length of a word at its point of the call. */
-function estimateSpeechLevels(captions: StoredCaption[]): number[] {
-  const words = captions.flatMap((caption) => caption.fr.split(" "));
-  return Array.from({ length: BAR_COUNT }, (_, index) => {
-    const word = words[Math.floor((index / BAR_COUNT) * words.length)] ?? "";
-    return Math.min(1, word.length / LONG_WORD_LENGTH);
-  });
-}
-
-type SeekBarProps = {
-  captions: StoredCaption[];
-  positionMs: number;
-  durationMs: number;
-  onSeek(positionMs: number): void;
-};
-
-export function SeekBar({ captions, positionMs, durationMs, onSeek }: SeekBarProps): ReactElement {
+export function SeekBar({ captions, player }: { captions: StoredCaption[]; player: RecordingPlayer }): ReactElement {
+  const { durationMs, startPlayback, skipBackward, skipForward } = player;
   const [size, handleLayout] = useLayoutSize();
-  const levels = useMemo(() => estimateSpeechLevels(captions), [captions]);
-  const position = formatDuration(positionMs / SECOND_MS);
-  const duration = formatDuration(durationMs / SECOND_MS);
-  const tapGesture = Gesture.Tap()
+  const [dragPositionMs, setDragPositionMs] = useState<number>();
+  const levels = useMemo(() => estimateSpeechLevels(captions, BAR_COUNT), [captions]);
+  const positionMs = dragPositionMs ?? player.positionMs;
+  const positionText = formatDuration(positionMs / SECOND_MS);
+  const durationText = formatDuration(durationMs / SECOND_MS);
+
+  function calculatePositionMs(x: number): number {
+    return size ? Math.min(1, Math.max(0, x / size.width)) * durationMs : 0;
+  }
+
+  function handleGestureEnd({ x }: { x: number }, isCompleted: boolean): void {
+    if (isCompleted) {
+      startPlayback(calculatePositionMs(x));
+    }
+  }
+
+  const tapGesture = Gesture.Tap().runOnJS(true).onEnd(handleGestureEnd);
+  const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .onEnd(({ x }) => size && onSeek((x / size.width) * durationMs));
+    .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+    .onUpdate(({ x }) => setDragPositionMs(calculatePositionMs(x)))
+    .onEnd(handleGestureEnd)
+    .onFinalize(() => setDragPositionMs(undefined));
 
   return (
-    <View accessible role="timer" aria-label={`${position} of ${duration}`}>
-      <GestureDetector gesture={tapGesture}>
+    <View
+      accessible
+      // `role="slider"` does not set the iOS trait that lets VoiceOver adjust the value.
+      accessibilityRole="adjustable"
+      aria-label="Position"
+      aria-valuemin={0}
+      aria-valuemax={Math.round(durationMs / SECOND_MS)}
+      aria-valuenow={Math.round(positionMs / SECOND_MS)}
+      aria-valuetext={`${positionText} of ${durationText}`}
+      accessibilityActions={SLIDER_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === "increment" ? skipForward() : skipBackward()
+      }
+    >
+      <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
         <View onLayout={handleLayout} style={styles.track}>
           <Waveform levels={levels} progress={positionMs / Math.max(1, durationMs)} height={36} />
         </View>
       </GestureDetector>
       <View style={styles.times}>
         <AppText variant="caption" color="textBrand">
-          {position}
+          {positionText}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {duration}
+          {durationText}
         </AppText>
       </View>
     </View>

@@ -2,14 +2,20 @@ import { useCallback, useState } from "react";
 
 import { type Playback, usePlayback } from "@/hooks/use-playback";
 import { useServices } from "@/hooks/use-services";
-import type { Call } from "@/shared/api/calls";
-import { SECOND_MS } from "@/shared/durations";
+import type { CallDetails } from "@/shared/api/calls";
 
 const PLAYBACK_RATES = [1, 0.75, 1.25];
+const SKIP_MS = 10_000;
 
-export type RecordingPlayer = Playback & { durationMs: number; rate: number; cycleRate(): void };
+export type RecordingPlayer = Playback & {
+  durationMs: number;
+  rate: number;
+  cycleRate(): void;
+  skipBackward(): void;
+  skipForward(): void;
+};
 
-export function useRecordingPlayer({ recordingKey, durationSec }: Call): RecordingPlayer {
+export function useRecordingPlayer({ call: { recordingKey }, recordingDurationMs = 0 }: CallDetails): RecordingPlayer {
   const { api } = useServices();
   const [rateIndex, setRateIndex] = useState(0);
   const rate = PLAYBACK_RATES[rateIndex] ?? 1;
@@ -17,8 +23,10 @@ export function useRecordingPlayer({ recordingKey, durationSec }: Call): Recordi
   const playback = usePlayback(getSource, rate);
   return {
     ...playback,
-    durationMs: playback.durationMs ?? durationSec * SECOND_MS,
+    durationMs: recordingDurationMs,
     rate,
     cycleRate: () => setRateIndex((rateIndex + 1) % PLAYBACK_RATES.length),
+    skipBackward: () => playback.startPlayback(Math.max(0, playback.positionMs - SKIP_MS)),
+    skipForward: () => playback.startPlayback(Math.min(recordingDurationMs, playback.positionMs + SKIP_MS)),
   };
 }

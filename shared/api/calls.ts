@@ -48,7 +48,13 @@ export type BoardEntry = z.infer<typeof boardEntrySchema>;
 export const startCallRequestSchema = z.object({ ringingCallId: idSchema.optional() });
 export type StartCallRequest = z.infer<typeof startCallRequestSchema>;
 
-export const endCallRequestSchema = z.object({ reason: z.enum(["user_request", "network_loss"]) });
+/** Captions are numbered from 1, so 0 means that no caption has played. */
+export const playedSeqSchema = z.int32().nonnegative();
+
+export const endCallRequestSchema = z.object({
+  reason: z.enum(["user_request", "network_loss"]),
+  lastPlayedSeq: playedSeqSchema.optional(),
+});
 export type EndCallRequest = z.infer<typeof endCallRequestSchema>;
 
 export const callResponseSchema = z.object({ call: callSchema });
@@ -64,5 +70,7 @@ export const callDetailsSchema = z.object({
   summary: callSummarySchema.nullable(),
   captions: z.array(storedCaptionSchema),
   boardEntries: z.array(boardEntrySchema),
+  /** A recording omits the time between lines, so it is shorter than its call. Absent without a recording. */
+  recordingDurationMs: z.number().optional(),
 });
 export type CallDetails = z.infer<typeof callDetailsSchema>;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { estimateSpeechLevels } from "@/app/recordings/estimate-speech-levels";
 import { RecordingScreen } from "@/app/recordings/recording-screen";
 import { RecordingsScreen } from "@/app/recordings/recordings-screen";
 import { buildCallDetails, CALL_ID, RECORDING_KEY } from "@/tests/app/support/build-call";
@@ -14,7 +15,7 @@ function pressButton(name: string): void {
 }
 
 async function openRecording(): Promise<RenderedScreen> {
-  const details = buildCallDetails();
+  const details = { ...buildCallDetails(), recordingDurationMs: 200_000 };
   const routes = { "GET /calls": { calls: [details.call], nextCursor: null }, [`GET /calls/${CALL_ID}`]: details };
   const rendered = await renderScreen("Recordings", RecordingsScreen, {
     routes,
@@ -49,6 +50,20 @@ describe("Recording", () => {
     fireEvent.press(screen.getByText("I went to the market."));
 
     expect(services.mediaAudio.players).toMatchObject([{ positionMs: 2_400, state: "playing" }]);
+  });
+
+  it("shows the length of the audio, not of the call, before playback", async () => {
+    await openRecording();
+
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "0:00 of 3:20" });
+  });
+
+  it("skips forward with a screen reader's increment action", async () => {
+    const { services } = await openRecording();
+
+    fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+
+    expect(services.mediaAudio.players).toMatchObject([{ positionMs: 10_000 }]);
   });
 
   it("changes the speed during playback", async () => {
@@ -97,5 +112,14 @@ describe("Recording", () => {
     pressButton("Delete");
 
     expect(await screen.findByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+  });
+});
+
+describe("estimateSpeechLevels", () => {
+  it("ignores a typed line, which has no audio", () => {
+    const spokenLine = { fr: "Bonjour Maya", recordingOffsetMs: 0 };
+    const typedLine = { fr: "Ça va bien", recordingOffsetMs: null };
+
+    expect(estimateSpeechLevels([spokenLine, typedLine], 8)).toEqual(estimateSpeechLevels([spokenLine], 8));
   });
 });
