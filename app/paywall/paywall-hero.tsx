@@ -14,15 +14,15 @@ const BELOW_BOARD_Y = 228;
 const OFFER_BOARD = { phrase: "On se rappelle\u00A0?", gloss: "Talk again soon?" };
 const CONFIRMATION_BOARD = { phrase: "C’est parti\u00A0!", gloss: "Here we go!" };
 
-export function PaywallHero(): ReactElement {
-  const { tutor, entitlement } = useLearner();
+export function PaywallHero({ isPlanConfirmed }: { isPlanConfirmed: boolean }): ReactElement {
+  const { tutor } = useLearner();
   const insets = useSafeAreaInsets();
   const [size = ROOM_SIZE, handleLayout] = useLayoutSize();
   const scale = size.width / ROOM_SIZE.width;
   const minCropTop = Math.max(0, TUTOR_SHOULDERS_Y - size.height / scale);
   const isBoardVisible = (ROOM_BOARD_REGION.y - minCropTop) * scale >= insets.top;
   const cropTop = isBoardVisible ? minCropTop : Math.max(minCropTop, BELOW_BOARD_Y - insets.top / scale);
-  const board = entitlement.active ? CONFIRMATION_BOARD : OFFER_BOARD;
+  const board = isPlanConfirmed ? CONFIRMATION_BOARD : OFFER_BOARD;
   return (
     <View onLayout={handleLayout} style={styles.hero}>
       <RoomScene

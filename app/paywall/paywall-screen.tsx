@@ -5,24 +5,33 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/icon-button";
 import { Screen } from "@/components/screen";
 import { RADII, SCREEN_MARGIN } from "@/constants/theme";
-import { useLearner } from "@/hooks/use-learner";
+import { useAccountQuery } from "@/hooks/use-account";
 import { useTheme } from "@/hooks/use-theme";
 import type { ScreenProps } from "@/lib/routes";
 
 import { PaywallHero } from "./paywall-hero";
 import { PlanConfirmation } from "./plan-confirmation";
 import { PlanOfferPanel } from "./plan-offer-panel";
+import { useEntitlementSync } from "./use-entitlement-sync";
+
+/** The cached plan can have expired, so only a response from after the paywall opened confirms one. */
+function useIsPlanConfirmed(): boolean {
+  const { data: account, isSuccess, isFetchedAfterMount } = useAccountQuery();
+  return isSuccess && isFetchedAfterMount && account.entitlement.active;
+}
 
 export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { entitlement } = useLearner();
+  const isPlanConfirmed = useIsPlanConfirmed();
+  // The store can have renewed the plan since the last foreground.
+  useEntitlementSync();
   return (
     <Screen edges={["bottom"]}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <PaywallHero />
+        <PaywallHero isPlanConfirmed={isPlanConfirmed} />
         <View style={[styles.panel, { backgroundColor: colors.screenBackground }]}>
-          {entitlement.active ? <PlanConfirmation nextAction={route.params.nextAction} /> : <PlanOfferPanel />}
+          {isPlanConfirmed ? <PlanConfirmation nextAction={route.params.nextAction} /> : <PlanOfferPanel />}
         </View>
       </ScrollView>
       <IconButton

@@ -1,11 +1,10 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { cacheAccount } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
 import type { AppRuntime } from "@/lib/app-runtime";
 import { playHaptic } from "@/lib/haptics";
 import type { PlanOffer, StorePurchase } from "@/lib/services/billing";
-import type { Account } from "@/shared/api/account";
 import {
   type Entitlement,
   type PaidPlan,
@@ -23,15 +22,12 @@ export async function submitPurchase(
   { receipt }: StorePurchase,
 ): Promise<Entitlement> {
   const { entitlement } = await api.requestJson("POST", "/purchases", purchaseResponseSchema, { body: { receipt } });
-  await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
-  queryClient.setQueryData<Account>(ACCOUNT_QUERY_KEY, (account) => account && { ...account, entitlement });
+  await cacheAccount(queryClient, { entitlement });
   return entitlement;
 }
 
 async function activatePurchase(runtime: AppRuntime, purchase: StorePurchase): Promise<StoreOutcome> {
   const { active } = await submitPurchase(runtime, purchase);
-  // A plan also changes other data, such as whether the next scheduled call will ring.
-  void runtime.queryClient.invalidateQueries();
   return active ? "active" : "expired";
 }
 

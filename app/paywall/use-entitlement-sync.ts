@@ -6,7 +6,7 @@ import { useServices } from "@/hooks/use-services";
 import { submitPurchase } from "./purchase-queries";
 
 /**
- * Reports the store's active subscription to the server on launch, foreground and reconnect.
+ * Reports the store's active subscription to the server on mount, foreground and reconnect.
  * That delivers renewals, and a purchase whose receipt did not reach the server.
  */
 export function useEntitlementSync(): void {

@@ -3,7 +3,7 @@ import { test as baseTest, expect } from "@/tests/e2e/support/fixtures";
 import { createLearner } from "@/tests/support/test-users";
 
 import { captureScreen } from "./capture-screen";
-import { holdRequests } from "./intercept-requests";
+import { failRequests, holdRequests } from "./intercept-requests";
 
 const test = baseTest.extend<{ openPaywall(scenario: BillingScenario): Promise<void> }>({
   openPaywall: async ({ page, server, openApp }, provide) => {
@@ -34,6 +34,13 @@ test("paywall with a slow store", async ({ page, openPaywall }) => {
   await openPaywall("slow");
   await expect(page.getByText("The store is taking longer than usual")).toBeVisible();
   await captureScreen(page, "paywall-slow");
+});
+
+test("paywall whose plans fail to load", async ({ page, openPaywall }) => {
+  await failRequests(page, `**${BILLING_SCENARIO_PATH}`);
+  await openPaywall("trial_eligible");
+  await expect(page.getByText("The plans didn’t load")).toBeVisible();
+  await captureScreen(page, "paywall-error");
 });
 
 test("paywall without plans on sale", async ({ page, openPaywall }) => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { PaywallScreen } from "@/app/paywall/paywall-screen";
 import { useEntitlementSync } from "@/app/paywall/use-entitlement-sync";
@@ -123,6 +123,30 @@ describe("with a guest", () => {
 
     expect(screen.getByText("Your yearly plan is active.")).toBeOnTheScreen();
     expect(api.getRequests("POST /purchases")).toEqual([]);
+  });
+});
+
+describe("with a cached plan that has expired on the server", () => {
+  it("confirms no plan while the account reloads", async () => {
+    const { api, navigation } = await renderScreen("Tabs", () => null, {
+      account: SUBSCRIBER,
+      screens: { Paywall: PaywallScreen },
+    });
+    api.routes["GET /me"] = () => new Promise(() => {});
+
+    act(() => navigation.navigate("Paywall", { nextAction: "call" }));
+    await advanceTime(10);
+
+    expect(screen.getByText("Keep talking with Camille")).toBeOnTheScreen();
+  });
+
+  it("confirms the store's renewal without a tap", async () => {
+    const billing = { ...createBilling("active"), getEntitlement: async () => ({ receipt: "renewal" }) };
+    const routes = { "POST /purchases": { entitlement: SUBSCRIBER.entitlement } };
+
+    await renderScreen("Paywall", PaywallScreen, { account: BUYER, params: {}, services: { billing }, routes });
+
+    expect(await screen.findByText("You’re all set")).toBeOnTheScreen();
   });
 });
 
