@@ -22,6 +22,13 @@ type CodeStepProps = {
   onSignedIn(): void;
 };
 
+/** Input that does not fit after `previousCode` replaces it, so a code can be typed or pasted over a wrong one. */
+function parseCodeInput(text: string, previousCode: string): string {
+  const digits = extractDigits(text);
+  const isReplacement = digits.length > CODE_LENGTH && digits.startsWith(previousCode);
+  return (isReplacement ? digits.slice(previousCode.length) : digits).slice(0, CODE_LENGTH);
+}
+
 export function CodeStep({ sentCode, onCodeSent, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
   const showToast = useToast();
   const codeRequest = useRequestCode();
@@ -39,8 +46,8 @@ export function CodeStep({ sentCode, onCodeSent, onChangeEmail, onSignedIn }: Co
 
   // The field has no `maxLength`, which would truncate a pasted "482 193".
   function changeCode(text: string): void {
-    const digits = extractDigits(text).slice(0, CODE_LENGTH);
-    if (digits === code) {
+    const digits = parseCodeInput(text, code);
+    if (digits === code || verification.isPending) {
       return;
     }
     setCode(digits);

@@ -104,6 +104,20 @@ describe("the code step", () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it.each([
+    ["a code pasted after a wrong one", "111111", "482 193", "482193"],
+    ["a code pasted after a partial one", "48", "482193", "482193"],
+    ["a digit typed after a wrong code", "111111", "4", "4"],
+  ])("keeps only %s", async (_name, previousText, addedText, expectedText) => {
+    await renderSignIn({ routes: { "POST /auth/verify": createErrorResponse(400, "code_incorrect") } });
+    await submitEmail();
+    await enterCode(previousText);
+
+    await enterCode(previousText + addedText);
+
+    expect(screen.getByLabelText("Code")).toHaveDisplayValue(expectedText);
+  });
+
   it("resends a code after the countdown", async () => {
     const { api } = await renderSignIn();
     await submitEmail();
