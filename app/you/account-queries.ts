@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/hooks/use-services";
-import { NetworkError } from "@/lib/api/request-errors";
+import { hasErrorCode, NetworkError } from "@/lib/api/request-errors";
 import type { AppRuntime } from "@/lib/app-runtime";
 import { PERSISTED_QUERY_META } from "@/lib/query-client";
 import { type Statistics, statisticsSchema } from "@/shared/api/account";
@@ -43,7 +43,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
     mutationFn: async () => {
       await runtime.api.sendRequest("POST", "/auth/sign-out").catch((error: unknown) => {
         // Offline, the phone still deletes its token, which then expires unused on the server.
-        if (!(error instanceof NetworkError)) {
+        if (!(error instanceof NetworkError) && !hasErrorCode(error, "unauthorized")) {
           throw error;
         }
       });

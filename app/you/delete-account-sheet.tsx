@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { AppText, TextSpan } from "@/components/app-text";
 import { Button } from "@/components/button";
@@ -42,12 +42,32 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactEleme
   const [confirmation, setConfirmation] = useState("");
   const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_WORD;
 
+  function deleteAccount(): void {
+    Keyboard.dismiss();
+    deletion.mutate();
+  }
+
+  // The field is in the footer, because the keyboard would hide the end of the scrolling content.
   const footer = (
     <>
+      <View style={styles.form}>
+        <TextField
+          label={`Type ${CONFIRMATION_WORD} to confirm`}
+          value={confirmation}
+          onChangeText={setConfirmation}
+          trailing={isConfirmed && <Icon name="check" color="textSuccess" />}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+          style={styles.confirmation}
+        />
+        <ErrorBanner error={deletion.error} />
+      </View>
       <Button
         variant="destructive"
         label="Delete account"
-        onPress={() => deletion.mutate()}
+        onPress={deleteAccount}
         isDisabled={!isConfirmed}
         isBusy={deletion.isPending}
       />
@@ -63,18 +83,6 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactEleme
         </TextSpan>
       </AppText>
       {entitlement.active && <SubscriptionWarning plan={entitlement.plan} />}
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={confirmation}
-        onChangeText={setConfirmation}
-        trailing={isConfirmed && <Icon name="check" color="textSuccess" />}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        style={styles.confirmation}
-      />
-      <ErrorBanner error={deletion.error} />
     </Sheet>
   );
 }
@@ -82,5 +90,6 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactEleme
 const styles = StyleSheet.create({
   warning: { flexDirection: "row", gap: 10, borderRadius: RADII.row, padding: 14, paddingBottom: 0 },
   warningText: { flex: 1, alignItems: "flex-start" },
+  form: { gap: 12, marginBottom: 12 },
   confirmation: { fontFamily: FONT_FAMILIES.bold, letterSpacing: 1 },
 });

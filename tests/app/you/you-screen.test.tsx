@@ -71,6 +71,15 @@ describe("the profile", () => {
     expect(api.getRequests("PATCH /me")).toMatchObject([{ body: expectedBody }]);
   });
 
+  it("saves Wait until I tap Done", async () => {
+    const { api } = await renderYou();
+
+    fireEvent.press(screen.getByRole("switch", { name: "Wait until I tap Done" }));
+    await advanceTime(10);
+
+    expect(api.getRequests("PATCH /me")).toMatchObject([{ body: { waitsForDone: true } }]);
+  });
+
   it("shows a saved name", async () => {
     await renderYou();
     fireEvent.press(screen.getByLabelText("Edit name"));
@@ -150,6 +159,17 @@ describe("signing out", () => {
     await pressText("Sign out");
 
     expect(api.getRequests("POST /auth/sign-out")).toMatchObject([{ token: "test-token" }]);
+    expect(await services.tokenStore.readToken()).toBeNull();
+  });
+
+  it("deletes a token that the server has already revoked", async () => {
+    const { services } = await renderYou({
+      routes: { "POST /auth/sign-out": createErrorResponse(401, "unauthorized") },
+    });
+
+    await pressText("Sign out");
+    await pressText("Sign out");
+
     expect(await services.tokenStore.readToken()).toBeNull();
   });
 
