@@ -4,7 +4,7 @@ import { createSystemClock } from "@/server/clock";
 import { ConfigurationError, parseEnvironment } from "@/server/config/parse-environment";
 import { runEntryPoint } from "@/server/config/run-entry-point";
 import { createDatabase, createPool } from "@/server/db/database";
-import { grantPlan } from "@/server/entitlements/grant-plan";
+import { grantPlan, PLAN_DURATION_MS } from "@/server/entitlements/grant-plan";
 import { getEntitlement } from "@/server/entitlements/queries";
 import { createLogger } from "@/server/logger";
 import { findUserByEmail } from "@/server/users/queries";
@@ -27,6 +27,11 @@ runEntryPoint(async (environment) => {
     const user = await findUserByEmail(dependencies.db, email);
     if (!user) {
       throw new ConfigurationError(`No account has email=${email}. The learner must sign in first.`);
+    }
+    const current = await getEntitlement(dependencies, user.id);
+    const remainingMs = current.expiresAt ? Date.parse(current.expiresAt) - dependencies.clock.now().getTime() : 0;
+    if (remainingMs > PLAN_DURATION_MS[plan]) {
+      throw new ConfigurationError(`plan=${plan} would shorten the current plan, which ends at ${current.expiresAt}`);
     }
     await grantPlan(dependencies, user.id, plan);
     const { expiresAt } = await getEntitlement(dependencies, user.id);

@@ -3,7 +3,7 @@ import { describe, expect } from "vitest";
 import { encodeFakeReceipt } from "@/dev/fake-store-protocol";
 import { it } from "@/tests/server/ai/fixtures";
 import { spawnBuiltProcess } from "@/tests/support/production-server";
-import { createLearner } from "@/tests/support/test-users";
+import { createLearner, createSubscriber } from "@/tests/support/test-users";
 
 async function runGrantPlan(
   databaseUrl: string,
@@ -32,6 +32,16 @@ describe("npm run grant-plan", () => {
     await runGrantPlan(databaseUrl, ["Maya@Example.com", "yearly"]);
 
     expect((await learner.api.get("/me")).body.entitlement.plan).toBe("yearly");
+  });
+
+  it("does not shorten a longer plan", async ({ startServer, databaseUrl }) => {
+    // The command reads the system clock.
+    const server = await startServer({ frozenAt: new Date() });
+    const subscriber = await createSubscriber(server, { authSubject: "maya@example.com" });
+
+    await runGrantPlan(databaseUrl, ["maya@example.com", "weekly"]);
+
+    expect((await subscriber.api.get("/me")).body.entitlement.plan).toBe("yearly");
   });
 
   it("fails for an email without an account", async ({ server }) => {
