@@ -1,15 +1,14 @@
 import { z } from "zod";
 
 import { fixSchema } from "./api/call-summary";
-import { boardEntrySchema, callStateSchema, captionSchema } from "./api/calls";
+import { boardEntrySchema, callStateSchema, captionSchema, playedSeqSchema } from "./api/calls";
 import { messageTextSchema } from "./api/fields";
 
 /** Binary frames from the app are mono PCM16 at this rate. */
 export const CALL_SAMPLE_RATE = 16_000;
 export const HEARTBEAT_INTERVAL_MS = 2_000;
-
-/** Captions are numbered from 1, so 0 means that no caption has played. */
-const playedSeqSchema = z.int32().nonnegative();
+/** The app ends a call that has had no network for this long. */
+export const RECONNECTION_TIMEOUT_MS = 10_000;
 
 export const clientEventSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("authenticate"), token: z.string(), lastPlayedSeq: playedSeqSchema.optional() }),
@@ -28,6 +27,10 @@ export type ClientEvent = z.infer<typeof clientEventSchema>;
 const turnStateSchema = z.enum(["thinking", "speaking", "listening"]);
 export type TurnState = z.infer<typeof turnStateSchema>;
 
+/** `language` says which of `fr` and `en` was spoken. A learner's line has none until it has been translated. */
+const liveCaptionSchema = captionSchema.extend({ language: z.enum(["fr", "en"]).nullish() });
+export type LiveCaption = z.infer<typeof liveCaptionSchema>;
+
 export const hintSchema = z.object({ fr: z.string(), en: z.string() });
 export type Hint = z.infer<typeof hintSchema>;
 
@@ -36,7 +39,7 @@ export type CallErrorCode = z.infer<typeof callErrorCodeSchema>;
 
 export const serverEventSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("ready"), elapsedMs: z.number(), limitSec: z.number() }),
-  captionSchema.extend({ type: z.literal("caption") }),
+  liveCaptionSchema.extend({ type: z.literal("caption") }),
   boardEntrySchema.extend({ type: z.literal("board") }),
   fixSchema.extend({ type: z.literal("fix"), seq: z.number() }),
   hintSchema.extend({ type: z.literal("hint") }),

@@ -12,7 +12,6 @@ const GOODBYE_LEAD_MS = 10 * SECOND_MS;
 export type CallDeadlines = {
   goodbyeSignal: AbortSignal;
   limitSignal: AbortSignal;
-  hasStarted(): boolean;
   getElapsedMs(): number;
   /** Does nothing if the clock has started. */
   startClock(): Promise<void>;
@@ -51,7 +50,6 @@ export function createCallDeadlines(clock: Clock, lease: CallLease, socket: Call
   return {
     goodbyeSignal: goodbyeController.signal,
     limitSignal: limitController.signal,
-    hasStarted: () => connectedAt !== null,
     getElapsedMs,
     async startClock() {
       if (connectedAt === null) {

@@ -13,15 +13,15 @@ import { recordHintOpened } from "./transcript-events";
 export type SessionOutcome = FinishedState | "disconnected" | "lease_lost";
 
 function handleFrame(session: SessionContext, conversation: Conversation, frame: CallFrame): Promise<void> | void {
-  const { socket, microphone, tutorVoice, heartbeat, deadlines } = session;
+  const { socket, audioInput, tutorVoice, heartbeat, deadlines } = session;
   switch (frame.type) {
     case "audio":
-      return microphone.pushAudio(frame.samples);
+      return audioInput.pushAudio(frame.samples);
     case "finish_turn":
-      return microphone.finishTurn();
+      return audioInput.finishTurn();
     case "pause":
     case "resume":
-      return microphone.setPaused(frame.type === "pause");
+      return audioInput.setPaused(frame.type === "pause");
     case "text_turn":
       return conversation.submitText(frame.text);
     case "playback_finished":

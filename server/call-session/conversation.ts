@@ -9,7 +9,6 @@ import { createReplyPlayback } from "./speaking/reply-playback";
 import { publishLearnerLine } from "./transcript-events";
 import { createTurnRunner } from "./turn-runner";
 
-const MAX_CONSECUTIVE_FAILURES = 3;
 /** Bounds the AI cost of a call. It is a turn every 4 s for 20 minutes. */
 const MAX_LEARNER_TURNS = 300;
 
@@ -30,7 +29,7 @@ export type Conversation = {
 export function createConversation(session: SessionContext): Conversation {
   const { socket, turnState, transcript, deadlines, logger } = session;
   const playback = createReplyPlayback(session);
-  const { runTurn, cancelTurn, getConsecutiveFailureCount } = createTurnRunner(session);
+  const { runTurn, cancelTurn, hasReachedFailureLimit } = createTurnRunner(session);
   const typedTexts: string[] = [];
   let lastCause: ReplyCause | undefined;
 
@@ -83,7 +82,7 @@ export function createConversation(session: SessionContext): Conversation {
       deadlines.goodbyeSignal.addEventListener("abort", cancelTurn);
       await runTurn(takeFirstTurn);
       while (!deadlines.goodbyeSignal.aborted && countLearnerTurns() < MAX_LEARNER_TURNS) {
-        if (!deadlines.hasStarted() || getConsecutiveFailureCount() >= MAX_CONSECUTIVE_FAILURES) {
+        if (hasReachedFailureLimit()) {
           return "cut_short";
         }
         if (lastCause === SILENCE_GOODBYE.cause) {
@@ -102,6 +101,8 @@ export function createConversation(session: SessionContext): Conversation {
     },
     confirmPlayed: playback.confirmPlayed,
     async interruptTutor(lastPlayedSeq) {
+      // A learner who interrupts is present, so the silence rules start over.
+      lastCause = undefined;
       // Without this, interrupting the opening before its audio would leave the call with no time limit.
       await deadlines.startClock();
       await playback.confirmPlayed(lastPlayedSeq);

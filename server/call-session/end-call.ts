@@ -1,7 +1,7 @@
 import { addToFreeCallTotal, sumUserFreeCallSec } from "@/server/calls/call-usage";
-import { deleteUnplayedLines } from "@/server/calls/caption-lines";
+import { deleteUnplayedLines, markLinesPlayed } from "@/server/calls/caption-lines";
 import { JOIN_RECORDING_JOB } from "@/server/calls/join-recording";
-import { findOpenCall, getOwnedCall, updateCall } from "@/server/calls/queries";
+import { findOpenCall, getOwnedCall, listCaptions, updateCall } from "@/server/calls/queries";
 import type { Database } from "@/server/db/database";
 import type { CallRow } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
@@ -10,16 +10,30 @@ import { enqueueJob } from "@/server/jobs/job";
 import { createCallSummary } from "@/server/post-call/create-call-summary";
 import { lockUser } from "@/server/users/queries";
 import { FREE_CALL_LIMIT_SEC, getCallLimitSec } from "@/shared/call-limits";
+import { RECONNECTION_TIMEOUT_MS } from "@/shared/call-protocol";
 import { SECOND_MS } from "@/shared/durations";
 
 export type FinishedState = "ended" | "cut_short";
 
-/** A call without tutor audio is `failed`. A cut-short call lasts until its last heartbeat. */
-function buildOutcome(call: CallRow, state: FinishedState, now: Date): Partial<CallRow> {
-  if (call.connectedAt === null) {
+/** `lastPlayedSeq` is the app's report. It covers the sentences that were not confirmed on the socket. */
+type CallEnd = { state: FinishedState; lastPlayedSeq?: number };
+
+export function hasRecentHeartbeat({ lastHeartbeatAt }: CallRow, now: Date): boolean {
+  return lastHeartbeatAt !== null && now.getTime() - lastHeartbeatAt.getTime() < RECONNECTION_TIMEOUT_MS;
+}
+
+/** A call in which no tutor audio played is `failed`. */
+async function buildOutcome(
+  { db, clock }: Dependencies<"db" | "clock">,
+  call: CallRow,
+  { state, lastPlayedSeq }: CallEnd,
+): Promise<Partial<CallRow>> {
+  const now = clock.now();
+  if (call.connectedAt === null || (lastPlayedSeq === 0 && (await listCaptions(db, call.id)).length === 0)) {
     return { state: "failed", endedAt: now };
   }
-  const endedAt = state === "cut_short" ? (call.lastHeartbeatAt ?? now) : now;
+  // A hang-up without a network arrives late, so like a cut-short call it dates from the last heartbeat.
+  const endedAt = state === "ended" && hasRecentHeartbeat(call, now) ? now : (call.lastHeartbeatAt ?? now);
   const elapsedSec = Math.round((endedAt.getTime() - call.connectedAt.getTime()) / SECOND_MS);
   return { state, endedAt, durationSec: Math.min(Math.max(0, elapsedSec), getCallLimitSec(call.isFreeCall)) };
 }
@@ -34,11 +48,12 @@ async function settleFreeCall(db: Database, { userId, state }: CallRow): Promise
 async function finishCall(
   dependencies: Dependencies<"db" | "clock">,
   call: CallRow,
-  state: FinishedState,
+  callEnd: CallEnd,
 ): Promise<CallRow> {
-  const { db, clock } = dependencies;
+  const { db } = dependencies;
   // This comes first, because it stops the call's session from writing.
-  const finishedCall = await updateCall(db, call.id, buildOutcome(call, state, clock.now()));
+  const finishedCall = await updateCall(db, call.id, await buildOutcome(dependencies, call, callEnd));
+  await markLinesPlayed(db, call.id, callEnd.lastPlayedSeq ?? 0);
   await deleteUnplayedLines(db, call.id);
   if (finishedCall.state === "failed") {
     return finishedCall;
@@ -53,10 +68,9 @@ async function finishCall(
   return finishedCall;
 }
 
-type EndCallOptions = {
+type EndCallOptions = CallEnd & {
   userId: string;
   callId: string;
-  state: FinishedState;
   /** Ends the call only if no other socket has connected since this epoch. */
   connectionEpoch?: number;
 };
@@ -64,13 +78,13 @@ type EndCallOptions = {
 /** Ends the call if it is active, and returns its current row. */
 export function endCall(
   { db, clock }: Dependencies<"db" | "clock">,
-  { userId, callId, state, connectionEpoch }: EndCallOptions,
+  { userId, callId, connectionEpoch, ...callEnd }: EndCallOptions,
 ): Promise<CallRow> {
   return db.transaction(async (transaction) => {
     await lockUser(transaction, userId);
     const call = await getOwnedCall(transaction, userId, callId);
     const isStale = connectionEpoch !== undefined && connectionEpoch !== call.connectionEpoch;
-    return call.state === "active" && !isStale ? finishCall({ db: transaction, clock }, call, state) : call;
+    return call.state === "active" && !isStale ? finishCall({ db: transaction, clock }, call, callEnd) : call;
   });
 }
 
@@ -81,6 +95,6 @@ export async function endOpenCall(dependencies: Dependencies<"db" | "clock">, us
   if (call?.state === "ringing") {
     await updateCall(db, call.id, { state: "missed", endedAt: clock.now() });
   } else if (call) {
-    await finishCall(dependencies, call, "cut_short");
+    await finishCall(dependencies, call, { state: "cut_short" });
   }
 }

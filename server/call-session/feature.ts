@@ -1,6 +1,7 @@
 import { Router } from "express";
 
-import { getUserId } from "@/server/auth/authentication";
+import { getSessionToken, getUserId } from "@/server/auth/authentication";
+import { hashToken } from "@/server/auth/tokens";
 import { loadCallDetails } from "@/server/calls/call-details";
 import { serializeCall } from "@/server/calls/serialize-call";
 import type { Dependencies } from "@/server/dependencies";
@@ -31,15 +32,16 @@ export function createCallSessionFeature(
     if (!capacity.hasCapacityFor(userId)) {
       throw new ApiError("server_busy", `This process is at maxConcurrentCalls=${maxConcurrentCalls}`);
     }
-    const call = await startCall(dependencies, userId, startRequest);
+    const tokenHash = hashToken(getSessionToken(response));
+    const call = await startCall(dependencies, { ...startRequest, userId, tokenHash });
     response.status(201).json({ call: serializeCall(call) } satisfies CallResponse);
   });
 
   router.post("/calls/:id/end", async (request, response) => {
     const callId = parsePathId(request.params.id);
-    const { reason } = parseInput(endCallRequestSchema, request.body);
+    const { reason, lastPlayedSeq } = parseInput(endCallRequestSchema, request.body);
     const state = reason === "network_loss" ? "cut_short" : "ended";
-    const call = await endCall(dependencies, { userId: getUserId(response), callId, state });
+    const call = await endCall(dependencies, { userId: getUserId(response), callId, state, lastPlayedSeq });
     response.json(await loadCallDetails(dependencies.db, call));
   });
 

@@ -16,9 +16,9 @@ const MAX_CONNECTIONS_PER_CALL = 100;
 async function serveCall(
   dependencies: SessionDependencies,
   socket: CallSocket,
-  { call, lastPlayedSeq }: SocketAuthentication,
+  authentication: SocketAuthentication,
 ): Promise<void> {
-  const lease = await acquireCallLease(dependencies, call, lastPlayedSeq);
+  const lease = await acquireCallLease(dependencies, authentication);
   if (!lease) {
     return;
   }
@@ -28,7 +28,7 @@ async function serveCall(
       connectionEpoch > MAX_CONNECTIONS_PER_CALL ? "cut_short" : await runCallSession(dependencies, lease, socket);
     dependencies.logger.info({ connectionEpoch, outcome }, "call session closed");
     if (outcome === "disconnected") {
-      await lease.updateCall({ hasOpenSocket: false });
+      await lease.updateCall({ socketTokenHash: null });
     } else if (outcome !== "lease_lost") {
       await endCall(dependencies, { userId, callId, connectionEpoch, state: outcome });
     }

@@ -10,25 +10,30 @@ import { lockUser, requireLearner } from "@/server/users/queries";
 import type { StartCallRequest } from "@/shared/api/calls";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/shared/durations";
 
-import { endOpenCall } from "./end-call";
+import { endOpenCall, hasRecentHeartbeat } from "./end-call";
 
-/** The app stops reconnecting after this long. */
-const LIVE_HEARTBEAT_AGE_MS = 10 * SECOND_MS;
 const SECONDS_PER_MINUTE = MINUTE_MS / SECOND_MS;
 
 type StartDependencies = Dependencies<"db" | "clock" | "config">;
 
-function isLive({ hasOpenSocket, lastHeartbeatAt }: CallRow, now: Date): boolean {
-  return hasOpenSocket && lastHeartbeatAt !== null && now.getTime() - lastHeartbeatAt.getTime() < LIVE_HEARTBEAT_AGE_MS;
+/** `tokenHash` identifies the requesting device. */
+type StartCallOptions = StartCallRequest & { userId: string; tokenHash: string };
+
+/** A device's own call never counts, because after a crash its socket can still appear to be open. */
+function isLiveOnOtherDevice(call: CallRow, tokenHash: string, now: Date): boolean {
+  return call.socketTokenHash !== null && call.socketTokenHash !== tokenHash && hasRecentHeartbeat(call, now);
 }
 
 /** This has its own transaction, so that the earlier call stays ended if the new one is refused. */
-function endStaleCall({ db, clock }: StartDependencies, userId: string, exceptCallId?: string): Promise<void> {
+function endStaleCall(
+  { db, clock }: StartDependencies,
+  { userId, tokenHash, ringingCallId }: StartCallOptions,
+): Promise<void> {
   return db.transaction(async (transaction) => {
     await lockUser(transaction, userId);
     await expireOverdueRings(transaction, clock.now(), userId);
     const call = await findOpenCall(transaction, userId);
-    if (call?.state === "active" && call.id !== exceptCallId && !isLive(call, clock.now())) {
+    if (call?.state === "active" && call.id !== ringingCallId && !isLiveOnOtherDevice(call, tokenHash, clock.now())) {
       await endOpenCall({ db: transaction, clock }, userId);
     }
   });
@@ -52,13 +57,16 @@ async function requireCallMinutes(
   }
 }
 
-async function activateCall(dependencies: StartDependencies, userId: string, ringingCallId?: string): Promise<CallRow> {
+async function activateCall(
+  dependencies: StartDependencies,
+  { userId, tokenHash, ringingCallId }: StartCallOptions,
+): Promise<CallRow> {
   const { db: transaction, clock } = dependencies;
   const now = clock.now();
   const { tutorPersonaId } = requireLearner(await lockUser(transaction, userId));
   const openCall = await findOpenCall(transaction, userId);
   if (openCall?.state === "active") {
-    const isRepeatedAccept = openCall.id === ringingCallId && !isLive(openCall, now);
+    const isRepeatedAccept = openCall.id === ringingCallId && !isLiveOnOtherDevice(openCall, tokenHash, now);
     if (isRepeatedAccept) {
       return openCall;
     }
@@ -91,18 +99,15 @@ async function activateCall(dependencies: StartDependencies, userId: string, rin
 /** Returns an active call, which waits for its socket. A refused request does not count as a call start. */
 export async function startCall(
   dependencies: StartDependencies & Dependencies<"rateLimiter">,
-  userId: string,
-  { ringingCallId }: StartCallRequest,
+  options: StartCallOptions,
 ): Promise<CallRow> {
   const { db, rateLimiter } = dependencies;
-  await rateLimiter.consumeQuota("callStartsPerDay", userId);
+  await rateLimiter.consumeQuota("callStartsPerDay", options.userId);
   try {
-    await endStaleCall(dependencies, userId, ringingCallId);
-    return await db.transaction((transaction) =>
-      activateCall({ ...dependencies, db: transaction }, userId, ringingCallId),
-    );
+    await endStaleCall(dependencies, options);
+    return await db.transaction((transaction) => activateCall({ ...dependencies, db: transaction }, options));
   } catch (error) {
-    await rateLimiter.refundQuota("callStartsPerDay", userId);
+    await rateLimiter.refundQuota("callStartsPerDay", options.userId);
     throw error;
   }
 }

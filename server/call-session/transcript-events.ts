@@ -10,8 +10,8 @@ import type { SessionContext } from "./session-context";
 /** What the learner said. A typed utterance has only `text`. */
 export type Utterance = { text: string; speech?: TurnSpeech; transcriptionMs?: number };
 
-export function sendCaption({ socket }: SessionContext, { seq, speaker, fr, en, tMs }: CaptionLineRow): void {
-  socket.sendEvent({ type: "caption", seq, speaker, fr, en, tMs });
+export function sendCaption({ socket }: SessionContext, { seq, speaker, fr, en, tMs, language }: CaptionLineRow): void {
+  socket.sendEvent({ type: "caption", seq, speaker, fr, en, tMs, language });
 }
 
 export async function publishLearnerLine(
@@ -39,7 +39,7 @@ export async function publishAnalysis(
   { language, translation, fix, fixGloss }: LearnerLineAnalysis,
 ): Promise<void> {
   await session.transcript.updateLine(line, { language, en: translation, fix, fixGloss });
-  sendCaption(session, { ...line, en: translation });
+  sendCaption(session, { ...line, language, en: translation });
   if (fix) {
     session.socket.sendEvent({ type: "fix", seq: line.seq, ...fix });
   }

@@ -2,26 +2,31 @@ import { AiError } from "@/server/ai/ai-error";
 
 import type { SessionContext } from "./session-context";
 
-/** One exchange, from listening to the end of the tutor's reply. It must reject when `signal` aborts. */
-export type Turn = (signal: AbortSignal) => Promise<void>;
+const MAX_CONSECUTIVE_FAILURES = 3;
 
-export type TurnRunner = {
+/** One exchange, from listening to the end of the tutor's reply. It must reject when `signal` aborts. */
+type Turn = (signal: AbortSignal) => Promise<void>;
+
+type TurnRunner = {
   /** Resolves when `turn` has finished, was cancelled or failed at an AI service. Any other error ends the session. */
   runTurn(turn: Turn): Promise<void>;
   cancelTurn(): void;
-  getConsecutiveFailureCount(): number;
+  hasReachedFailureLimit(): boolean;
 };
 
 function isCancellation(error: unknown, signal: AbortSignal): boolean {
   return signal.aborted && (error instanceof AiError || (error instanceof Error && error.name === "AbortError"));
 }
 
-export function createTurnRunner({ socket, deadlines, logger, signal: sessionSignal }: SessionContext): TurnRunner {
+export function createTurnRunner({ socket, transcript, logger, signal: sessionSignal }: SessionContext): TurnRunner {
   let turnController = new AbortController();
   let consecutiveFailureCount = 0;
 
   const cancelTurn = (): void => turnController.abort();
   sessionSignal.addEventListener("abort", cancelTurn);
+
+  // The app keeps its microphone closed until the tutor has spoken, so a call cannot continue without an opening.
+  const hasOpeningFailed = (): boolean => consecutiveFailureCount > 0 && transcript.listLines().length === 0;
 
   function reportFailure(error: unknown): void {
     if (!(error instanceof AiError)) {
@@ -29,7 +34,7 @@ export function createTurnRunner({ socket, deadlines, logger, signal: sessionSig
     }
     consecutiveFailureCount += 1;
     logger.warn({ error, stage: error.stage, consecutiveFailureCount }, "call turn failed");
-    socket.sendEvent({ type: "error", code: deadlines.hasStarted() ? "turn_failed" : "ai_unavailable" });
+    socket.sendEvent({ type: "error", code: hasOpeningFailed() ? "ai_unavailable" : "turn_failed" });
   }
 
   return {
@@ -48,6 +53,6 @@ export function createTurnRunner({ socket, deadlines, logger, signal: sessionSig
       }
     },
     cancelTurn,
-    getConsecutiveFailureCount: () => consecutiveFailureCount,
+    hasReachedFailureLimit: () => hasOpeningFailed() || consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES,
   };
 }

@@ -60,11 +60,6 @@ export function listFinishedCalls(
     .limit(limit);
 }
 
-export async function findLastFinishedCall(db: Database, userId: string): Promise<CallRow | undefined> {
-  const [call] = await listFinishedCalls(db, userId, { limit: 1 });
-  return call;
-}
-
 function matchPlayedLines(callId: string): SQL | undefined {
   return and(eq(captionLines.callId, callId), eq(captionLines.isAwaitingPlayback, false));
 }

@@ -52,14 +52,6 @@ async function transcribeTurn(scope: PauseScope, speech: TurnSpeech): Promise<Ut
   }
 }
 
-/** Prepares the reply during the silence, and resolves when it is ready and the silence has lasted `timeoutMs`. */
-async function replyAfterSilence(scope: PauseScope, timeoutMs: number, cause: ReplyCause): Promise<Reply> {
-  const { session, signal } = scope;
-  const pendingReply = prepareReply(session, { cause, history: session.transcript.getHistory(), signal });
-  await waitForEndOfTurn(scope, timeoutMs);
-  return pendingReply;
-}
-
 async function offerHintCompletion({ session, signal }: PauseScope, text: string): Promise<void> {
   const { chatModel, tutorContext, transcript, logger } = session;
   try {
@@ -70,34 +62,51 @@ async function offerHintCompletion({ session, signal }: PauseScope, text: string
   }
 }
 
-async function replyToUtterance(scope: PauseScope, text: string): Promise<Reply> {
-  const { session, detector, signal } = scope;
-  const kind = session.learner.waitsForDone ? "incomplete" : classifyUtterance(text);
-  if (kind !== "incomplete") {
-    const timeoutMs = kind === "question" ? QUESTION_TIMEOUT_MS : getEndOfTurnTimeoutMs(session);
-    return replyAfterSilence(scope, timeoutMs, { kind: "spoken", text });
-  }
+function requestReply({ session, signal }: PauseScope, cause: ReplyCause): Promise<Reply> {
+  return prepareReply(session, { cause, history: session.transcript.getHistory(), signal });
+}
 
+/** Prepares the reply during the silence, and resolves when it is ready and the silence has lasted `timeoutMs`. */
+async function replyToCompleteSpeech(scope: PauseScope, text: string, timeoutMs: number): Promise<Reply> {
+  const pendingReply = requestReply(scope, { kind: "spoken", text });
+  await waitForEndOfTurn(scope, timeoutMs);
+  return pendingReply;
+}
+
+async function replyToIncompleteSpeech(scope: PauseScope, text: string): Promise<Reply> {
+  const { detector, signal } = scope;
   await detector.waitForSilence(HINT_COMPLETION_DELAY_MS, signal);
   if (!detector.isFinished()) {
     void offerHintCompletion(scope, text);
   }
-  await detector.waitForSilence(UNFINISHED_TIMEOUT_MS, signal);
-  return replyAfterSilence(scope, 0, { kind: detector.isFinished() ? "spoken" : "unfinished", text });
+  await waitForEndOfTurn(scope, UNFINISHED_TIMEOUT_MS);
+  return requestReply(scope, { kind: detector.isFinished() ? "spoken" : "unfinished", text });
+}
+
+async function replyToSilence(scope: PauseScope, { timeoutMs, cause }: SilenceRule): Promise<Reply> {
+  scope.detector.discardSpeech();
+  scope.session.turnState.setState("listening");
+  await waitForEndOfTurn(scope, timeoutMs);
+  return requestReply(scope, cause);
 }
 
 async function handlePause(scope: PauseScope, { speech }: SpeechPause, silenceRule: SilenceRule): Promise<SpokenTurn> {
-  const { session, detector, signal } = scope;
+  const { session, detector } = scope;
   session.turnState.setState(detector.isFinished() ? "thinking" : "listening");
   const utterance = speech && (await transcribeTurn(scope, speech));
-  if (utterance?.text) {
-    return { utterance, reply: await replyToUtterance(scope, utterance.text) };
+  if (!utterance?.text) {
+    return { reply: await replyToSilence(scope, silenceRule) };
   }
 
-  detector.discardSpeech();
-  session.turnState.setState("listening");
-  await detector.waitForSilence(silenceRule.timeoutMs, signal);
-  return { reply: await replyAfterSilence(scope, 0, silenceRule.cause) };
+  const { text } = utterance;
+  switch (session.learner.waitsForDone ? "incomplete" : classifyUtterance(text)) {
+    case "question":
+      return { utterance, reply: await replyToCompleteSpeech(scope, text, QUESTION_TIMEOUT_MS) };
+    case "complete":
+      return { utterance, reply: await replyToCompleteSpeech(scope, text, getEndOfTurnTimeoutMs(session)) };
+    case "incomplete":
+      return { utterance, reply: await replyToIncompleteSpeech(scope, text) };
+  }
 }
 
 /**
@@ -109,7 +118,7 @@ export async function listenForTurn(
   silenceRule: SilenceRule,
   turnSignal: AbortSignal,
 ): Promise<SpokenTurn> {
-  const detector = session.microphone.startTurn();
+  const detector = session.audioInput.startTurn();
   try {
     while (true) {
       session.turnState.setState("listening");
@@ -126,6 +135,6 @@ export async function listenForTurn(
       }
     }
   } finally {
-    session.microphone.stopTurn();
+    session.audioInput.stopTurn();
   }
 }

@@ -1,4 +1,4 @@
-import { authenticateToken } from "@/server/auth/tokens";
+import { authenticateToken, hashToken } from "@/server/auth/tokens";
 import { getOwnedCall } from "@/server/calls/queries";
 import type { CallRow } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
@@ -8,7 +8,7 @@ import type { CallSocket } from "./call-socket";
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 
-export type SocketAuthentication = { call: CallRow; lastPlayedSeq: number };
+export type SocketAuthentication = { call: CallRow; tokenHash: string; lastPlayedSeq: number };
 
 /** Reads the socket's first frame. Throws `invalid_request`, `unauthorized` or `not_found`. */
 export async function authenticateSocket(
@@ -26,5 +26,6 @@ export async function authenticateSocket(
   if (!userId) {
     throw new ApiError("unauthorized", "The token is unknown or expired");
   }
-  return { call: await getOwnedCall(db, userId, callId), lastPlayedSeq: frame.lastPlayedSeq ?? 0 };
+  const call = await getOwnedCall(db, userId, callId);
+  return { call, tokenHash: hashToken(frame.token), lastPlayedSeq: frame.lastPlayedSeq ?? 0 };
 }

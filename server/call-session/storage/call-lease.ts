@@ -7,6 +7,8 @@ import { type CallRow, calls } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
 import { lockUser } from "@/server/users/queries";
 
+import type { SocketAuthentication } from "../socket/authenticate-socket";
+
 /** The call has ended, or another socket has connected to it. */
 export class LeaseLostError extends Error {}
 
@@ -46,8 +48,7 @@ function createCallLease(db: Database, call: CallRow): CallLease {
  */
 export async function acquireCallLease(
   { db, clock }: Dependencies<"db" | "clock">,
-  { userId, id: callId }: CallRow,
-  lastPlayedSeq: number,
+  { call: { userId, id: callId }, tokenHash, lastPlayedSeq }: SocketAuthentication,
 ): Promise<CallLease | undefined> {
   return db.transaction(async (transaction) => {
     await lockUser(transaction, userId);
@@ -57,7 +58,7 @@ export async function acquireCallLease(
     }
     const leasedCall = await updateCall(transaction, callId, {
       connectionEpoch: call.connectionEpoch + 1,
-      hasOpenSocket: true,
+      socketTokenHash: tokenHash,
       lastHeartbeatAt: clock.now(),
     });
     await markLinesPlayed(transaction, callId, lastPlayedSeq);

@@ -1,10 +1,11 @@
 import { describe, expect, vi } from "vitest";
 
 import { MINUTE_MS, SECOND_MS } from "@/shared/durations";
+import { dialCall } from "@/tests/support/call-client";
 import { insertActiveCall, insertFinishedCall } from "@/tests/support/test-calls";
 import type { TestUser } from "@/tests/support/test-users";
 
-import { it, queueReply } from "./fixtures";
+import { it, listStoredLines, queueReply } from "./fixtures";
 
 const HANG_UP = { reason: "user_request" };
 
@@ -81,6 +82,40 @@ describe("POST /calls/:id/end", () => {
     const { captions } = await call.endCall();
 
     expect(captions.map((caption) => caption.fr)).toEqual(["Ça va ?", "Ça va bien."]);
+  });
+
+  it("keeps the sentence that was playing", async ({ server, learner }) => {
+    queueReply(server, ["Bonjour.", "Ça va ?"]);
+    const call = await dialCall(server, learner, { isAutoPlaying: false });
+    await call.waitForEvent("hint");
+
+    await learner.api.post(`/calls/${call.callId}/end`).send({ ...HANG_UP, lastPlayedSeq: 1 });
+
+    expect(await listStoredLines(call)).toEqual(["Bonjour."]);
+  });
+
+  it("fails a call whose first audio was sent but never played", async ({ server, learner }) => {
+    const call = await dialCall(server, learner, { isAutoPlaying: false });
+    await call.waitForEvent("audio");
+
+    const response = await learner.api.post(`/calls/${call.callId}/end`).send({ ...HANG_UP, lastPlayedSeq: 0 });
+
+    expect(response.body).toMatchObject({ call: { state: "failed" }, summary: null });
+  });
+
+  it("consumes the free call despite lastPlayedSeq=0 when the call has a line", async ({ learner, call }) => {
+    await learner.api.post(`/calls/${call.callId}/end`).send({ ...HANG_UP, lastPlayedSeq: 0 });
+
+    expect(await isFreeCallUsed(learner)).toBe(true);
+  });
+
+  it("ends the duration at the last heartbeat when a hang-up arrives late", async ({ server, learner }) => {
+    const { id } = await insertActiveCall(server, learner.id, { durationSec: 100 });
+    await server.clock.advanceTime(50 * SECOND_MS);
+
+    const response = await learner.api.post(`/calls/${id}/end`).send(HANG_UP);
+
+    expect(response.body.call).toMatchObject({ state: "ended", durationSec: 100 });
   });
 
   it("does not find another user's call", async ({ subscriber, call }) => {

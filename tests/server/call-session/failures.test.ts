@@ -27,6 +27,16 @@ describe("an AI failure before the tutor's first audio", () => {
     expect((await call.getDetails()).summary).toBeNull();
     expect((await learner.api.get("/me")).body.entitlement.freeCallUsed).toBe(false);
   });
+
+  it("ends a call whose earlier opening was lost with its socket", async ({ server, learner }) => {
+    const call = await dialCall(server, learner, { isAutoPlaying: false });
+    await call.waitForEvent("hint");
+    server.aiControls.failingStage = "chat";
+
+    const resumedCall = await connectToCall(server, learner, call.callId, { lastPlayedSeq: 0 });
+
+    expect(await resumedCall.waitForEvent("end")).toEqual({ type: "end", state: "cut_short" });
+  });
 });
 
 describe("an AI failure in a turn", () => {

@@ -5,9 +5,13 @@ import type { CallClient } from "@/tests/support/call-client";
 
 import { getLastTurnInstructions, hasTurnEnded, it, listStoredLines, queueReply } from "./fixtures";
 
-async function sendTwoMinutesOfSilence(call: CallClient): Promise<void> {
+async function sendSilenceUntilPrompt(call: CallClient): Promise<void> {
   await call.sendSilence(15_100);
   await call.waitForTurnState("listening");
+}
+
+/** Sends the 105 s that remain of 2 minutes after the prompt. */
+async function sendSilenceUntilGoodbye(call: CallClient): Promise<void> {
   for (let index = 0; index < 5; index += 1) {
     await call.sendSilence(21_100);
   }
@@ -26,7 +30,8 @@ describe("a silent learner", () => {
   it("who never spoke gets one prompt, a goodbye at 2 minutes and a cut-short call", async ({ server, call }) => {
     queueReply(server, ["Tu es là ?"]);
 
-    await sendTwoMinutesOfSilence(call);
+    await sendSilenceUntilPrompt(call);
+    await sendSilenceUntilGoodbye(call);
 
     expect(await call.waitForEvent("end")).toEqual({ type: "end", state: "cut_short" });
     expect(await listStoredLines(call)).toEqual(["Ça va ?", "Tu es là ?", "Je ne t’entends pas. À bientôt\u00A0!"]);
@@ -35,9 +40,22 @@ describe("a silent learner", () => {
   it("who had a turn gets an ended call at 2 minutes", async ({ call }) => {
     await call.typeTurn("Ça va bien.");
 
-    await sendTwoMinutesOfSilence(call);
+    await sendSilenceUntilPrompt(call);
+    await sendSilenceUntilGoodbye(call);
 
     expect(await call.waitForEvent("end")).toEqual({ type: "end", state: "ended" });
+  });
+
+  it("who interrupts the goodbye keeps the call", async ({ call }) => {
+    await sendSilenceUntilPrompt(call);
+    call.setAutoPlay(false);
+    await sendSilenceUntilGoodbye(call);
+    await call.waitForTurnState("speaking");
+
+    call.sendEvent({ type: "interrupt", lastPlayedSeq: 1 });
+    await call.waitForTurnState("listening");
+
+    expect((await call.getDetails()).call.state).toBe("active");
   });
 });
 

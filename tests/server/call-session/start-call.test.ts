@@ -1,5 +1,6 @@
 import { describe, expect } from "vitest";
 
+import { issueToken } from "@/server/auth/tokens";
 import { getFirstRow } from "@/server/db/database";
 import { type CallRow, calls } from "@/server/db/schema/calls";
 import { HOUR_MS, SECOND_MS } from "@/shared/durations";
@@ -47,13 +48,20 @@ describe("POST /calls", () => {
     expect((await guest.api.post("/calls")).body.error.code).toBe("onboarding_required");
   });
 
-  it("refuses a second call while the first is live", async ({ server, learner }) => {
-    await startCall(server, learner);
+  it("refuses a call while another device's is live", async ({ server, learner }) => {
+    await startCall(server, { token: await issueToken(server, learner.id) });
 
     expect((await learner.api.post("/calls").expect(409)).body.error.code).toBe("call_in_progress");
   });
 
-  it("cuts short the user's call whose socket has closed", async ({ learner, call }) => {
+  it("cuts short the same device's call, whose socket a crash can leave open", async ({ learner, call }) => {
+    await learner.api.post("/calls").expect(201);
+
+    expect((await call.getDetails()).call.state).toBe("cut_short");
+  });
+
+  it("cuts short another device's call whose socket has closed", async ({ server, learner }) => {
+    const call = await startCall(server, { token: await issueToken(server, learner.id) });
     call.disconnect();
 
     await expect.poll(async () => (await learner.api.post("/calls")).status).toBe(201);

@@ -3,7 +3,7 @@ import type { VoiceDetector } from "./voice-detector";
 import type { CallSocket } from "../socket/call-socket";
 
 /** Routes the app's audio to the current learner turn. Audio outside a turn, or while paused, is dropped. */
-export type Microphone = {
+export type AudioInput = {
   startTurn(): TurnDetector;
   stopTurn(): void;
   /** The learner tapped Done. */
@@ -12,7 +12,7 @@ export type Microphone = {
   pushAudio(samples: Int16Array): Promise<void>;
 };
 
-export function createMicrophone(socket: CallSocket, voiceDetector: VoiceDetector): Microphone {
+export function createAudioInput(socket: CallSocket, voiceDetector: VoiceDetector): AudioInput {
   let turnDetector: TurnDetector | undefined;
   let isPaused = false;
 
