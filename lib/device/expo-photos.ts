@@ -9,11 +9,12 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 
-import type { LocalPhoto, PhotoSource, PickResult } from "@/lib/services/media-files";
+import type { LocalPhoto, PhotoFormat, PhotoSource, PickResult } from "@/lib/services/media-files";
 import { MAX_PHOTO_EDGE_PX } from "@/shared/api/media";
 
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: "images" };
-const SAVE_OPTIONS = { jpeg: { format: SaveFormat.JPEG, compress: 0.85 }, png: { format: SaveFormat.PNG } };
+const SAVE_FORMATS: Record<PhotoFormat, SaveFormat> = { jpeg: SaveFormat.JPEG, webp: SaveFormat.WEBP };
+const SAVE_QUALITY = 0.85;
 
 function convertPickerResult(result: ImagePickerResult | ImagePickerErrorResult | null): PickResult {
   const photo = result && "assets" in result ? result.assets?.[0] : undefined;
@@ -51,10 +52,10 @@ async function renderWithinLimit(uri: string): Promise<ImageRef> {
   }
 }
 
-export async function downscalePhoto(uri: string, format: keyof typeof SAVE_OPTIONS): Promise<LocalPhoto> {
+export async function downscalePhoto(uri: string, format: PhotoFormat): Promise<LocalPhoto> {
   const image = await renderWithinLimit(uri);
   try {
-    const savedImage = await image.saveAsync(SAVE_OPTIONS[format]);
+    const savedImage = await image.saveAsync({ format: SAVE_FORMATS[format], compress: SAVE_QUALITY });
     return { uri: savedImage.uri, widthPx: savedImage.width, heightPx: savedImage.height };
   } finally {
     image.release();

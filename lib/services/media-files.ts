@@ -5,6 +5,8 @@ export type PickedPhoto = { uri: string; mimeType?: string };
 
 export type PickResult = { status: "picked"; photo: PickedPhoto } | { status: "canceled" | "denied" };
 
+export type PhotoFormat = "jpeg" | "webp";
+
 export type LocalPhoto = { uri: string; widthPx: number; heightPx: number };
 
 /** Files on the phone, addressed by URI. */
@@ -19,7 +21,7 @@ export type MediaFiles = {
   /** Android can kill the app while the picker is open. This resolves with that photo, once, after the restart. */
   recoverPickedPhoto(): Promise<PickResult>;
   /** Writes an upright copy whose longer edge is at most `MAX_PHOTO_EDGE_PX`. Rejects if `uri` cannot be decoded. */
-  downscalePhoto(uri: string, format: "jpeg" | "png"): Promise<LocalPhoto>;
+  downscalePhoto(uri: string, format: PhotoFormat): Promise<LocalPhoto>;
   /** Resolves with a value that `FormData` accepts. */
   openFile(uri: string): Promise<Blob>;
   deleteFile(uri: string): void;

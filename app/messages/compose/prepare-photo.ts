@@ -1,31 +1,19 @@
-import type { LocalPhoto, MediaFiles, PickedPhoto } from "@/lib/services/media-files";
+import type { LocalPhoto, MediaFiles, PhotoFormat, PickedPhoto } from "@/lib/services/media-files";
 import { MAX_UPLOAD_BYTES } from "@/shared/api/media";
 
 import type { LocalMedia } from "../outbox/outbox-entry";
 
-const TRANSPARENT_MIME_TYPES = ["image/png", "image/webp", "image/gif"];
+const OPAQUE_MIME_TYPES = ["image/jpeg", "image/heic", "image/heif"];
 
 export type PhotoRefusal = "too_large" | "empty" | "unreadable";
 
-async function getSizeBytes(mediaFiles: MediaFiles, uri: string): Promise<number> {
-  return (await mediaFiles.openFile(uri)).size;
+/** Android's JPEG encoder turns transparent pixels black. Lossy WebP keeps them, for the server to flatten on white. */
+function selectUploadFormat({ mimeType = "" }: PickedPhoto): PhotoFormat {
+  return OPAQUE_MIME_TYPES.includes(mimeType) ? "jpeg" : "webp";
 }
 
-/** Returns undefined if no format fits in an upload. */
-async function downscaleToFit(
-  mediaFiles: MediaFiles,
-  { uri, mimeType = "" }: PickedPhoto,
-): Promise<LocalPhoto | undefined> {
-  // Android's JPEG encoder turns transparent pixels black. The server converts a PNG to JPEG on white.
-  const formats = TRANSPARENT_MIME_TYPES.includes(mimeType) ? (["png", "jpeg"] as const) : (["jpeg"] as const);
-  for (const format of formats) {
-    const photo = await mediaFiles.downscalePhoto(uri, format);
-    if ((await getSizeBytes(mediaFiles, photo.uri)) <= MAX_UPLOAD_BYTES) {
-      return photo;
-    }
-    mediaFiles.deleteFile(photo.uri);
-  }
-  return undefined;
+async function getSizeBytes(mediaFiles: MediaFiles, uri: string): Promise<number> {
+  return (await mediaFiles.openFile(uri)).size;
 }
 
 function classifyUndecodableFile(sizeBytes: number): PhotoRefusal {
@@ -40,18 +28,19 @@ export async function preparePhoto(
   mediaFiles: MediaFiles,
   pickedPhoto: PickedPhoto,
 ): Promise<LocalMedia | PhotoRefusal> {
-  let photo: LocalPhoto | undefined;
+  let photo: LocalPhoto;
   try {
-    photo = await downscaleToFit(mediaFiles, pickedPhoto);
+    photo = await mediaFiles.downscalePhoto(pickedPhoto.uri, selectUploadFormat(pickedPhoto));
   } catch {
     return classifyUndecodableFile(await getSizeBytes(mediaFiles, pickedPhoto.uri));
   } finally {
-    // The picker returns a copy in the app's cache, which still has the photo's location.
+    // The picker returns a copy in the app's cache, which still has the photo's GPS metadata.
     mediaFiles.deleteFile(pickedPhoto.uri);
   }
-  if (!photo) {
+  const { uri, widthPx, heightPx } = photo;
+  if ((await getSizeBytes(mediaFiles, uri)) > MAX_UPLOAD_BYTES) {
+    mediaFiles.deleteFile(uri);
     return "too_large";
   }
-  const { uri, widthPx, heightPx } = photo;
   return { fileId: await mediaFiles.persistFile(uri), attachment: { kind: "photo", widthPx, heightPx } };
 }
