@@ -1,49 +1,25 @@
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
-import { Modal, StyleSheet } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { Modal, StyleSheet, View } from "react-native";
+import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { scheduleOnRN } from "react-native-worklets";
 
 import { IconButton } from "@/components/icon-button";
-import { MOTION, PALETTE, SCREEN_MARGIN } from "@/constants/theme";
+import { PALETTE, SCREEN_MARGIN } from "@/constants/theme";
+import { useLayoutSize } from "@/hooks/use-layout-size";
 import { ForceDarkContext } from "@/hooks/use-theme";
 import type { MediaSource } from "@/lib/api/api-client";
-import { animateTo } from "@/lib/motion";
 
-const MAX_SCALE = 4;
-const DISMISS_DRAG_DISTANCE = 120;
+import { usePhotoZoom } from "./use-photo-zoom";
 
-/** A full-screen photo. Pinching zooms it; dragging moves it while zoomed, and closes it otherwise. */
-export function PhotoViewer({ source, onClose }: { source: MediaSource; onClose(): void }): ReactElement {
+type PhotoViewerProps = { source: MediaSource; aspectRatio: number; onClose(): void };
+
+export function PhotoViewer({ source, aspectRatio, onClose }: PhotoViewerProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
-  const transformStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
-  }));
-  const pinchGesture = Gesture.Pinch().onChange(({ scaleChange }) => {
-    scale.set(Math.min(MAX_SCALE, Math.max(1, scale.get() * scaleChange)));
-  });
-  const dragGesture = Gesture.Pan()
-    .onChange(({ changeX, changeY }) => {
-      offsetX.set(offsetX.get() + changeX);
-      offsetY.set(offsetY.get() + changeY);
-    })
-    .onFinalize(({ translationY }) => {
-      if (scale.get() > 1) {
-        return;
-      }
-      offsetX.set(animateTo(0, MOTION.enterMs));
-      offsetY.set(animateTo(0, MOTION.enterMs));
-      if (Math.abs(translationY) > DISMISS_DRAG_DISTANCE) {
-        scheduleOnRN(onClose);
-      }
-    });
-
+  const [viewport = { width: 0, height: 0 }, handleLayout] = useLayoutSize();
+  const { gesture, transformStyle } = usePhotoZoom(viewport, aspectRatio, onClose);
   return (
     <Modal
       aria-label="Photo"
@@ -54,15 +30,18 @@ export function PhotoViewer({ source, onClose }: { source: MediaSource; onClose(
     >
       <StatusBar style="light" />
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.backdrop}>
-        <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, dragGesture)}>
-          <Animated.View style={[styles.photo, transformStyle]}>
-            <Image
-              source={source}
-              accessibilityLabel="Your photo, full screen"
-              contentFit="contain"
-              style={styles.photo}
-            />
-          </Animated.View>
+        {/* The gesture target is not transformed, so its coordinates do not change with the zoom. */}
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} onLayout={handleLayout} style={styles.gestureTarget}>
+            <Animated.View style={[styles.photo, transformStyle]}>
+              <Image
+                source={source}
+                accessibilityLabel="Your photo, full screen"
+                contentFit="contain"
+                style={styles.photo}
+              />
+            </Animated.View>
+          </View>
         </GestureDetector>
         <ForceDarkContext value={true}>
           <IconButton
@@ -80,6 +59,7 @@ export function PhotoViewer({ source, onClose }: { source: MediaSource; onClose(
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, overflow: "hidden", backgroundColor: PALETTE.black },
-  photo: { flex: 1 },
+  gestureTarget: { flex: 1 },
+  photo: { flex: 1, pointerEvents: "none" },
   closeButton: { position: "absolute", right: SCREEN_MARGIN },
 });
