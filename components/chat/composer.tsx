@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppTextInput, type AppTextInputProps } from "@/components/app-text-input";
 import { IconButton, type IconButtonProps } from "@/components/icon-button";
+import { MicrophoneBanner } from "@/components/microphone-banner";
 import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
 import { useTheme, useTint } from "@/hooks/use-theme";
 
@@ -14,6 +15,7 @@ type ComposerProps = Omit<AppTextInputProps, "style"> & {
   /** The field's accessible name. */
   label: string;
   value: string;
+  onChangeText(text: string): void;
   onSend(): void;
   /** The receiver owns the clip's file, and deletes it through `MediaFiles`. */
   onSendClip(clip: VoiceClip): void;
@@ -22,11 +24,9 @@ type ComposerProps = Omit<AppTextInputProps, "style"> & {
   hasAttachment?: boolean;
   isVoiceDisabled?: boolean;
   isSendDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
-/** A pill with a text field. It offers the microphone while the field is empty, and Send otherwise. */
-export function Composer({
+function ComposerPill({
   label,
   onSend,
   onSendClip,
@@ -34,13 +34,13 @@ export function Composer({
   hasAttachment,
   isVoiceDisabled,
   isSendDisabled,
-  style,
+  onPermissionDenied,
   ...inputProps
-}: ComposerProps): ReactElement {
+}: ComposerProps & { onPermissionDenied(): void }): ReactElement {
   const { colors } = useTheme();
   const tint = useTint("brand");
-  const recorder = useVoiceRecorder(onSendClip);
-  const pillStyle = [styles.pill, { backgroundColor: colors.cardBackground, borderColor: tint.border }, style];
+  const recorder = useVoiceRecorder({ onSendClip, onPermissionDenied });
+  const pillStyle = [styles.pill, { backgroundColor: colors.cardBackground, borderColor: tint.border }];
   const hasContent = hasAttachment || inputProps.value.trim() !== "";
 
   if (recorder.state.status !== "idle") {
@@ -80,6 +80,23 @@ export function Composer({
         />
       )}
     </View>
+  );
+}
+
+/** A pill with a text field. It offers the microphone while the field is empty, and Send otherwise. */
+export function Composer({ onChangeText, ...pillProps }: ComposerProps): ReactElement {
+  const [isBannerVisible, setIsBannerVisible] = useState(false);
+
+  function changeText(text: string): void {
+    setIsBannerVisible(false);
+    onChangeText(text);
+  }
+
+  return (
+    <>
+      {isBannerVisible && <MicrophoneBanner description="You can still type." />}
+      <ComposerPill {...pillProps} onChangeText={changeText} onPermissionDenied={() => setIsBannerVisible(true)} />
+    </>
   );
 }
 

@@ -19,8 +19,10 @@ type VoiceRecorderControls = {
   discardClip(): Promise<void>;
 };
 
+type VoiceRecorderListeners = { onSendClip(clip: VoiceClip): void; onPermissionDenied(): void };
+
 /** Leaving the screen or the app stops the recording and keeps the clip. */
-export function useVoiceRecorder(onSendClip: (clip: VoiceClip) => void): VoiceRecorderControls {
+export function useVoiceRecorder({ onSendClip, onPermissionDenied }: VoiceRecorderListeners): VoiceRecorderControls {
   const services = useServices();
   const showToast = useToast();
   const { requestPermission } = useMicrophonePermission();
@@ -35,7 +37,7 @@ export function useVoiceRecorder(onSendClip: (clip: VoiceClip) => void): VoiceRe
     if (await requestPermission()) {
       await recorder.startRecording();
     } else {
-      showToast("Turn on the microphone in Settings to record. You can still type.");
+      onPermissionDenied();
     }
   }
 

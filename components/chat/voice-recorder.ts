@@ -35,6 +35,7 @@ export function createVoiceRecorder(
   const store = createStore(() => IDLE_STATE);
   let recording: Promise<ActiveRecording | undefined> | undefined;
   let stoppedClip: Promise<AudioClip | undefined> | undefined;
+  let isReleasingMicrophone = false;
   let timerInterval: ReturnType<typeof setInterval> | undefined;
 
   function handleFailure(): undefined {
@@ -55,7 +56,8 @@ export function createVoiceRecorder(
   }
 
   async function startRecording(): Promise<void> {
-    if (store.getState().status !== "idle") {
+    // Stopping ends by resetting the audio mode, which on iOS would also stop a recording that started meanwhile.
+    if (store.getState().status !== "idle" || isReleasingMicrophone) {
       return;
     }
     audioFocus.requestFocus(stopRecording);
@@ -86,7 +88,9 @@ export function createVoiceRecorder(
     const pendingClip = stoppedClip;
     stoppedClip = undefined;
     store.setState(IDLE_STATE);
+    isReleasingMicrophone = true;
     const clip = await pendingClip;
+    isReleasingMicrophone = false;
     return clip && { ...clip, waveform };
   }
 
