@@ -31,7 +31,15 @@ async function receiveReply(
     }
   }
 
-  await readReplyStream(api, messageId, { signal, onProgress: cacheProgress });
+  try {
+    await readReplyStream(api, messageId, { signal, onProgress: cacheProgress });
+  } catch (error) {
+    // The server has discarded this attempt's text. After a network error it still completes the same reply.
+    if (error instanceof ServerError) {
+      queryClient.setQueryData(queryKey, null);
+    }
+    throw error;
+  }
   return queryClient.getQueryData<ReplyText>(queryKey) ?? null;
 }
 

@@ -29,8 +29,9 @@ export function useThread(): UseInfiniteQueryResult<Message[]> {
     initialPageParam: "",
     getNextPageParam: (page) => page.nextCursor,
     select: listOldestFirst,
-    // The note for a missed call can arrive while the app is open.
-    refetchInterval: MINUTE_MS,
+    // The note for a missed call can arrive while the app is open. A refetch requests every loaded page, so the
+    // interval grows with the page count.
+    refetchInterval: (query) => MINUTE_MS * (query.state.data?.pages.length ?? 1),
     meta: PERSISTED_QUERY_META,
   });
 }

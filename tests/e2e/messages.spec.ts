@@ -20,6 +20,14 @@ async function sendAttachedPhoto(page: Page, learner: TestUser): Promise<Sharp> 
   return sharp((await learner.api.get(`/media/${message?.mediaKey}`)).body);
 }
 
+async function scrollToFirstMessage(page: Page): Promise<void> {
+  await page.getByText("Message 60").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -800);
+    await expect(page.getByText("Message 1", { exact: true })).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
 test("acceptance 9: a message typed offline shows as sending, then as sent with a reply", async ({
   page,
   context,
@@ -113,13 +121,22 @@ test("sending from the top of the history scrolls to the reply", async ({ page, 
   server.chatModel.queueOutput("message_reply", REPLY);
   await openApp(learner);
   await openMessagesTab(page);
-  await page.getByText("Message 60").hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -800);
-    await expect(page.getByText("Message 1", { exact: true })).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0], timeout: 20_000 });
+  await scrollToFirstMessage(page);
 
   await sendText(page, "Me revoilà !");
 
   await expect(page.getByRole("button", { name: REPLY.en })).toBeInViewport({ ratio: 0.99 });
+});
+
+test("a button returns from the history to the latest message", async ({ page, server, openApp }) => {
+  const learner = await createLearner(server);
+  await insertMessages(server, learner.id, LONG_THREAD);
+  await openApp(learner);
+  await openMessagesTab(page);
+  await scrollToFirstMessage(page);
+
+  await page.getByRole("button", { name: "Go to the latest message" }).click();
+
+  await expect(page.getByText("Message 60")).toBeInViewport();
+  await expect(page.getByRole("button", { name: "Go to the latest message" })).toBeHidden();
 });

@@ -6,6 +6,7 @@ import { updateEntitlement } from "@/server/entitlements/queries";
 import { enqueueMissedCallNote } from "@/server/message-replies/missed-call-job";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import { attachPhoto, openMessagesTab, sendText } from "@/tests/e2e/support/messages-screen";
+import { setMicrophonePermission } from "@/tests/e2e/support/microphone-permission";
 import { insertMessages } from "@/tests/support/test-messages";
 import { createLearner } from "@/tests/support/test-users";
 
@@ -107,6 +108,24 @@ test("offline, then a lapsed plan", async ({ page, context, server, openApp }) =
   await page.getByRole("button", { name: "Close", exact: true }).click();
   await expect(page.getByText("Sending needs a plan.")).toBeVisible();
   await captureScreen(page, "messages-plan-required");
+});
+
+test("earlier messages, without microphone access", async ({ page, server, openApp }) => {
+  const learner = await createLearner(server);
+  const answer = { text: "Oui, on a fait une tarte aux pommes." };
+  await insertMessages(server, learner.id, Array.from({ length: 15 }, () => [QUESTION, answer]).flat());
+  await setMicrophonePermission(page, "denied");
+  await openApp(learner);
+  await openMessagesTab(page);
+  await page.getByRole("button", { name: "Record your voice" }).click();
+  await expect(page.getByText("You can still type.")).toBeVisible();
+
+  await page.getByText("Sent", { exact: true }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -200);
+    await expect(page.getByRole("button", { name: "Go to the latest message" })).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await captureScreen(page, "messages-history");
 });
 
 test("loading and a failed load", async ({ page, server, openApp }) => {

@@ -13,10 +13,21 @@ export async function uploadLocalMedia(
   return api.uploadMedia(await mediaFiles.openFile(mediaFiles.getPersistedUri(fileId)));
 }
 
-export async function postMessage(api: ApiClient, { id, text, mediaKey, media }: OutboxEntry): Promise<Message> {
+/** The server deletes an upload that no message references within a day. */
+export async function postMessage(
+  api: ApiClient,
+  { id, text, mediaKey, media }: OutboxEntry,
+): Promise<Message | "upload_expired"> {
   const waveform = media?.attachment.kind === "voice" ? media.attachment.waveform : undefined;
   const body: SendMessageRequest = { id, text, mediaKey, waveform };
-  return (await api.requestJson("POST", "/messages", messageResponseSchema, { body })).message;
+  try {
+    return (await api.requestJson("POST", "/messages", messageResponseSchema, { body })).message;
+  } catch (error) {
+    if (mediaKey && hasErrorCode(error, "not_found")) {
+      return "upload_expired";
+    }
+    throw error;
+  }
 }
 
 /** Returns null if `entry` stays `sending`, to be sent when the app is online or signed in again. */

@@ -64,9 +64,11 @@ export function createOutbox(
       await updateEntry(entry.id, { mediaKey: await uploadLocalMedia(services, entry.media) });
       return;
     }
-    const message = await postMessage(api, entry);
-    if (isRunning) {
-      await onSent(message);
+    const result = await postMessage(api, entry);
+    if (result === "upload_expired") {
+      await updateEntry(entry.id, { mediaKey: null });
+    } else if (isRunning) {
+      await onSent(result);
       await deleteMessage(entry.id);
     }
   }

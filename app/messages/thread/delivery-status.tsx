@@ -24,7 +24,13 @@ export function DeliveryStatus({ status, failure, onDelete }: DeliveryStatusProp
   if (status === "failed") {
     return (
       <View style={[styles.line, styles.failure]}>
-        <AppText role="alert" variant="caption" weight="medium" color="textError" style={styles.label}>
+        <AppText
+          role="alert"
+          variant="caption"
+          weight="medium"
+          color="textError"
+          style={[styles.label, styles.failureLabel]}
+        >
           {failureText}
         </AppText>
         <TextLink label="Delete" color="textSecondary" onPress={onDelete} />
@@ -46,5 +52,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
   progress: { gap: 3, marginTop: 3 },
   failure: { gap: 10, marginLeft: 40, marginVertical: -4 },
+  failureLabel: { paddingVertical: 10 },
   label: { flexShrink: 1, fontSize: 12, textAlign: "right" },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
@@ -47,8 +47,9 @@ export function LearnerMessage({ item }: { item: LearnerItem }): ReactElement {
     runWithPlan(() => outbox.retryMessages(({ id }) => id === item.id));
   }
 
+  // The row handles its taps, so the list does not dismiss the keyboard for them.
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={hasFailed ? retryMessage : undefined}>
+    <Pressable accessible={false} tabIndex={-1} onPress={hasFailed ? retryMessage : Keyboard.dismiss}>
       <View style={styles.line}>
         {hasFailed && (
           <IconButton icon="refresh" label="Retry sending" variant="tinted" tone="error" onPress={retryMessage} />

@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Bubble, MAX_BUBBLE_WIDTH } from "@/components/chat/bubble";
 import { TypingIndicator } from "@/components/chat/typing-indicator";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useLearner } from "@/hooks/use-learner";
 
@@ -13,9 +15,12 @@ import { TutorText } from "./tutor-text";
 /** Typing dots, then the reply as it streams in. */
 export function PendingReply(): ReactElement {
   const { tutor } = useLearner();
+  const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const { data: text, failureCount } = usePendingReply();
   const isRetrying = failureCount > 0 && !text;
+  // `fr` is complete once `en` has started.
+  useAnnouncement(isFocused && text?.en ? text.fr : undefined);
   return (
     <View style={styles.reply}>
       {text ? (

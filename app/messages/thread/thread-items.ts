@@ -1,7 +1,11 @@
 import type { Attachment, Message } from "@/shared/api/messages";
+import { HOUR_MS } from "@/shared/durations";
 
 import { calculateDayNumbers } from "./calendar-days";
 import type { OutboxEntry } from "../outbox/outbox-entry";
+
+/** Within a day, messages this far apart also get a separator, which shows the time. */
+const SEPARATOR_INTERVAL_MS = HOUR_MS;
 
 /** A file on the server, or on this phone until its message is sent. */
 export type MessageMedia = { attachment: Attachment } & ({ mediaKey: string } | { fileId: string });
@@ -40,13 +44,20 @@ function convertEntry({ id, text, media, failure, createdAt }: OutboxEntry): Lea
   return { type: "learner", id, text, fix: null, media, createdAt, failure, status: failure ? "failed" : "sending" };
 }
 
+/** A failed message is listed after newer ones, so each item is compared with the latest of those before it. */
 function insertDaySeparators(items: ThreadItem[]): ThreadItem[] {
   const dayNumbers = calculateDayNumbers(items.map((item) => item.createdAt));
-  return items.flatMap((item, index) =>
-    dayNumbers[index] === dayNumbers[index - 1]
-      ? [item]
-      : [{ type: "day_separator", id: `day-${item.id}`, createdAt: item.createdAt }, item],
-  );
+  const rows: ThreadItem[] = [];
+  let latest = { timeMs: 0, dayNumber: 0 };
+  for (const [index, item] of items.entries()) {
+    const current = { timeMs: Date.parse(item.createdAt), dayNumber: dayNumbers[index] ?? 0 };
+    if (current.dayNumber > latest.dayNumber || current.timeMs - latest.timeMs >= SEPARATOR_INTERVAL_MS) {
+      rows.push({ type: "day_separator", id: `day-${item.id}`, createdAt: item.createdAt });
+    }
+    rows.push(item);
+    latest = current.timeMs > latest.timeMs ? current : latest;
+  }
+  return rows;
 }
 
 /** Returns the rows of the thread: the sent messages, the reply in progress, then the unsent messages. */

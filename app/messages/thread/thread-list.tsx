@@ -10,6 +10,7 @@ import { DaySeparator } from "./day-separator";
 import { LearnerMessage } from "./learner-message";
 import { OlderMessagesStatus } from "./older-messages-status";
 import { PendingReply } from "./pending-reply";
+import { ScrollToEndButton } from "./scroll-to-end-button";
 import type { ThreadItem } from "./thread-items";
 import { TutorMessage } from "./tutor-message";
 import { useAutoScroll } from "./use-auto-scroll";
@@ -18,7 +19,7 @@ import { useReplySpeech } from "./use-reply-speech";
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
-  const autoScrollProps = useAutoScroll();
+  const { listProps, isFarFromEnd, resumeAutoScroll } = useAutoScroll();
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = useThread();
   const speech = useReplySpeech(items.findLast((item) => item.type === "tutor")?.id);
   const [reportedId, setReportedId] = useState<string>();
@@ -39,7 +40,7 @@ export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
   return (
     <>
       <FlashList
-        {...autoScrollProps}
+        {...listProps}
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.type}
@@ -52,6 +53,7 @@ export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {isFarFromEnd && <ScrollToEndButton onPress={resumeAutoScroll} />}
       {reportedId && <ReportSheet target={{ messageId: reportedId }} onClose={() => setReportedId(undefined)} />}
     </>
   );
