@@ -24,6 +24,8 @@ import { createUsersFeature } from "./users/feature";
 
 export function createFeatures(dependencies: Dependencies): Feature[] {
   return [
+    // First, so that the minute tick starts with the due rings and GET /calls/ringing precedes GET /calls/:id.
+    createRingingFeature(dependencies),
     createHealthFeature(dependencies),
     createPagesFeature(dependencies),
     createUsersFeature(dependencies),
@@ -34,8 +36,6 @@ export function createFeatures(dependencies: Dependencies): Feature[] {
     createMediaFeature(dependencies),
     createSpeechFeature(dependencies),
     createScheduleFeature(dependencies),
-    // GET /calls/ringing must be registered before GET /calls/:id.
-    createRingingFeature(dependencies),
     createCallSessionFeature(dependencies),
     createCallsFeature(dependencies),
     createPracticeFeature(dependencies),

@@ -26,7 +26,7 @@ function getMinuteOfWeek({ weekday, localTime }: SlotTime): number {
 }
 
 /** Spacing is measured around the week, so Saturday night is next to Sunday morning. */
-export function areSlotsTooClose(first: SlotTime, second: SlotTime): boolean {
+function areSlotsTooClose(first: SlotTime, second: SlotTime): boolean {
   const distanceMinutes = Math.abs(getMinuteOfWeek(first) - getMinuteOfWeek(second));
   return Math.min(distanceMinutes, MINUTES_PER_WEEK - distanceMinutes) < MIN_SLOT_SPACING_MINUTES;
 }

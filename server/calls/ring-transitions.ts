@@ -14,6 +14,8 @@ export const MISSED_CALLS_JOB: JobDefinition<{ callIds: string[] }> = {
   name: "notify_missed_calls",
   payloadSchema: z.object({ callIds: z.array(idSchema) }),
   maxAttempts: 3,
+  // The phone shows "is calling" until this job has run, so it precedes the AI jobs that earlier misses enqueued.
+  priority: -1,
 };
 
 function matchCall({ userId, callId }: RingReference): SQL | undefined {

@@ -33,7 +33,10 @@ export function startMinuteTick(
   async function enqueueTasks(): Promise<void> {
     cancelTimer = scheduleTick();
     try {
-      await Promise.all(tasks.map((task) => enqueueJob(db, defineTickJob(task), {})));
+      // Concurrent statements would each open a connection, and delay the first task.
+      for (const task of tasks) {
+        await enqueueJob(db, defineTickJob(task), {});
+      }
     } catch (error) {
       logger.error({ error }, "minute tick could not be enqueued");
     }

@@ -4,8 +4,8 @@ import { pushTickets, pushTokens } from "@/server/db/schema/push";
 import type { Dependencies } from "@/server/dependencies";
 import { MINUTE_MS } from "@/shared/durations";
 
-import { MAX_MESSAGES_PER_REQUEST, MAX_RECEIPTS_PER_REQUEST, type PushMessage } from "./push-sender";
-import { waitForPushCapacity } from "./push-throttle";
+import { MAX_RECEIPTS_PER_REQUEST, type PushMessage, type PushTicket } from "./push-sender";
+import { throttlePushBatches } from "./push-throttle";
 import { insertPushTickets } from "./queries";
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
@@ -24,31 +24,40 @@ async function handleFailedPushes({ db, logger }: PushDependencies, failedPushes
   }
 }
 
-async function deliverBatch(dependencies: PushDependencies, messages: PushMessage[], retryUntil: Date): Promise<void> {
-  const { db, clock, pushSender } = dependencies;
-  await waitForPushCapacity(db, messages.length);
-  const tickets = await pushSender.sendMessages(messages, retryUntil);
+async function saveTickets(dependencies: PushDependencies, tickets: PushTicket[]): Promise<void> {
+  const sentAt = dependencies.clock.now();
   const acceptedTickets = tickets
     .filter((ticket) => ticket.status === "ok")
-    .map(({ id, pushToken }) => ({ id, pushToken, sentAt: clock.now() }));
+    .map(({ id, pushToken }) => ({ id, pushToken, sentAt }));
   const failedTickets = tickets.filter((ticket) => ticket.status === "error");
-  await insertPushTickets(db, acceptedTickets);
+  await insertPushTickets(dependencies.db, acceptedTickets);
   await handleFailedPushes(dependencies, failedTickets);
 }
 
-/** Sends `messages` within the push service's limits. A batch that still fails at `retryUntil` is logged and dropped. */
+/** Sends one batch of `throttlePushBatches`. A batch that still fails at `retryUntil` is logged and dropped. */
+export async function sendPushBatch(
+  dependencies: PushDependencies,
+  messages: PushMessage[],
+  retryUntil: Date,
+): Promise<void> {
+  if (messages.length === 0) {
+    return;
+  }
+  try {
+    await saveTickets(dependencies, await dependencies.pushSender.sendMessages(messages, retryUntil));
+  } catch (error) {
+    dependencies.logger.error({ error, messageCount: messages.length }, "push delivery failed");
+  }
+}
+
+/** Sends any number of `messages` within the push service's limits. */
 export async function deliverPushes(
   dependencies: PushDependencies,
   messages: PushMessage[],
   retryUntil: Date,
 ): Promise<void> {
-  for (let offset = 0; offset < messages.length; offset += MAX_MESSAGES_PER_REQUEST) {
-    const batch = messages.slice(offset, offset + MAX_MESSAGES_PER_REQUEST);
-    try {
-      await deliverBatch(dependencies, batch, retryUntil);
-    } catch (error) {
-      dependencies.logger.error({ error, messageCount: batch.length }, "push delivery failed");
-    }
+  for await (const batch of throttlePushBatches(dependencies.db, messages)) {
+    await sendPushBatch(dependencies, batch, retryUntil);
   }
 }
 

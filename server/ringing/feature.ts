@@ -2,6 +2,7 @@ import { MISSED_CALLS_JOB } from "@/server/calls/ring-transitions";
 import type { Feature } from "@/server/feature";
 import { createJobHandler } from "@/server/jobs/job";
 import { checkPushReceipts } from "@/server/push/push-delivery";
+import { listDueZonedOccurrences } from "@/server/schedule/queue-due-slots";
 
 import { notifyMissedCalls } from "./missed-calls";
 import { ringDueSlots } from "./ring-queue";
@@ -18,7 +19,11 @@ export function createRingingFeature(dependencies: RingingDependencies): Feature
       { name: "check_push_receipts", runTask: () => checkPushReceipts(dependencies) },
     ],
     jobHandlers: [createJobHandler(MISSED_CALLS_JOB, ({ callIds }) => notifyMissedCalls(dependencies, callIds))],
-    start: () => monitorRingTimeouts(dependencies, timers),
+    async start() {
+      // Loads the rules of the users' time zones, which would otherwise delay the first tick.
+      await listDueZonedOccurrences(dependencies.db, dependencies.clock.now());
+      await monitorRingTimeouts(dependencies, timers);
+    },
     stop: () => timers.stop(),
   };
 }

@@ -1,20 +1,27 @@
 import { and, eq, inArray, ne } from "drizzle-orm";
 
+import type { Database } from "@/server/db/database";
 import { calls } from "@/server/db/schema/calls";
+import { pushTokens } from "@/server/db/schema/push";
 import { rings } from "@/server/db/schema/schedule";
 import { enqueueMissedCallNote } from "@/server/message-replies/missed-call-job";
 import { deliverPushes, type PushDependencies } from "@/server/push/push-delivery";
 import { SECOND_MS } from "@/shared/durations";
 
-import { createMissedCallMessage } from "./alert-messages";
-import { listAlertRecipients } from "./queries";
+import { type AlertRecipient, createMissedCallMessage } from "./alert-messages";
 
 /** Short, because a retry occupies a job worker. */
 const PUSH_RETRY_DURATION_MS = 5 * SECOND_MS;
 
-/** Turns each ring's alert into "Missed call". The tutor also leaves a note, unless the ring was a test. */
-export async function notifyMissedCalls(dependencies: PushDependencies, callIds: string[]): Promise<void> {
-  const { db, clock } = dependencies;
+function listAlertRecipients(db: Database, callIds: string[]): Promise<AlertRecipient[]> {
+  return db
+    .select({ callId: calls.id, tutorPersonaId: calls.tutorPersonaId, pushToken: pushTokens.pushToken })
+    .from(calls)
+    .innerJoin(pushTokens, eq(pushTokens.userId, calls.userId))
+    .where(inArray(calls.id, callIds));
+}
+
+async function enqueueTutorNotes(db: Database, callIds: string[]): Promise<void> {
   const scheduledCalls = await db
     .select({ userId: calls.userId, callId: calls.id })
     .from(calls)
@@ -23,8 +30,13 @@ export async function notifyMissedCalls(dependencies: PushDependencies, callIds:
   for (const call of scheduledCalls) {
     await enqueueMissedCallNote(db, call);
   }
+}
 
-  const recipients = await listAlertRecipients(db, callIds, "missed");
+/** Turns each ring's alert into "Missed call". The tutor also leaves a note, unless the ring was a test. */
+export async function notifyMissedCalls(dependencies: PushDependencies, callIds: string[]): Promise<void> {
+  const { db, clock } = dependencies;
+  await enqueueTutorNotes(db, callIds);
+  const recipients = await listAlertRecipients(db, callIds);
   const retryUntil = new Date(clock.now().getTime() + PUSH_RETRY_DURATION_MS);
   await deliverPushes(dependencies, recipients.map(createMissedCallMessage), retryUntil);
 }

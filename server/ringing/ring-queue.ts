@@ -6,7 +6,7 @@ import { type QueuedRingRow, queuedRings } from "@/server/db/schema/schedule";
 import { users } from "@/server/db/schema/users";
 import type { PushDependencies } from "@/server/push/push-delivery";
 import { MAX_MESSAGES_PER_REQUEST } from "@/server/push/push-sender";
-import { queueDueSlots } from "@/server/schedule/queue-due-slots";
+import { listDueZonedOccurrences, queueDueSlots, type ZonedOccurrence } from "@/server/schedule/queue-due-slots";
 import { MAX_RING_DELAY_MS } from "@/shared/ring-rules";
 
 import { type RingBatch, sendRingAlerts } from "./ring-alerts";
@@ -52,8 +52,17 @@ export async function startQueuedRings(dependencies: PushDependencies, userId?: 
   }
 }
 
+/** Alternates between queueing and starting rings, until no slot that matches `occurrences` remains. */
+async function ringMatchingSlots(dependencies: PushDependencies, occurrences: ZonedOccurrence[]): Promise<void> {
+  let queuedRingCount: number;
+  do {
+    queuedRingCount = await queueDueSlots(dependencies.db, occurrences);
+    await startQueuedRings(dependencies);
+  } while (queuedRingCount > 0);
+}
+
 /** The minute tick. Any number of processes can run it at once, and the next tick finishes an interrupted one. */
 export async function ringDueSlots(dependencies: PushDependencies): Promise<void> {
-  await queueDueSlots(dependencies.db, dependencies.clock.now());
-  await Promise.all(Array.from({ length: CONCURRENT_BATCH_COUNT }, () => startQueuedRings(dependencies)));
+  const occurrences = await listDueZonedOccurrences(dependencies.db, dependencies.clock.now());
+  await Promise.all(Array.from({ length: CONCURRENT_BATCH_COUNT }, () => ringMatchingSlots(dependencies, occurrences)));
 }

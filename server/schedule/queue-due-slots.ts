@@ -5,36 +5,45 @@ import type { Database } from "@/server/db/database";
 import { runExclusiveTransaction } from "@/server/db/exclusive-transaction";
 import { users } from "@/server/db/schema/users";
 
-import { listDueOccurrences, type Occurrence } from "./occurrences";
+import { getEquivalentTimezone, listDueOccurrences, type Occurrence } from "./occurrences";
 
-type ZonedOccurrence = Occurrence & { timezone: string };
+/** Limits the time for which the first ring of a minute waits for the statement. */
+const MAX_SLOTS_PER_STATEMENT = 1_000;
 
-async function listOccurrencesInAllZones(db: Database, now: Date): Promise<ZonedOccurrence[]> {
-  const occurrences: ZonedOccurrence[] = [];
+/** An occurrence, with the time zones in which it is due. */
+export type ZonedOccurrence = Occurrence & { timezones: string[] };
+
+/** Returns the users' time zones, keyed by `getEquivalentTimezone`. */
+async function groupUserTimezones(db: Database, now: Date): Promise<Map<string, string[]>> {
+  const groups = new Map<string, string[]>();
   for (const { timezone } of await db.selectDistinct({ timezone: users.timezone }).from(users)) {
-    occurrences.push(...listDueOccurrences(timezone, now).map((occurrence) => ({ ...occurrence, timezone })));
-    // All 400 zones take about 200 ms, which would stall the audio of live calls.
+    const equivalentTimezone = getEquivalentTimezone(timezone, now);
+    groups.set(equivalentTimezone, [...(groups.get(equivalentTimezone) ?? []), timezone]);
+    // Loading the rules of all 400 zones takes about 200 ms, which would stall the audio of live calls.
     await setImmediate();
   }
-  return occurrences;
+  return groups;
 }
 
-/** Zones that share a local time are grouped, so that each slot is joined once instead of once for each zone. */
+export async function listDueZonedOccurrences(db: Database, now: Date): Promise<ZonedOccurrence[]> {
+  const groups = await groupUserTimezones(db, now);
+  return [...groups].flatMap(([equivalentTimezone, timezones]) =>
+    listDueOccurrences(equivalentTimezone, now).map((occurrence) => ({ ...occurrence, timezones })),
+  );
+}
+
 function createQueueStatement(occurrences: ZonedOccurrence[]): SQL {
   return sql`
-    WITH occurrences AS (
-      SELECT weekday, "localTime", "localDate", "dueAt", array_agg(timezone) AS timezones
-      FROM jsonb_to_recordset(${JSON.stringify(occurrences)})
-        AS (timezone text, weekday integer, "localTime" text, "localDate" date, "dueAt" timestamptz)
-      GROUP BY weekday, "localTime", "localDate", "dueAt"
-    ), due_slots AS (
+    WITH due_slots AS (
       SELECT slots.id, occurrences."localDate", occurrences."dueAt"
-      FROM occurrences
+      FROM jsonb_to_recordset(${JSON.stringify(occurrences)})
+        AS occurrences (timezones text[], weekday integer, "localTime" text, "localDate" date, "dueAt" timestamptz)
       JOIN schedule_slots AS slots ON slots.weekday = occurrences.weekday AND slots.local_time = occurrences."localTime"
       JOIN users ON users.id = slots.user_id AND users.timezone = ANY (occurrences.timezones)
       WHERE slots.enabled
         AND slots.updated_at < occurrences."dueAt"
         AND slots.last_queued_date IS DISTINCT FROM occurrences."localDate"
+      LIMIT ${MAX_SLOTS_PER_STATEMENT}
       FOR KEY SHARE OF users
     ), queued_slots AS (
       UPDATE schedule_slots AS slots SET last_queued_date = due_slots."localDate"
@@ -47,10 +56,12 @@ function createQueueStatement(occurrences: ZonedOccurrence[]): SQL {
 }
 
 /**
- * Queues a ring for every slot that is due in its user's current time zone. One statement records the
- * occurrence on the slot and queues the ring, so each occurrence is queued exactly once.
+ * Queues a ring for up to `MAX_SLOTS_PER_STATEMENT` slots that match `occurrences`, and returns the ring count.
+ * One statement records the occurrence on the slot and queues the ring, so each occurrence is queued exactly once.
  */
-export async function queueDueSlots(db: Database, now: Date): Promise<void> {
-  const statement = createQueueStatement(await listOccurrencesInAllZones(db, now));
-  await runExclusiveTransaction(db, "schedule_slots", (transaction) => transaction.execute(statement));
+export function queueDueSlots(db: Database, occurrences: ZonedOccurrence[]): Promise<number> {
+  return runExclusiveTransaction(db, "schedule_slots", async (transaction) => {
+    const { rowCount } = await transaction.execute(createQueueStatement(occurrences));
+    return rowCount ?? 0;
+  });
 }

@@ -1,9 +1,11 @@
-import { describe, expect } from "vitest";
+import { describe, expect, vi } from "vitest";
 
 import { calls } from "@/server/db/schema/calls";
 import { updateEntitlement } from "@/server/entitlements/queries";
+import type { PushTicket } from "@/server/push/push-sender";
+import { ringUser } from "@/server/ringing/ring-user";
 import { startRings } from "@/server/ringing/start-rings";
-import { queueDueSlots } from "@/server/schedule/queue-due-slots";
+import { listDueZonedOccurrences, queueDueSlots } from "@/server/schedule/queue-due-slots";
 import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import {
@@ -15,6 +17,7 @@ import {
   saveSlots,
 } from "@/tests/support/test-rings";
 import { createLearner, type TestUser } from "@/tests/support/test-users";
+import { waitUntil } from "@/tests/support/wait-until";
 
 /** One minute after the tests' start time. */
 const NEXT_MINUTE_SLOT = { weekday: 3, localTime: "10:01", enabled: true };
@@ -155,8 +158,18 @@ describe("local time", () => {
     expect(listRungTokens(server)).toHaveLength(1);
   });
 
+  it("rings a repeated 02:30 only the first time", async ({ startServer }) => {
+    const server = await startServer({ frozenAt: new Date("2027-10-30T12:00:00Z") });
+    await scheduleCall(await createLearner(server), { weekday: 0, localTime: "02:30" });
+
+    await advanceToTime(server, "2027-10-31T02:30:00+02:00");
+    await advanceToTime(server, "2027-10-31T02:30:00+01:00");
+
+    expect(await server.db.select().from(calls)).toMatchObject([{ startedAt: new Date("2027-10-31T02:30:00+02:00") }]);
+  });
+
   it("rings a 21:00 slot from the summer at 21:00 in the winter", async ({ startServer }) => {
-    const server = await startServer({ frozenAt: new Date("2027-07-01T12:00:00Z") });
+    const server = await startServer({ frozenAt: new Date("2027-09-15T12:00:00Z") });
     await scheduleCall(await createLearner(server), { weekday: 3, localTime: "21:00" });
 
     await advanceToTime(server, "2027-12-01T21:00:00+01:00");
@@ -198,7 +211,7 @@ describe("several processes", () => {
 
   it("start a ring that a killed process had only queued", async ({ server, learner }) => {
     await scheduleCall(learner);
-    await queueDueSlots(server.db, new Date("2027-01-13T09:01:00Z"));
+    await queueDueSlots(server.db, await listDueZonedOccurrences(server.db, new Date("2027-01-13T09:01:00Z")));
 
     await advanceToTime(server, "2027-01-13T09:02:00Z");
 
@@ -214,5 +227,16 @@ describe("several processes", () => {
     await expect
       .poll(() => server.pushSender.messages, { timeout: 20_000 })
       .toMatchObject([{ data: { callId: callIds[0], expiresAt: "2027-01-13T09:01:30.000Z" } }]);
+  });
+
+  it("do not repeat a ring whose process was killed during the push request", async ({ server, learner }) => {
+    await registerDevice(learner);
+    const sendMessages = vi.fn(() => new Promise<PushTicket[]>(() => {}));
+    void ringUser({ ...server, pushSender: { ...server.pushSender, sendMessages } }, learner.id);
+    await waitUntil(() => sendMessages.mock.calls.length > 0, "the push request has started");
+
+    await server.clock.advanceTime(45_000);
+
+    expect(await server.db.select().from(calls)).toMatchObject([{ state: "missed" }]);
   });
 });

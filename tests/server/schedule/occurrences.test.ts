@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { listDueOccurrences, listNearbyOccurrences } from "@/server/schedule/occurrences";
+import { getEquivalentTimezone, listDueOccurrences, listNearbyOccurrences } from "@/server/schedule/occurrences";
+import { timezoneSchema } from "@/shared/api/fields";
 import { MINUTE_MS } from "@/shared/durations";
 import { serializeLocalTime } from "@/shared/schedule-rules";
 
@@ -31,7 +32,9 @@ describe("listDueOccurrences", () => {
     ["europe/paris", "10:00"],
     ["SystemV/EST5", "04:00"],
     ["Etc/GMT+5", "04:00"],
-  ])("accepts %s, which the API accepts as a time zone", (timezone, localTime) => {
+  ])("accepts %s, which the API accepts as a time zone", (input, localTime) => {
+    const timezone = timezoneSchema.parse(input);
+
     expect(listDueOccurrences(timezone, new Date("2027-01-13T09:00:00Z")).at(-1)).toMatchObject({ localTime });
   });
 
@@ -53,6 +56,25 @@ describe("listDueOccurrences", () => {
         for (const occurrence of listNearbyOccurrences({ weekday: 0, localTime }, timezone, now)) {
           expect(listDueOccurrences(timezone, occurrence.dueAt)).toContainEqual(occurrence);
         }
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe("getEquivalentTimezone", () => {
+  it.each([
+    { timezone: "Europe/Paris", transitionAt: "2027-03-28T01:00:00Z" },
+    { timezone: "Europe/Paris", transitionAt: "2027-10-31T01:00:00Z" },
+    { timezone: "Australia/Lord_Howe", transitionAt: "2027-10-02T15:30:00Z" },
+  ])("keeps the due occurrences of $timezone around $transitionAt", ({ timezone, transitionAt }) => {
+    fc.assert(
+      fc.property(fc.integer({ min: -3, max: 25 * 60 }), (elapsedMinutes) => {
+        const now = new Date(Date.parse(transitionAt) + elapsedMinutes * MINUTE_MS);
+
+        expect(listDueOccurrences(getEquivalentTimezone(timezone, now), now)).toEqual(
+          listDueOccurrences(timezone, now),
+        );
       }),
       { seed: 1 },
     );
