@@ -5,19 +5,25 @@ import { MINUTE_MS } from "@/shared/durations";
 import { RING_TIMEOUT_MS } from "@/shared/ring-rules";
 import { connectToCall, startCall } from "@/tests/support/call-client";
 import { buildCallReplyOutput } from "@/tests/support/call-reply-output";
+import type { ProductionServer } from "@/tests/support/production-server";
 import { insertFinishedCall } from "@/tests/support/test-calls";
 import { deferOutput } from "@/tests/support/test-learning";
 import { openReplyStream, postMessage } from "@/tests/support/test-messages";
 import { registerDevice, saveSlots } from "@/tests/support/test-rings";
-import { createLearner } from "@/tests/support/test-users";
+import { createLearner, type TestUser } from "@/tests/support/test-users";
 import { waitUntil } from "@/tests/support/wait-until";
 
 import { lockTable } from "./database-faults";
-import { it, killProcess, waitForLog } from "./fixtures";
+import { it, killProcess } from "./fixtures";
 import { getCallDetails, getGoalPoints, listSenders, routeUser, waitForHighlights } from "./user-requests";
 
-/** One minute after the tests' start time. */
-const NEXT_MINUTE_SLOT = { weekday: 3, localTime: "10:01" };
+/** Creates a learner with a device, and a slot one minute after the tests' start time. */
+async function createScheduledLearner(server: ProductionServer): Promise<TestUser> {
+  const learner = await createLearner(server);
+  await registerDevice(learner);
+  await saveSlots(learner, [{ weekday: 3, localTime: "10:01" }]);
+  return learner;
+}
 
 describe("a process that is killed during a call", () => {
   it("leaves another process to answer the last turn, with each caption stored once", async ({ cluster }) => {
@@ -111,9 +117,7 @@ describe("a process that is killed during the minute tick", () => {
   it("before it has committed the ring leaves the next tick to ring once", async ({ cluster }) => {
     const { sendRequests } = cluster.pushServer;
     const server = await cluster.startProcess();
-    const learner = await createLearner(server);
-    await registerDevice(learner);
-    await saveSlots(learner, [NEXT_MINUTE_SLOT]);
+    const learner = await createScheduledLearner(server);
     const ringsLock = await lockTable(cluster.database, "rings");
     await cluster.advanceTime(MINUTE_MS);
     await ringsLock.waitForBlockedWrite();
@@ -129,24 +133,20 @@ describe("a process that is killed during the minute tick", () => {
   });
 
   it("before it has pushed the ring leaves another process to push the same call", async ({ cluster }) => {
-    const { pushServer } = cluster;
     const server = await cluster.startProcess();
-    const learner = await createLearner(server);
-    await registerDevice(learner);
-    await saveSlots(learner, [NEXT_MINUTE_SLOT]);
-    pushServer.failures = Array(100).fill(503);
+    const learner = await createScheduledLearner(server);
+    const throttleLock = await lockTable(cluster.database, "push_throttles");
     await cluster.advanceTime(MINUTE_MS);
-    await waitForLog(server, "push request failed");
+    await throttleLock.waitForBlockedWrite();
     const { call } = (await learner.api.get("/calls/ringing")).body;
     await cluster.startProcess();
 
     await killProcess(server);
-    pushServer.failures = [];
-    pushServer.sendRequests = [];
+    await throttleLock.release();
     await cluster.advanceTime(RING_TIMEOUT_MS);
 
     await expect
-      .poll(() => pushServer.sendRequests)
+      .poll(() => cluster.pushServer.sendRequests)
       .toMatchObject([{ messages: [{ title: "Camille is calling", data: { callId: call.id } }] }]);
   });
 });

@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { memoryItems } from "@/server/db/schema/memory";
 import { insertFinishedCall } from "@/tests/support/test-calls";
-import { insertMessages, postMessage } from "@/tests/support/test-messages";
 import { uploadVoiceNote } from "@/tests/support/test-media";
+import { insertMessages, postMessage } from "@/tests/support/test-messages";
 import { PUSH_TOKEN, startRing } from "@/tests/support/test-rings";
 import type { TestServer } from "@/tests/support/test-server";
 import type { TestUser } from "@/tests/support/test-users";
