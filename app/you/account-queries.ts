@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/hooks/use-services";
+import { readBody } from "@/lib/api/read-body";
 import { hasErrorCode, NetworkError } from "@/lib/api/request-errors";
 import type { AppRuntime } from "@/lib/app-runtime";
 import { PERSISTED_QUERY_META } from "@/lib/query-client";
@@ -28,7 +29,7 @@ export function useExportData(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       const response = await api.sendRequest("GET", "/me/export", { timeoutMs: EXPORT_TIMEOUT_MS });
-      await mediaFiles.shareJsonFile(EXPORT_FILE_NAME, await response.text());
+      await mediaFiles.shareJsonFile(EXPORT_FILE_NAME, await readBody(response.text(), EXPORT_TIMEOUT_MS));
     },
   });
 }

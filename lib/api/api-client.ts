@@ -3,6 +3,7 @@ import type { z } from "zod";
 import { errorResponseSchema } from "@/shared/api/errors";
 import { uploadResponseSchema } from "@/shared/api/media";
 
+import { readBody } from "./read-body";
 import { NetworkError, ServerError } from "./request-errors";
 
 const RESPONSE_TIMEOUT_MS = 10_000;
@@ -44,7 +45,7 @@ type ApiClientOptions = {
 async function readResponseError(response: Response): Promise<ServerError | NetworkError> {
   const { status } = response;
   // A proxy in front of the server answers with its own error pages.
-  const body = errorResponseSchema.safeParse(await response.json().catch(() => null));
+  const body = errorResponseSchema.safeParse(await readBody(response.json()).catch(() => null));
   if (body.success) {
     return new ServerError(status, body.data.error);
   }
@@ -105,10 +106,7 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized, onUnreachabl
 
   const requestJson: ApiClient["requestJson"] = async (method, path, schema, options) => {
     const response = await sendRequest(method, path, options);
-    const json: unknown = await response.json().catch((cause: unknown) => {
-      throw new NetworkError(`Incomplete response for method=${method} path=${path}`, { cause });
-    });
-    return schema.parse(json);
+    return schema.parse(await readBody(response.json()));
   };
 
   return {

@@ -4,6 +4,7 @@ import type { SpeechRequest } from "@/shared/api/speech";
 import { MINUTE_MS } from "@/shared/durations";
 
 import { AI_RESPONSE_TIMEOUT_MS, type ApiClient } from "./api-client";
+import { readBody } from "./read-body";
 
 const SPEECH_CACHE_MS = 5 * MINUTE_MS;
 
@@ -16,7 +17,7 @@ export function fetchSpeech(
     queryKey: ["speech", request],
     queryFn: async () => {
       const response = await api.sendRequest("POST", "/speech", { body: request, timeoutMs: AI_RESPONSE_TIMEOUT_MS });
-      return new Uint8Array(await response.arrayBuffer());
+      return new Uint8Array(await readBody(response.arrayBuffer()));
     },
     networkMode: "always",
     retry: false,

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { type ApiClient, createApiClient } from "@/lib/api/api-client";
 import { describeError } from "@/lib/api/describe-error";
 import { NetworkError, ServerError } from "@/lib/api/request-errors";
@@ -31,6 +33,17 @@ describe("createApiClient", () => {
 
     expect(await result).toBeInstanceOf(NetworkError);
     expect(onUnreachable).toHaveBeenCalledTimes(1);
+  });
+
+  it("fails a request whose body stalls after the headers", async () => {
+    installFakeApi({ "GET /me": () => new Response(new ReadableStream()) });
+    const result = createClient()
+      .requestJson("GET", "/me", z.object({}))
+      .catch((error: unknown) => error);
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await result).toEqual(new NetworkError("The body exceeded timeoutMs=30000"));
   });
 
   it("gives a large upload more than 10 s", async () => {

@@ -45,6 +45,15 @@ describe("a media player", () => {
     expect(mockPlayer.play).toHaveBeenCalledTimes(1);
   });
 
+  it("obeys the silent switch on request, until it is released", () => {
+    const player = createExpoMediaAudio().createPlayer(SOURCE, { playsInSilentMode: false });
+
+    player.play();
+    player.release();
+
+    expect(jest.mocked(setAudioModeAsync).mock.calls.map(([mode]) => mode.playsInSilentMode)).toEqual([false, true]);
+  });
+
   it("does not start if it is released while the audio mode is being set", async () => {
     const player = createExpoMediaAudio().createPlayer(SOURCE);
 

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { render, screen } from "@testing-library/react-native";
+import { getCalendars } from "expo-localization";
 import { AccessibilityInfo } from "react-native";
 
 import { App } from "@/app/app";
@@ -171,5 +172,22 @@ describe("the Offline banner", () => {
     await advanceTime(10_000);
 
     expect(screen.queryByText("Offline")).toBeNull();
+  });
+});
+
+describe("a render error", () => {
+  it("shows a screen from which the app restarts", async () => {
+    const calendars = getCalendars();
+    jest.spyOn(console, "error").mockImplementationOnce(() => {});
+    jest.mocked(getCalendars).mockImplementation(() => {
+      throw new Error("Test failure while Home formats the date");
+    });
+    await launchApp({ account: buildAccount({ goal: { points: 10 } }) });
+    await screen.findByText("Something went wrong");
+    jest.mocked(getCalendars).mockReturnValue(calendars);
+
+    await pressButton("Restart");
+
+    expect(await screen.findByText(HOME_TEXT)).toBeOnTheScreen();
   });
 });
