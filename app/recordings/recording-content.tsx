@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ReportSheet } from "@/app/reports/report-sheet";
 import { Banner } from "@/components/banner";
+import { Divider } from "@/components/divider";
 import { OfflineBanner } from "@/components/offline-banner";
 import { SectionHeader } from "@/components/section-header";
 import { SCREEN_MARGIN } from "@/constants/theme";
@@ -68,6 +69,7 @@ export function RecordingContent({ details }: { details: CallDetails }): ReactEl
         />
         <SectionHeader title="Transcript" detail={hasAudio ? "Tap a line to hear it" : undefined} />
       </View>
+      <Divider />
       <FlashList
         ref={listRef}
         data={captions}
@@ -95,5 +97,5 @@ export function RecordingContent({ details }: { details: CallDetails }): ReactEl
 
 const styles = StyleSheet.create({
   header: { gap: 12, padding: SCREEN_MARGIN, paddingBottom: 12 },
-  transcript: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  transcript: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: SCREEN_MARGIN },
 });
