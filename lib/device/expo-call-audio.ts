@@ -11,21 +11,43 @@ import { createExpoMediaFiles } from "./expo-media-files";
 /** There is no echo cancellation, so the microphone opens only after the last sound has decayed. */
 const ECHO_DECAY_MS = 250;
 
+type AudioRoute = "speaker" | "earpiece";
+
+async function setPlaybackMode(route: AudioRoute): Promise<void> {
+  // AudioStream.start() leaves iOS in the measurement mode, and only `allowsRecording: false` resets it.
+  await setAudioModeAsync(PLAYBACK_AUDIO_MODE);
+  if (route === "earpiece") {
+    await setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, allowsRecording: true, shouldRouteThroughEarpiece: true });
+  }
+}
+
 export function createExpoCallAudio(): CallAudio {
   const mediaFiles = createExpoMediaFiles();
   const runInOrder = createSerialQueue();
+  // Speaker can be tapped during a sound, so changes of the audio mode have their own queue.
+  const changeModeInOrder = createSerialQueue();
   let player: AudioPlayer | undefined;
-  let isSpeakerOn = true;
+  let selectedRoute: AudioRoute = "speaker";
+  /** Undefined when the audio session is not known to be in a playback mode. */
+  let appliedRoute: AudioRoute | undefined;
+  let isPlaying = false;
   let playbackEndedAtMs = 0;
-  /** The latest audio mode change of the sound that is playing. Undefined between sounds. */
-  let modeChange: Promise<unknown> | undefined;
 
-  async function applyPlaybackMode(): Promise<void> {
-    // AudioStream.start() leaves iOS in the measurement mode, and only `allowsRecording: false` resets it.
-    await setAudioModeAsync(PLAYBACK_AUDIO_MODE);
-    if (!isSpeakerOn) {
-      await setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, allowsRecording: true, shouldRouteThroughEarpiece: true });
-    }
+  function applyPlaybackMode(): Promise<void> {
+    return changeModeInOrder(async () => {
+      const route = selectedRoute;
+      if (route !== appliedRoute) {
+        appliedRoute = undefined;
+        await setPlaybackMode(route);
+        appliedRoute = route;
+      }
+    });
+  }
+
+  function invalidatePlaybackMode(): Promise<void> {
+    return changeModeInOrder(async () => {
+      appliedRoute = undefined;
+    });
   }
 
   function releasePlayer(): void {
@@ -54,18 +76,15 @@ export function createExpoCallAudio(): CallAudio {
   }
 
   async function playSound(sound: CallSound, signal: AbortSignal): Promise<void> {
-    const initialModeChange = applyPlaybackMode();
-    modeChange = Promise.allSettled([initialModeChange]);
+    isPlaying = true;
     try {
-      await initialModeChange;
+      await applyPlaybackMode();
       if (!signal.aborted) {
         await playOnPlayer(sound, signal);
       }
     } finally {
-      const lastModeChange = modeChange;
-      modeChange = undefined;
+      isPlaying = false;
       playbackEndedAtMs = Date.now();
-      await lastModeChange;
     }
   }
 
@@ -74,6 +93,7 @@ export function createExpoCallAudio(): CallAudio {
     if (delayMs > 0) {
       await new Promise((resolve) => setTimeout(resolve, delayMs));
     }
+    await invalidatePlaybackMode();
     await captureMicrophone(onFrame, signal);
   }
 
@@ -81,15 +101,18 @@ export function createExpoCallAudio(): CallAudio {
     captureAudio: (onFrame, signal) => runInOrder(() => captureAudio(onFrame, signal), signal),
     playSound: (sound, signal) => runInOrder(() => playSound(sound, signal), signal),
     setSpeakerOn(isOn) {
-      isSpeakerOn = isOn;
+      selectedRoute = isOn ? "speaker" : "earpiece";
       // A mode change would end a capture, so between sounds it waits for the next one, which also retries a failure.
-      modeChange &&= Promise.allSettled([modeChange.then(applyPlaybackMode)]);
+      if (isPlaying) {
+        void Promise.allSettled([applyPlaybackMode()]);
+      }
     },
     resetAudio: () =>
       runInOrder(async () => {
-        isSpeakerOn = true;
+        selectedRoute = "speaker";
         releasePlayer();
-        await applyPlaybackMode();
+        await invalidatePlaybackMode();
+        await setPlaybackMode("speaker");
       }),
   };
 }

@@ -90,8 +90,23 @@ describe("playback", () => {
 
     finishSound();
 
-    expect(await takeCalls()).toEqual(["player.pause", "file.delete", "mode.speaker", "player.replace", "player.play"]);
+    expect(await takeCalls()).toEqual(["player.pause", "file.delete", "player.replace", "player.play"]);
     expect(jest.mocked(createAudioPlayer).mock.calls).toEqual([[null, { keepAudioSessionActive: true }]]);
+  });
+
+  it("sets the audio mode again after a capture", async () => {
+    const callAudio = createExpoCallAudio();
+    const capture = new AbortController();
+    void callAudio.playSound(WAV, createSignal());
+    void callAudio.captureAudio(jest.fn(), capture.signal);
+    void callAudio.playSound(WAV, createSignal());
+    await takeCalls();
+    finishSound();
+    await takeCalls(250);
+
+    capture.abort();
+
+    expect(await takeCalls()).toContain("mode.speaker");
   });
 
   it("resets the mode before it selects the earpiece", async () => {
