@@ -16,6 +16,6 @@ export const PENDING_CALL_END: StoredValue<PendingCallEnd | null> = {
 };
 
 /** Idempotent: for a call that has already ended it only returns the details. */
-export function requestCallEnd(api: ApiClient, { callId, reason }: PendingCallEnd): Promise<CallDetails> {
-  return api.requestJson("POST", `/calls/${callId}/end`, callDetailsSchema, { body: { reason } });
+export function requestCallEnd(api: ApiClient, { callId, ...body }: PendingCallEnd): Promise<CallDetails> {
+  return api.requestJson("POST", `/calls/${callId}/end`, callDetailsSchema, { body });
 }

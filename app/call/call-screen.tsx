@@ -24,6 +24,7 @@ function CallAttempt({ ringingCallId, onRetry }: { ringingCallId?: string; onRet
   );
 }
 
+/** Open it only after the microphone permission has been granted, as `useStartCall` does. */
 export function CallScreen({ route }: ScreenProps<"Call">): ReactElement {
   const [retryCount, setRetryCount] = useState(0);
   // A ring can be accepted only once, so a retry places a new call.

@@ -3,7 +3,6 @@ import { useSharedValue } from "react-native-reanimated";
 
 import { useAppStateChange } from "@/hooks/use-app-state-change";
 import { useLearner } from "@/hooks/use-learner";
-import { useMicrophonePermission } from "@/hooks/use-microphone-permission";
 import { useServices } from "@/hooks/use-services";
 import { useStoredValue } from "@/hooks/use-stored-value";
 
@@ -14,7 +13,6 @@ import { type CallController, createCallController } from "./controller/call-con
 export function useNewCall(ringingCallId: string | undefined): CallController {
   const services = useServices();
   const { goal } = useLearner();
-  const { requestPermission } = useMicrophonePermission();
   const [, savePendingCallEnd] = useStoredValue(PENDING_CALL_END);
   const microphoneLevel = useSharedValue(0);
   const tutorLoudness = useSharedValue(0);
@@ -25,7 +23,6 @@ export function useNewCall(ringingCallId: string | undefined): CallController {
       microphoneLevel,
       tutorLoudness,
       goalPoints: goal.points,
-      requestMicrophonePermission: requestPermission,
       savePendingCallEnd,
     }),
   );

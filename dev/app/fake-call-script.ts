@@ -4,7 +4,7 @@ import type { Hint } from "@/shared/call-protocol";
 
 export type ScriptedTurn = {
   learnerLine?: { fr: string; en: string; fix?: Fix };
-  sentences: { fr: string; en: string; board?: Omit<BoardEntry, "seq"> }[];
+  sentences: { fr: string; en: string; language?: "en"; board?: Omit<BoardEntry, "seq"> }[];
   hint: Hint;
 };
 
@@ -32,14 +32,15 @@ export const FAKE_CALL_SCRIPT: ScriptedTurn[] = [
     learnerLine: { fr: "How do I say I’m tired?", en: "" },
     sentences: [
       {
-        fr: "Écoute bien, puis répète.",
-        en: "Listen carefully, then repeat.",
+        fr: "On dit : je suis fatiguée.",
+        en: "We say: I’m tired.",
         board: {
           phrase: "Je suis fatiguée.",
           gloss: "I’m tired.",
-          note: "Add an e for the feminine. It sounds the same as the masculine, fatigué.",
+          note: "Add an “-e” for the feminine. It sounds the same as the masculine, “fatigué”.",
         },
       },
+      { fr: "Et toi, tu as bien dormi ?", en: "And you, did you sleep well?" },
     ],
     hint: { fr: "Je suis un peu fatiguée.", en: "I’m a little tired." },
   },

@@ -5,6 +5,8 @@ import { CALL_SAMPLE_RATE, type ClientEvent, type ServerEvent } from "@/shared/c
 
 import { FAKE_CALL_SCRIPT, type ScriptedTurn } from "./fake-call-script";
 
+const SENTENCE_DURATION_SEC = 0.25;
+
 export type FakeCallSession = {
   openCallConnection: OpenCallConnection;
   /** Everything that the app has sent, except heartbeats. */
@@ -12,7 +14,8 @@ export type FakeCallSession = {
   audioFrameCount: number;
   /** The call time that heartbeats report. */
   elapsedMs: number;
-  sentenceDurationSec: number;
+  /** The length of the audio of a turn's last sentence. */
+  lastSentenceDurationSec: number;
   /** While true, no socket opens, nothing from the app arrives, and no socket reports that it has closed. */
   isUnreachable: boolean;
   sendEvent(event: ServerEvent): void;
@@ -41,10 +44,10 @@ export function createFakeCallSession(script: ScriptedTurn[] = FAKE_CALL_SCRIPT)
     }
   }
 
-  function sendSentence({ fr, en, board }: ScriptedTurn["sentences"][number]): void {
-    const samples = new Int16Array(session.sentenceDurationSec * CALL_SAMPLE_RATE).fill(1);
+  function sendSentence({ board, ...text }: ScriptedTurn["sentences"][number], durationSec: number): void {
+    const samples = new Int16Array(durationSec * CALL_SAMPLE_RATE).fill(1);
     seq += 1;
-    sendEvent({ type: "caption", seq, speaker: "tutor", fr, en, tMs: session.elapsedMs });
+    sendEvent({ type: "caption", seq, speaker: "tutor", ...text, tMs: session.elapsedMs });
     listener?.onAudio(encodeWav({ samples, sampleRate: CALL_SAMPLE_RATE }));
     if (board) {
       sendEvent({ type: "board", seq, ...board });
@@ -60,7 +63,10 @@ export function createFakeCallSession(script: ScriptedTurn[] = FAKE_CALL_SCRIPT)
       sendLearnerLine(typedText === undefined ? turn.learnerLine : { fr: typedText, en: "" });
     }
     sendEvent({ type: "turn_state", state: "speaking" });
-    turn.sentences.forEach(sendSentence);
+    for (const sentence of turn.sentences) {
+      const isLast = sentence === turn.sentences.at(-1);
+      sendSentence(sentence, isLast ? session.lastSentenceDurationSec : SENTENCE_DURATION_SEC);
+    }
     sendEvent({ type: "hint", ...turn.hint });
   }
 
@@ -93,7 +99,7 @@ export function createFakeCallSession(script: ScriptedTurn[] = FAKE_CALL_SCRIPT)
     clientEvents: [],
     audioFrameCount: 0,
     elapsedMs: 0,
-    sentenceDurationSec: 0.25,
+    lastSentenceDurationSec: SENTENCE_DURATION_SEC,
     isUnreachable: false,
     sendEvent,
     sendNextTurn,

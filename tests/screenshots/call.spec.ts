@@ -5,7 +5,7 @@ import { createFakeCallSession, type FakeCallSession } from "@/dev/app/fake-call
 import type { ErrorResponse } from "@/shared/api/errors";
 import { holdToPractice, tapButton, waitForLearnerTurn } from "@/tests/e2e/support/call-actions";
 import { expect, test } from "@/tests/e2e/support/fixtures";
-import { createLearner } from "@/tests/support/test-users";
+import { createLearner, createSubscriber } from "@/tests/support/test-users";
 
 import { captureScreen } from "./capture-screen";
 
@@ -59,7 +59,7 @@ test("ringing", async ({ page, server, openApp }) => {
 
 test("turns, hint, practice and whiteboard", async ({ page, server, openApp }) => {
   test.slow();
-  const session = await startScriptedCall(page, async () => openApp(await createLearner(server)));
+  const session = await startScriptedCall(page, async () => openApp(await createSubscriber(server)));
   session.elapsedMs = 252_000;
   await tapButton(page, "Done");
   await expect(page.getByText("What did you do?")).toBeVisible();
@@ -75,10 +75,11 @@ test("turns, hint, practice and whiteboard", async ({ page, server, openApp }) =
   await captureScreen(page, "call-score");
 
   await tapButton(page, "Continue");
-  session.sentenceDurationSec = 90;
+  session.lastSentenceDurationSec = 90;
   session.elapsedMs = 1_080_000;
   await tapButton(page, "Done");
   await tapButton(page, "Hide whiteboard");
+  await expect(page.getByText("did you sleep well?")).toBeVisible();
   await captureScreen(page, "call-speaking");
 
   session.sendEvent({ type: "warning" });
@@ -127,7 +128,10 @@ test("controls and faults", async ({ page, server, openApp }) => {
   await captureScreen(page, "call-thinking-not-heard");
 
   await tapButton(page, "Say it like this");
+  session.sendEvent({ type: "turn_state", state: "listening" });
   session.sendEvent({ type: "voice_activity", isSpeaking: true });
+  await captureScreen(page, "call-muted-after-speech");
+
   session.isUnreachable = true;
   session.closeSocket();
   await captureScreen(page, "call-reconnecting");
@@ -165,15 +169,23 @@ test("offline", async ({ page, server, openApp }) => {
   await captureScreen(page, "call-offline");
 });
 
-test("limit reached", async ({ page, server, openApp }) => {
-  const json: ErrorResponse = {
-    error: { code: "limit_reached", message: "", limit: { name: "freeCallMinutesPerDay", retryAfterSec: 7_200 } },
-  };
-  await page.route("**/calls", (route) =>
-    route.request().method() === "POST" ? route.fulfill({ status: 429, json }) : route.fallback(),
-  );
-  await openApp(await createLearner(server));
-  await tapButton(page, "Call now");
-  await expect(page.getByText("Not connected")).toBeVisible();
-  await captureScreen(page, "call-limit-reached");
-});
+const ERROR_BY_SCREENSHOT: Record<string, ErrorResponse["error"]> = {
+  "call-busy": { code: "server_busy", message: "" },
+  "call-limit-reached": {
+    code: "limit_reached",
+    message: "",
+    limit: { name: "freeCallMinutesPerDay", retryAfterSec: 7_200 },
+  },
+};
+
+for (const [name, error] of Object.entries(ERROR_BY_SCREENSHOT)) {
+  test(`refused with ${error.code}`, async ({ page, server, openApp }) => {
+    await page.route("**/calls", (route) =>
+      route.request().method() === "POST" ? route.fulfill({ status: 429, json: { error } }) : route.fallback(),
+    );
+    await openApp(await createLearner(server));
+    await tapButton(page, "Call now");
+    await expect(page.getByText("Not connected")).toBeVisible();
+    await captureScreen(page, name);
+  });
+}

@@ -14,6 +14,7 @@ const BANNER_BY_NOTICE: Record<CallNotice, Omit<BannerProps, "tone">> = {
   not_heard: { icon: "hearing-disabled", title: "We can’t hear you. Speak up, or type." },
   turn_failed: { title: "That didn’t go through. Say it again." },
   replay_failed: { title: "We couldn’t replay that more slowly." },
+  audio_interrupted: { icon: "phone-paused", title: "The audio was interrupted, so we paused." },
   text_not_sent: { title: "Your message may not have been sent." },
 };
 

@@ -13,7 +13,7 @@ import { CallTimer } from "./call-timer";
 import { calculateRoomFraming } from "./room-framing";
 import { Scrim } from "./scrim";
 import { TimeWarning } from "./time-warning";
-import { selectVisibleBoardEntry } from "../state/selectors";
+import { selectOpenCall, selectVisibleBoardEntry } from "../state/selectors";
 
 /** The space under the header that the tutor's face keeps. Text scrolls instead of taking it. */
 const MIN_FACE_HEIGHT = 104;
@@ -25,6 +25,7 @@ export function CallStage(): ReactElement {
   const openCard = useCallState((state) => state.openCard);
   const hasBoardEntry = useCallState((state) => selectVisibleBoardEntry(state) !== undefined);
   const isTimeRunningOut = useCallState((state) => state.isTimeRunningOut);
+  const call = useCallState(selectOpenCall);
   const [stageSize, handleStageLayout] = useLayoutSize();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
 
@@ -48,7 +49,7 @@ export function CallStage(): ReactElement {
           )}
           <CallTimer />
         </CallHeader>
-        {isTimeRunningOut && <TimeWarning />}
+        {call && isTimeRunningOut && <TimeWarning call={call} />}
       </View>
     </View>
   );

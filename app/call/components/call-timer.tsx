@@ -1,39 +1,22 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { useTheme } from "@/hooks/use-theme";
 import { formatDuration } from "@/lib/format";
-import { SECOND_MS } from "@/shared/durations";
 
 import { useCallState } from "../call-context";
 import { HeaderChip, StatusChip } from "./call-header";
 import { PINNED_MAX_FONT_SCALE } from "./call-layout";
-
-const TICK_INTERVAL_MS = 250;
-
-function useElapsedSec(startedAtMs: number | null): number {
-  const [elapsedSec, setElapsedSec] = useState(0);
-  useEffect(() => {
-    if (startedAtMs === null) {
-      return undefined;
-    }
-    const interval = setInterval(
-      () => setElapsedSec(Math.floor((Date.now() - startedAtMs) / SECOND_MS)),
-      TICK_INTERVAL_MS,
-    );
-    return () => clearInterval(interval);
-  }, [startedAtMs]);
-  return elapsedSec;
-}
+import { useElapsedSec } from "../use-elapsed-sec";
 
 export function CallTimer(): ReactElement {
   const { colors } = useTheme();
-  const startedAtMs = useCallState((state) => state.startedAtMs);
+  const isRinging = useCallState((state) => state.startedAtMs === null);
   const isTimeRunningOut = useCallState((state) => state.isTimeRunningOut);
-  const time = formatDuration(useElapsedSec(startedAtMs)).padStart("00:00".length, "0");
+  const time = formatDuration(useElapsedSec()).padStart("00:00".length, "0");
 
-  if (startedAtMs === null) {
+  if (isRinging) {
     return <StatusChip icon="call" label="Ringing" />;
   }
   return (

@@ -18,11 +18,5 @@ export function describeRefusal(refusal: CallRefusal): RefusalText {
       return { title: "That’s all for today", description: refusal.message, board: FAREWELL_BOARD };
     case "offline":
       return { title: "You’re offline", description: "Check your connection and try again.", board: NO_SOUND_BOARD };
-    case "microphone_denied":
-      return {
-        title: "Microphone is off",
-        description: "Calls need it, so your tutor can hear you. Texting still works.",
-        board: NO_SOUND_BOARD,
-      };
   }
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { Button, type ButtonProps } from "@/components/button";
+import { Button } from "@/components/button";
 import { RoomScene } from "@/components/characters/room-scene";
 import { Icon } from "@/components/icon";
 import { Screen, ScreenFooter } from "@/components/screen";
@@ -10,8 +10,6 @@ import { PALETTE } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLearner } from "@/hooks/use-learner";
-import { useMicrophonePermission } from "@/hooks/use-microphone-permission";
-import { useServices } from "@/hooks/use-services";
 import { useTheme } from "@/hooks/use-theme";
 
 import { CallHeader, StatusChip } from "./call-header";
@@ -19,26 +17,12 @@ import { describeRefusal } from "./describe-refusal";
 import { Scrim } from "./scrim";
 import type { CallRefusal } from "../state/call-state";
 
-type RefusedCallProps = { refusal: CallRefusal; onRetry(): void };
-
-function useMainAction({ refusal, onRetry }: RefusedCallProps): ButtonProps | undefined {
-  const { openSystemSettings } = useServices();
-  const { isGranted } = useMicrophonePermission();
-  if (refusal.cause === "limit_reached") {
-    return undefined;
-  }
-  if (refusal.cause === "microphone_denied" && !isGranted) {
-    return { icon: "settings", label: "Open settings", onPress: openSystemSettings };
-  }
-  return { icon: "refresh", label: "Retry", onPress: onRetry };
-}
-
-export function RefusedCall(props: RefusedCallProps): ReactElement {
+export function RefusedCall({ refusal, onRetry }: { refusal: CallRefusal; onRetry(): void }): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { entitlement, tutor } = useLearner();
-  const mainAction = useMainAction(props);
-  const { title, description, board } = describeRefusal(props.refusal);
+  const canRetry = refusal.cause !== "limit_reached";
+  const { title, description, board } = describeRefusal(refusal);
   useAnnouncement(title);
 
   return (
@@ -51,11 +35,11 @@ export function RefusedCall(props: RefusedCallProps): ReactElement {
         </CallHeader>
       </RoomScene>
       <ScrollView alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.message}>
-        <AppText role="heading" variant="heading" isCentered style={styles.title}>
+        <AppText role="heading" variant="heading" isCentered style={styles.text}>
           {title}
         </AppText>
         {description !== undefined && (
-          <AppText color="textSecondary" isCentered>
+          <AppText color="textSecondary" isCentered style={styles.text}>
             {description}
           </AppText>
         )}
@@ -69,9 +53,9 @@ export function RefusedCall(props: RefusedCallProps): ReactElement {
         )}
       </ScrollView>
       <ScreenFooter>
-        {mainAction && <Button variant="main" {...mainAction} />}
+        {canRetry && <Button variant="main" icon="refresh" label="Retry" onPress={onRetry} />}
         <Button
-          variant={mainAction ? "text" : "main"}
+          variant={canRetry ? "text" : "main"}
           label="Back to Home"
           onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
         />
@@ -84,7 +68,7 @@ const styles = StyleSheet.create({
   room: { flexGrow: 1, minHeight: 140 },
   scroll: { flexGrow: 0 },
   message: { alignItems: "center", gap: 10, paddingHorizontal: 24, paddingTop: 16, paddingBottom: 20 },
-  title: { maxWidth: 300 },
+  text: { maxWidth: 280 },
   freeCallNote: { flexDirection: "row", alignItems: "center", gap: 8 },
   freeCallText: { flexShrink: 1 },
 });

@@ -15,19 +15,42 @@ import { PINNED_MAX_FONT_SCALE } from "./call-layout";
 import { Pill } from "./pill";
 import { selectActivity } from "../state/selectors";
 
-function ListeningPill(): ReactElement {
-  const { finishTurn, microphoneLevel } = useCallController();
+function DoneButton(): ReactElement {
+  const { finishTurn } = useCallController();
   const tint = useTint("success");
+  return (
+    <Touchable onPress={finishTurn} style={[styles.doneButton, { backgroundColor: tint.track }]}>
+      <AppText variant="rowLabel" color="textSuccess" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+        Done
+      </AppText>
+    </Touchable>
+  );
+}
+
+function ListeningPill(): ReactElement {
+  const { microphoneLevel } = useCallController();
   return (
     <Pill tone="success" label="Your turn" symbol={<Icon name="mic" size={20} color="textSuccess" />}>
       <View style={styles.meter}>
         <LevelBars level={microphoneLevel} length="long" color="statusSuccess" />
       </View>
-      <Touchable onPress={finishTurn} style={[styles.doneButton, { backgroundColor: tint.track }]}>
-        <AppText variant="rowLabel" color="textSuccess" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
-          Done
-        </AppText>
-      </Touchable>
+      <DoneButton />
+    </Pill>
+  );
+}
+
+/** Muting stops the server's silence timers, so only Done can end a turn that was spoken before it. */
+function MutedPill(): ReactElement {
+  const hasPendingSpeech = useCallState((state) => state.hasPendingSpeech);
+  const [, toggleMute] = useCallSetting("isMuted");
+  return (
+    <Pill
+      tone="neutral"
+      label="You’re muted"
+      symbol={<Icon name="mic-off" size={20} color="textError" />}
+      action={hasPendingSpeech ? undefined : { label: "Tap to speak", onPress: toggleMute }}
+    >
+      {hasPendingSpeech && <DoneButton />}
     </Pill>
   );
 }
@@ -39,7 +62,6 @@ export function StatusPill(): ReactElement {
   const { interruptTutor, store, tutorLoudness } = useCallController();
   const activity = useCallState(selectActivity);
   const [, togglePause] = useCallSetting("isPaused");
-  const [, toggleMute] = useCallSetting("isMuted");
   const spinner = (
     <ActivityIndicator aria-hidden color={activity === "reconnecting" ? colors.textWarning : colors.textBrand} />
   );
@@ -76,14 +98,7 @@ export function StatusPill(): ReactElement {
         />
       );
     case "muted":
-      return (
-        <Pill
-          tone="neutral"
-          label="You’re muted"
-          symbol={<Icon name="mic-off" size={20} color="textError" />}
-          action={{ label: "Tap to speak", onPress: toggleMute }}
-        />
-      );
+      return <MutedPill />;
     case "practicing":
       return (
         <Pill
@@ -101,6 +116,7 @@ const styles = StyleSheet.create({
   doneButton: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
+    marginLeft: "auto",
     marginRight: -11,
     borderRadius: RADII.round,
     paddingHorizontal: 18,

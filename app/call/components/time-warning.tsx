@@ -7,14 +7,18 @@ import { Icon } from "@/components/icon";
 import { RADII, SCREEN_MARGIN } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTheme } from "@/hooks/use-theme";
+import type { Call } from "@/shared/api/calls";
+import { getCallLimitSec } from "@/shared/call-limits";
 
 import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+import { useElapsedSec } from "../use-elapsed-sec";
 
-const TITLE = "2 minutes left";
+const INITIAL_TITLE = "2 minutes left";
 
-export function TimeWarning(): ReactElement {
+export function TimeWarning({ call }: { call: Call }): ReactElement {
   const { colors } = useTheme();
-  useAnnouncement(TITLE);
+  const remainingSec = getCallLimitSec(call.isFreeCall) - useElapsedSec();
+  useAnnouncement(INITIAL_TITLE);
   return (
     <FadeIn role="alert" riseDistance={-16} style={[styles.banner, { backgroundColor: colors.statusWarning }]}>
       <Icon name="timer" size={20} color="screenBackground" />
@@ -24,7 +28,7 @@ export function TimeWarning(): ReactElement {
         maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
         style={styles.title}
       >
-        {TITLE}
+        {remainingSec < 60 ? "Under a minute left" : INITIAL_TITLE}
       </AppText>
       <AppText variant="caption" weight="medium" color="screenBackground" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
         Time to wrap up

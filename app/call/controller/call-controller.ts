@@ -4,7 +4,7 @@ import type { StartCallRequest } from "@/shared/api/calls";
 import type { CallDependencies } from "./call-dependencies";
 import { maintainConnection } from "./connection";
 import { finishCall } from "./finish-call";
-import { manageHintTimer } from "./hint-timer";
+import { manageHint } from "./hint";
 import { manageMicrophone } from "./microphone";
 import { managePlayback, playInQueue } from "./playback";
 import { manageReplay } from "./replay";
@@ -31,7 +31,7 @@ export function createCallController(services: Omit<CallDependencies, "store">):
   const capturePractice = manageMicrophone(dependencies, sender);
   managePlayback(dependencies, sender);
   manageReplay(dependencies, sender);
-  manageHintTimer(store);
+  manageHint(store, sender);
   store.runWhile(
     ({ phase }) => phase.status === "ending" && phase,
     (_signal, phase) => void finishCall(dependencies, phase),
@@ -59,7 +59,10 @@ export function createCallController(services: Omit<CallDependencies, "store">):
     },
     startCall: (request) => void startCall(dependencies, request),
     interruptTutor,
-    finishTurn: () => sender.sendEvent({ type: "finish_turn" }),
+    finishTurn() {
+      sender.sendEvent({ type: "finish_turn" });
+      store.dispatch({ type: "turn_finished" });
+    },
     sendText(text) {
       interruptTutor();
       sender.sendEvent({ type: "text_turn", text });

@@ -12,7 +12,6 @@ type AllCallDependencies = Pick<AppRuntime, "api" | "callAudio" | "openCallConne
   tutorLoudness: SharedValue<number>;
   /** The goal's points before this call. */
   goalPoints: number;
-  requestMicrophonePermission(): Promise<boolean>;
   savePendingCallEnd(pendingEnd: PendingCallEnd): Promise<void>;
 };
 

@@ -1,24 +1,19 @@
 import { runOnAbort } from "@/lib/abort-signals";
 import type { CallConnection } from "@/lib/services/call-connection";
 import { callDetailsSchema } from "@/shared/api/calls";
-import { HEARTBEAT_INTERVAL_MS } from "@/shared/call-protocol";
+import { HEARTBEAT_INTERVAL_MS, RECONNECTION_TIMEOUT_MS } from "@/shared/call-protocol";
 
 import type { CallDependencies } from "./call-dependencies";
+import { startInterval, startTimeout } from "./timers";
 import type { CallAction } from "../state/reduce-call";
 import { selectLastPlayedSeq, selectOpenCall } from "../state/selectors";
 
 /** The server answers every heartbeat, so a socket that is silent for this long is dead. */
 const INACTIVITY_TIMEOUT_MS = 5_000;
 const CHECK_INTERVAL_MS = 1_000;
-const RECONNECTION_TIMEOUT_MS = 10_000;
 
 /** Sends on whichever socket is current. */
 export type CallSender = Pick<CallConnection, "sendEvent" | "sendAudio">;
-
-function runEvery(intervalMs: number, signal: AbortSignal, callback: () => void): void {
-  const interval = setInterval(callback, intervalMs);
-  runOnAbort(signal, () => clearInterval(interval));
-}
 
 function reloadHistory({ api, store }: CallDependencies<"api" | "store">, callId: string): void {
   api.requestJson("GET", `/calls/${callId}`, callDetailsSchema).then(
@@ -79,15 +74,17 @@ export function maintainConnection(
     (signal, call) => {
       lastActivityAtMs = Date.now();
       ensureConnection(call.id);
-      runEvery(CHECK_INTERVAL_MS, signal, () => ensureConnection(call.id));
-      runEvery(HEARTBEAT_INTERVAL_MS, signal, () => connection?.sendEvent({ type: "heartbeat" }));
+      startInterval(CHECK_INTERVAL_MS, signal, () => ensureConnection(call.id));
+      startInterval(HEARTBEAT_INTERVAL_MS, signal, () => connection?.sendEvent({ type: "heartbeat" }));
     },
   );
   store.runWhile(
     (state) => !state.isInBackground && state.phase.status === "reconnecting",
     (signal) => {
-      const timeout = setTimeout(() => store.dispatch({ type: "reconnection_timed_out" }), RECONNECTION_TIMEOUT_MS);
-      runOnAbort(signal, () => clearTimeout(timeout));
+      // A silent outage is detected late, so it counts from the first heartbeat that had no answer.
+      const outageMs = Math.max(0, Date.now() - lastActivityAtMs - HEARTBEAT_INTERVAL_MS);
+      const remainingMs = RECONNECTION_TIMEOUT_MS - outageMs;
+      startTimeout(remainingMs, signal, () => store.dispatch({ type: "reconnection_timed_out" }));
     },
   );
 

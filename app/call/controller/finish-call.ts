@@ -4,7 +4,7 @@ import { type PendingCallEnd, requestCallEnd } from "../call-end-request";
 import type { CallDependencies } from "./call-dependencies";
 import { buildLocalDetails } from "../state/build-local-details";
 import type { CallPhase, EndCause } from "../state/call-state";
-import { selectHasTutorSpoken } from "../state/selectors";
+import { selectHasTutorSpoken, selectLastPlayedSeq } from "../state/selectors";
 
 const UNANSWERED_PHASE_BY_CAUSE: Record<EndCause, CallPhase> = {
   normal: { status: "cancelled" },
@@ -23,17 +23,19 @@ export async function finishCall(
   }: CallDependencies<"api" | "goalPoints" | "savePendingCallEnd" | "store">,
   { call, cause }: { call: Call; cause: EndCause },
 ): Promise<void> {
-  const hasTutorSpoken = selectHasTutorSpoken(store.getState());
-  // Audio can be in transit at an early hang-up, and `user_request` would then use up a free call that was never heard.
-  const reason = cause === "normal" && hasTutorSpoken ? "user_request" : "network_loss";
-  const callEnd: PendingCallEnd = { callId: call.id, reason };
+  const callEnd: PendingCallEnd = {
+    callId: call.id,
+    reason: cause === "normal" ? "user_request" : "network_loss",
+    lastPlayedSeq: selectLastPlayedSeq(store.getState()),
+  };
+  const endedAtMs = Date.now();
 
   function finishOffline(): CallDetails {
     void savePendingCallEnd(callEnd);
-    return buildLocalDetails(store.getState(), { call, cause, goalPoints, nowMs: Date.now() });
+    return buildLocalDetails(store.getState(), { call, cause, goalPoints, endedAtMs });
   }
 
-  if (!hasTutorSpoken) {
+  if (!selectHasTutorSpoken(store.getState())) {
     store.dispatch({ type: "phase_changed", phase: UNANSWERED_PHASE_BY_CAUSE[cause] });
     await savePendingCallEnd(callEnd);
     return;

@@ -24,7 +24,7 @@ export function manageMicrophone(
   store.runWhile(selectIsMicrophoneOpen, (signal) => {
     callAudio
       .captureAudio(handleFrame, signal)
-      .catch(() => store.dispatch({ type: "settings_changed", settings: { isPaused: true } }))
+      .catch(() => store.dispatch({ type: "audio_interrupted" }))
       .finally(() => microphoneLevel.set(0));
   });
   // A new socket starts unpaused, so this also runs after each reconnection.

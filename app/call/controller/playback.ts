@@ -3,11 +3,13 @@ import ringbackSound from "@/assets/sounds/ringback.wav";
 import { runOnAbort } from "@/lib/abort-signals";
 import { animateLoudness } from "@/lib/loudness";
 import type { CallAudio } from "@/lib/services/call-audio";
+import { calculateDurationMs } from "@/shared/audio/pcm";
 import { decodeWav } from "@/shared/audio/wav";
 
 import type { CallDependencies } from "./call-dependencies";
 import type { CallSender } from "./connection";
-import type { PlaybackItem } from "../state/call-state";
+import { startTimeout } from "./timers";
+import type { PlaybackItem, Sentence } from "../state/call-state";
 import type { CallStore } from "../state/call-store";
 import { selectIsLive, selectIsRingbackPlaying, selectPlayingItem } from "../state/selectors";
 
@@ -35,14 +37,21 @@ async function playRingback(callAudio: CallAudio, signal: AbortSignal): Promise<
   }
 }
 
-/** The chime closes the microphone, so it waits until the learner is not speaking. */
+/** The chime closes the microphone, so it waits for the end of a turn that the learner has begun. */
 function queueChimeOnWarning(store: CallStore): void {
-  const unsubscribe = store.subscribe(({ isTimeRunningOut, speechStartedAtMs }) => {
-    if (isTimeRunningOut && speechStartedAtMs === null) {
+  const unsubscribe = store.subscribe(({ isTimeRunningOut, hasPendingSpeech }) => {
+    if (isTimeRunningOut && !hasPendingSpeech) {
       unsubscribe();
       store.dispatch({ type: "sound_queued", item: { kind: "other", sound: chimeSound } });
     }
   });
+}
+
+function trackSentenceProgress(store: CallStore, sentence: Sentence, signal: AbortSignal): void {
+  const { seq } = sentence.caption;
+  const durationMs = calculateDurationMs(decodeWav(sentence.sound));
+  store.dispatch({ type: "sentence_started", sentence, nowMs: Date.now() });
+  startTimeout(durationMs / 2, signal, () => store.dispatch({ type: "sentence_half_played", seq }));
 }
 
 /** Plays the ringback and then the playback queue, and tells the server when each sentence has finished. */
@@ -52,7 +61,7 @@ export function managePlayback(
 ): void {
   async function playItem(item: PlaybackItem, signal: AbortSignal): Promise<void> {
     if (item.kind === "sentence") {
-      store.dispatch({ type: "sentence_started", sentence: item, nowMs: Date.now() });
+      trackSentenceProgress(store, item, signal);
     }
     if (item.kind !== "other") {
       runOnAbort(signal, animateLoudness(decodeWav(item.sound), tutorLoudness));
@@ -69,7 +78,7 @@ export function managePlayback(
 
   /** A real phone call takes the audio. A sentence stays queued, and plays again on Resume. */
   function handleFailure(item: PlaybackItem): void {
-    store.dispatch({ type: "settings_changed", settings: { isPaused: true } });
+    store.dispatch({ type: "audio_interrupted" });
     if (item.kind !== "sentence") {
       store.dispatch({ type: "sound_removed", item });
     }

@@ -5,6 +5,7 @@ import type { WavBytes } from "@/lib/services/call-audio";
 import type { CallDependencies } from "./call-dependencies";
 import type { CallSender } from "./connection";
 import { playInQueue } from "./playback";
+import type { Sentence } from "../state/call-state";
 import { selectIsConversing } from "../state/selectors";
 
 /** Implements Repeat and Slower. A replay that is requested during the tutor's turn starts after it. */
@@ -14,17 +15,16 @@ export function manageReplay(
 ): void {
   const { store } = dependencies;
 
-  async function loadLastTurn(): Promise<WavBytes[]> {
-    const { isSlower, lastTurn } = store.getState();
-    if (!isSlower) {
-      return lastTurn.map((sentence) => sentence.sound);
-    }
-    const text = lastTurn.map((sentence) => sentence.caption.fr).join(" ");
-    return [await fetchSpeech(dependencies, { text, speaker: "tutor", isSlower })];
+  /** An explanation in English is replayed as it was. */
+  async function loadSound({ sound, caption }: Sentence): Promise<WavBytes> {
+    const { isSlower } = store.getState();
+    return isSlower && caption.language !== "en"
+      ? fetchSpeech(dependencies, { text: caption.fr, speaker: "tutor", isSlower })
+      : sound;
   }
 
   async function replayLastTurn(signal: AbortSignal): Promise<void> {
-    const sounds = await loadLastTurn();
+    const sounds = await Promise.all(store.getState().lastTurn.map(loadSound));
     await Promise.all(sounds.map((sound) => playInQueue(store, { kind: "tutor_voice", sound }, signal)));
     if (!signal.aborted) {
       store.dispatch({ type: "replay_ended", hasFailed: false });

@@ -5,7 +5,7 @@ import { callResponseSchema, type StartCallRequest } from "@/shared/api/calls";
 import type { CallDependencies } from "./call-dependencies";
 import type { CallPhase, CallRefusal } from "../state/call-state";
 
-type StartDependencies = CallDependencies<"api" | "requestMicrophonePermission" | "savePendingCallEnd" | "store">;
+type StartDependencies = CallDependencies<"api" | "savePendingCallEnd" | "store">;
 
 function convertToRefusal(error: unknown): CallRefusal {
   const code = error instanceof ServerError ? error.code : undefined;
@@ -20,14 +20,8 @@ function convertToRefusal(error: unknown): CallRefusal {
   }
 }
 
-async function requestCall(
-  { api, requestMicrophonePermission }: StartDependencies,
-  body: StartCallRequest,
-): Promise<CallPhase> {
+async function requestCall({ api }: StartDependencies, body: StartCallRequest): Promise<CallPhase> {
   try {
-    if (!(await requestMicrophonePermission())) {
-      return { status: "refused", refusal: { cause: "microphone_denied" } };
-    }
     const { call } = await api.requestJson("POST", "/calls", callResponseSchema, { body });
     return { status: "connecting", call };
   } catch (error) {

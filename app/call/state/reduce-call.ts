@@ -3,9 +3,17 @@ import type { CallDetails } from "@/shared/api/calls";
 import type { ServerEvent } from "@/shared/call-protocol";
 
 import type { CallPhase, CallSettings, LiveCallState, PlaybackItem, Sentence } from "./call-state";
-import { mergeBySeq } from "./merge-by-seq";
 import { reduceServerEvent } from "./reduce-server-event";
-import { endCall, hangUp, interruptTutor, loseConnection, queueSentence, startSentence } from "./transitions";
+import {
+  endCall,
+  hangUp,
+  interruptTutor,
+  loseConnection,
+  mergeHistory,
+  openDueHint,
+  queueSentence,
+  startSentence,
+} from "./transitions";
 
 export type CallAction =
   | { type: "phase_changed"; phase: CallPhase }
@@ -18,7 +26,10 @@ export type CallAction =
   | { type: "history_loaded"; details: CallDetails }
   | { type: "sound_queued"; item: PlaybackItem }
   | { type: "sentence_started"; sentence: Sentence; nowMs: number }
+  | { type: "sentence_half_played"; seq: number }
   | { type: "sound_removed"; item: PlaybackItem }
+  | { type: "audio_interrupted" }
+  | { type: "turn_finished" }
   | { type: "tutor_interrupted" }
   | { type: "replay_requested" }
   | { type: "replay_ended"; hasFailed: boolean }
@@ -27,7 +38,7 @@ export type CallAction =
   | { type: "text_sent"; text: string }
   | { type: "card_opened"; card: "hint" | "board" }
   | { type: "card_closed" }
-  | { type: "hint_timer_elapsed" }
+  | { type: "hint_due_changed"; isHintDue: boolean }
   | { type: "practice_changed"; status: "recording" | "reviewing" | "passed" };
 
 export function reduceCall(state: LiveCallState, action: CallAction): LiveCallState {
@@ -47,18 +58,19 @@ export function reduceCall(state: LiveCallState, action: CallAction): LiveCallSt
     case "reconnection_timed_out":
       return endCall(state, "network_loss");
     case "history_loaded":
-      // Events that arrived during the request are newer than the history, which only fills the gaps.
-      return {
-        ...state,
-        lines: mergeBySeq(action.details.captions, state.lines),
-        boardEntries: mergeBySeq(action.details.boardEntries, state.boardEntries),
-      };
+      return mergeHistory(state, action.details);
     case "sound_queued":
       return { ...state, playbackQueue: [...state.playbackQueue, action.item] };
     case "sentence_started":
       return startSentence(state, action.sentence, action.nowMs);
+    case "sentence_half_played":
+      return { ...state, halfPlayedSeq: action.seq };
     case "sound_removed":
       return { ...state, playbackQueue: state.playbackQueue.filter((item) => item !== action.item) };
+    case "audio_interrupted":
+      return { ...state, isPaused: true, notice: "audio_interrupted" };
+    case "turn_finished":
+      return state.hasPendingSpeech ? state : { ...state, notice: "not_heard" };
     case "tutor_interrupted":
       return interruptTutor(state);
     case "replay_requested":
@@ -66,7 +78,7 @@ export function reduceCall(state: LiveCallState, action: CallAction): LiveCallSt
     case "replay_ended":
       return { ...state, isReplayRequested: false, notice: action.hasFailed ? "replay_failed" : null };
     case "settings_changed":
-      return { ...state, ...action.settings };
+      return { ...state, ...action.settings, notice: null };
     case "draft_changed":
       return { ...state, draft: action.draft };
     case "text_sent":
@@ -75,7 +87,7 @@ export function reduceCall(state: LiveCallState, action: CallAction): LiveCallSt
         draft: "",
         isTyping: false,
         isPaused: false,
-        unconfirmedText: action.text,
+        unconfirmedTexts: [...state.unconfirmedTexts, action.text],
         hasHeardLearner: true,
       };
     case "card_opened":
@@ -83,13 +95,12 @@ export function reduceCall(state: LiveCallState, action: CallAction): LiveCallSt
         ...state,
         openCard: action.card,
         practiceStatus: "none",
-        hasHintOpened: state.hasHintOpened || action.card === "hint",
+        isHintNew: state.isHintNew && action.card !== "hint",
       };
     case "card_closed":
       return { ...state, openCard: null, practiceStatus: "none" };
-    case "hint_timer_elapsed":
-      // A hint that the learner has already seen does not open by itself again.
-      return state.hint && !state.hasHintOpened ? { ...state, openCard: "hint", hasHintOpened: true } : state;
+    case "hint_due_changed":
+      return openDueHint({ ...state, isHintDue: action.isHintDue });
     case "practice_changed":
       return state.openCard === "hint" ? { ...state, practiceStatus: action.status } : state;
   }

@@ -1,10 +1,10 @@
 import type { BoardEntry, CallState, Caption } from "@/shared/api/calls";
-import type { CallErrorCode, ServerEvent, TurnState } from "@/shared/call-protocol";
+import type { CallErrorCode, Hint, LiveCaption, ServerEvent, TurnState } from "@/shared/call-protocol";
 
 import type { EndCause, LiveCallState } from "./call-state";
 import { mergeBySeq } from "./merge-by-seq";
 import { selectLastPlayedSeq, selectOpenCall } from "./selectors";
-import { endCall } from "./transitions";
+import { endCall, openDueHint, stopPlayback } from "./transitions";
 
 function receiveLearnerCaption(state: LiveCallState, caption: Caption): LiveCallState {
   const previousLine = state.lines.find((line) => line.seq === caption.seq && line.speaker === "user");
@@ -15,7 +15,9 @@ function receiveLearnerCaption(state: LiveCallState, caption: Caption): LiveCall
     : {
         ...state,
         lines,
-        unconfirmedText: null,
+        unconfirmedTexts: state.unconfirmedTexts.filter((text) => text !== caption.fr),
+        hasPendingSpeech: false,
+        isHintNew: false,
         notice: null,
         openCard: null,
         practiceStatus: "none",
@@ -23,12 +25,12 @@ function receiveLearnerCaption(state: LiveCallState, caption: Caption): LiveCall
       };
 }
 
-function receiveCaption(state: LiveCallState, { seq, speaker, fr, en, tMs }: Caption): LiveCallState {
+function receiveCaption(state: LiveCallState, { seq, speaker, fr, en, tMs, language }: LiveCaption): LiveCallState {
   const caption = { seq, speaker, fr, en, tMs };
   if (speaker === "user") {
     return receiveLearnerCaption(state, caption);
   }
-  return state.isDiscardingReply ? state : { ...state, pendingCaption: caption };
+  return state.isDiscardingReply ? state : { ...state, pendingCaption: { ...caption, language } };
 }
 
 function receiveBoardEntry(state: LiveCallState, { seq, phrase, gloss, note }: BoardEntry): LiveCallState {
@@ -43,24 +45,51 @@ function receiveBoardEntry(state: LiveCallState, { seq, phrase, gloss, note }: B
   };
 }
 
+function receiveHint(state: LiveCallState, { fr, en }: Hint): LiveCallState {
+  // The phrase that is being practised stays on the card.
+  if (state.practiceStatus !== "none") {
+    return state;
+  }
+  return openDueHint({ ...state, hint: { fr, en }, isHintNew: state.openCard !== "hint" });
+}
+
+function startLearnerTurn(state: LiveCallState): LiveCallState {
+  const nextState: LiveCallState = { ...state, turnState: "listening", isDiscardingReply: false };
+  // The server made no line of the speech: it was lost with a socket, or its transcript was empty.
+  const isSpeechLost = state.turnState === "thinking" && state.hasPendingSpeech && state.speechStartedAtMs === null;
+  return isSpeechLost ? { ...nextState, hasPendingSpeech: false, notice: "turn_failed" } : nextState;
+}
+
 function receiveTurnState(state: LiveCallState, turnState: TurnState): LiveCallState {
   if (turnState === "listening") {
-    return { ...state, turnState, isDiscardingReply: false };
+    return startLearnerTurn(state);
   }
   if (state.isDiscardingReply) {
     return state;
   }
+  if (turnState === "speaking") {
+    return { ...state, turnState, hasPendingSpeech: false };
+  }
+  // `thinking` follows `speaking` only when the server has cancelled its reply for the goodbye.
+  if (state.turnState === "speaking") {
+    return { ...stopPlayback(state), turnState };
+  }
   // Before the learner has been heard, the tutor takes a turn only to prompt after a long silence.
   const isSilencePrompt = state.turnState === "listening" && !state.hasHeardLearner;
-  return { ...state, turnState, speechStartedAtMs: null, notice: isSilencePrompt ? "not_heard" : state.notice };
+  return { ...state, turnState, notice: isSilencePrompt ? "not_heard" : state.notice };
 }
 
 function receiveVoiceActivity(state: LiveCallState, isSpeaking: boolean, nowMs: number): LiveCallState {
   if (isSpeaking) {
-    return { ...state, speechStartedAtMs: nowMs, hasHeardLearner: true, notice: null };
+    return { ...state, speechStartedAtMs: nowMs, hasHeardLearner: true, hasPendingSpeech: true, notice: null };
   }
   const learnerSpeechMs = state.learnerSpeechMs + nowMs - (state.speechStartedAtMs ?? nowMs);
   return { ...state, speechStartedAtMs: null, learnerSpeechMs };
+}
+
+/** A delayed heartbeat implies a later start, so the earliest estimate is kept and the timer never runs backward. */
+function receiveHeartbeat(state: LiveCallState, elapsedMs: number, nowMs: number): LiveCallState {
+  return state.startedAtMs === null ? state : { ...state, startedAtMs: Math.min(state.startedAtMs, nowMs - elapsedMs) };
 }
 
 function receiveError(state: LiveCallState, code: CallErrorCode): LiveCallState {
@@ -84,7 +113,7 @@ export function reduceServerEvent(state: LiveCallState, event: ServerEvent, nowM
     case "ready":
       return { ...state, phase: { status: "connected", call } };
     case "heartbeat":
-      return event.elapsedMs > 0 ? { ...state, startedAtMs: nowMs - event.elapsedMs } : state;
+      return receiveHeartbeat(state, event.elapsedMs, nowMs);
     case "caption":
       return receiveCaption(state, event);
     case "board":
@@ -94,10 +123,7 @@ export function reduceServerEvent(state: LiveCallState, event: ServerEvent, nowM
       return { ...state, lines: state.lines.map((line) => (line.seq === event.seq ? { ...line, fix } : line)) };
     }
     case "hint":
-      // The phrase that is being practised stays on the card.
-      return state.practiceStatus === "none"
-        ? { ...state, hint: { fr: event.fr, en: event.en }, hasHintOpened: false }
-        : state;
+      return receiveHint(state, event);
     case "turn_state":
       return receiveTurnState(state, event.state);
     case "voice_activity":

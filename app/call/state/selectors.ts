@@ -34,6 +34,14 @@ export function selectVisibleBoardEntry(state: LiveCallState): BoardEntry | unde
   return state.boardEntries.findLast((entry) => entry.seq <= lastPlayedSeq);
 }
 
+/** The last visible part of the board entry `seq`. They appear at the start, the middle and the end of its sentence. */
+export function selectBoardStep(state: LiveCallState, seq: number): "phrase" | "gloss" | "note" {
+  if (!state.playbackQueue.some((item) => item.kind === "sentence" && item.caption.seq === seq)) {
+    return "note";
+  }
+  return state.halfPlayedSeq === seq ? "gloss" : "phrase";
+}
+
 export function selectIsRingbackPlaying(state: LiveCallState): boolean {
   return (
     selectIsLive(state) && !state.isInBackground && !selectHasTutorSpoken(state) && state.playbackQueue.length === 0

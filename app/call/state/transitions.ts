@@ -1,8 +1,9 @@
 import type { WavBytes } from "@/lib/services/call-audio";
+import type { CallDetails } from "@/shared/api/calls";
 
 import type { EndCause, LiveCallState, Sentence } from "./call-state";
 import { mergeBySeq } from "./merge-by-seq";
-import { selectLastPlayedSeq, selectOpenCall } from "./selectors";
+import { selectHasTutorSpoken, selectLastPlayedSeq, selectOpenCall } from "./selectors";
 
 export function endCall(state: LiveCallState, cause: EndCause): LiveCallState {
   const call = selectOpenCall(state);
@@ -13,8 +14,8 @@ export function hangUp(state: LiveCallState): LiveCallState {
   if (state.phase.status === "starting") {
     return { ...state, phase: { status: "cancelled" } };
   }
-  // A learner who gives up on a lost connection keeps the free call.
-  const isConnectionLost = state.phase.status === "reconnecting" && state.lines.length > 0;
+  // Hanging up during an outage has the same result as waiting for the reconnection to time out.
+  const isConnectionLost = state.phase.status === "reconnecting" && selectHasTutorSpoken(state);
   return endCall(state, isConnectionLost ? "network_loss" : "normal");
 }
 
@@ -52,21 +53,36 @@ function discardUnplayedSentences(state: LiveCallState): LiveCallState {
   };
 }
 
+export function stopPlayback(state: LiveCallState): LiveCallState {
+  return { ...discardUnplayedSentences(state), playbackQueue: [], isReplayRequested: false };
+}
+
 export function interruptTutor(state: LiveCallState): LiveCallState {
+  return state.turnState === "speaking"
+    ? { ...stopPlayback(state), turnState: "listening", isDiscardingReply: true }
+    : stopPlayback(state);
+}
+
+export function openDueHint(state: LiveCallState): LiveCallState {
+  return state.isHintDue && state.isHintNew ? { ...state, openCard: "hint", isHintNew: false } : state;
+}
+
+/** Adds what the server stored during an outage. A translation that arrived during the request is newer, and is kept. */
+export function mergeHistory(state: LiveCallState, { captions, boardEntries }: CallDetails): LiveCallState {
+  const translatedLines = state.lines.filter((line) => line.en !== "");
   return {
-    ...discardUnplayedSentences(state),
-    playbackQueue: [],
-    isReplayRequested: false,
-    ...(state.turnState === "speaking" && { turnState: "listening", isDiscardingReply: true }),
+    ...state,
+    lines: mergeBySeq(state.lines, [...captions, ...translatedLines]),
+    boardEntries: mergeBySeq(state.boardEntries, boardEntries),
   };
 }
 
-function restoreUnconfirmedText(state: LiveCallState): LiveCallState {
-  if (state.unconfirmedText === null) {
+function restoreUnconfirmedTexts(state: LiveCallState): LiveCallState {
+  if (state.unconfirmedTexts.length === 0) {
     return state;
   }
-  const draft = `${state.unconfirmedText} ${state.draft}`.trim();
-  return { ...state, draft, unconfirmedText: null, isTyping: true, notice: "text_not_sent" };
+  const draft = [...state.unconfirmedTexts, state.draft].join(" ").trim();
+  return { ...state, draft, unconfirmedTexts: [], isTyping: true, notice: "text_not_sent" };
 }
 
 export function loseConnection(state: LiveCallState): LiveCallState {
@@ -75,7 +91,7 @@ export function loseConnection(state: LiveCallState): LiveCallState {
     return state;
   }
   return {
-    ...restoreUnconfirmedText(discardUnplayedSentences(state)),
+    ...restoreUnconfirmedTexts(discardUnplayedSentences(state)),
     phase: { status: "reconnecting", call },
     turnState: "thinking",
     isDiscardingReply: false,

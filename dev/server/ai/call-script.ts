@@ -49,8 +49,8 @@ export const CALL_SCRIPT: ScriptStep[] = [
     tip: "The answer goes on the whiteboard, and into your phrasebook.",
   },
   {
-    question: { fr: "Tu as des projets bientôt ?", en: "Do you have any plans coming up?" },
-    hint: { fr: "Samedi, j’ai un dîner au restaurant.", en: "On Saturday, I have a dinner at a restaurant." },
+    question: { fr: "Tu fais quoi ce week-end ?", en: "What are you doing this weekend?" },
+    hint: { fr: "Samedi, j’ai un dîner au restaurant.", en: "On Saturday, I’m having dinner at a restaurant." },
     reaction: { fr: "Alors, répétons la scène !", en: "Then let’s rehearse it!" },
     tip: "Stay silent for 6 seconds, and “Say it like this” opens.",
   },
@@ -58,20 +58,20 @@ export const CALL_SCRIPT: ScriptStep[] = [
     question: { fr: "Au restaurant, tu commandes quoi ?", en: "At a restaurant, what do you order?" },
     hint: { fr: "Je voudrais le poisson, s’il vous plaît.", en: "I’d like the fish, please." },
     reaction: {
-      fr: "Le poisson, pas le poison !",
-      en: "The fish, not the poison!",
-      board: { phrase: "le poisson", gloss: "the fish", note: "Hiss the ss. With a z sound, it means poison." },
+      fr: "Le poisson, très bon choix !",
+      en: "The fish, a very good choice!",
+      board: { phrase: "le poisson", gloss: "the fish", note: "Hiss the “-ss-”. With a z sound, it means poison." },
     },
     tip: "Open “Say it like this” first, and hold to practice.",
   },
   {
     question: { fr: "Et un dessert avec ça ?", en: "And a dessert with that?" },
-    hint: { fr: "Non merci, j’ai fini.", en: "No thanks, I’ve finished." },
-    learnerLine: "Non merci, je suis fini.",
+    hint: { fr: "Non, merci, j’ai fini.", en: "No, thanks, I’ve finished." },
+    learnerLine: "Non, merci, je suis fini.",
     tip: "Another classic mistake. Try Repeat and Slower too.",
   },
   {
-    question: { fr: "Une question pour moi ?", en: "Any question for me?" },
+    question: { fr: "Une question pour moi ?", en: "Any questions for me?" },
     hint: { fr: "Tu es une vraie personne ?", en: "Are you a real person?" },
     tip: "Your tutor is always honest about this.",
   },
@@ -82,8 +82,8 @@ export const CALL_SCRIPT: ScriptStep[] = [
     tip: "The same sentence as before, now correct.",
   },
   {
-    question: { fr: "On refait un tour ?", en: "Shall we go round again?" },
-    hint: { fr: "Non merci, à bientôt !", en: "No thanks, talk soon!" },
+    question: { fr: "On recommence ?", en: "Shall we start again?" },
+    hint: { fr: "Non, merci. À bientôt !", en: "No, thanks. Talk soon!" },
     tip: "That’s the whole script. End the call to see your summary.",
   },
 ];

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Profiler, type ReactElement, type ReactNode } from "react";
 
+import type { ScriptedTurn } from "@/dev/app/fake-call-script";
+import { createFakeCallSession } from "@/dev/app/fake-call-session";
 import type { PracticeResult } from "@/shared/api/practice";
 import { CALL_ID, RECORDING_KEY } from "@/tests/app/support/build-call";
 import { advanceTime } from "@/tests/app/support/device-state";
@@ -11,12 +13,14 @@ import {
   getSentEvents,
   pressControl,
   receiveEvent,
+  receiveSpeechSegment,
   renderCall,
   renderLearnerTurn,
   TURN_DURATION_MS,
 } from "./render-call";
 
 const HINT = "Oui, c’était très bien.";
+const YES_HINT = { fr: "Oui.", en: "Yes." };
 const QUESTION = "Tu as passé un bon week-end ?";
 
 describe("captions", () => {
@@ -48,8 +52,10 @@ describe("captions", () => {
     expect(screen.getAllByText("Très bien.")).toHaveLength(1);
     expect(screen.getByText("Very well.")).toBeOnTheScreen();
   });
+});
 
-  it("shows a board entry only when its sentence starts", async () => {
+describe("whiteboard", () => {
+  it("shows an entry only when its sentence starts", async () => {
     const { session } = await renderCall();
     await receiveEvent(session, { type: "board", seq: 2, phrase: "le week-end", gloss: "the weekend", note: null });
     expect(screen.queryByText("le week-end")).toBeNull();
@@ -59,7 +65,22 @@ describe("captions", () => {
     expect(screen.getByText("le week-end")).toBeOnTheScreen();
   });
 
-  it("reopens a hidden whiteboard", async () => {
+  it.each([
+    { elapsedMs: 400, expectedTexts: ["J’ai faim."] },
+    { elapsedMs: 600, expectedTexts: ["J’ai faim.", "I’m hungry."] },
+    { elapsedMs: 1_000, expectedTexts: ["J’ai faim.", "I’m hungry.", "The m is silent."] },
+  ])("shows $expectedTexts after $elapsedMs ms of a 1 s sentence", async ({ elapsedMs, expectedTexts }) => {
+    const board = { phrase: "J’ai faim.", gloss: "I’m hungry.", note: "The m is silent." };
+    const session = createFakeCallSession([{ sentences: [{ fr: "Écoute.", en: "Listen.", board }], hint: YES_HINT }]);
+    session.lastSentenceDurationSec = 1;
+    await renderCall({ session });
+
+    await advanceTime(elapsedMs);
+
+    expect(Object.values(board).filter((text) => screen.queryByText(text))).toEqual(expectedTexts);
+  });
+
+  it("reopens after being hidden", async () => {
     await renderLearnerTurn();
     await pressControl("Done");
     await advanceTime(TURN_DURATION_MS);
@@ -120,15 +141,72 @@ describe("turn-taking", () => {
     expect(screen.getByText(/We can’t hear you/)).toBeOnTheScreen();
   });
 
-  it("holds the chime of the time warning until the learner stops speaking", async () => {
-    const { session, services } = await renderLearnerTurn();
-    await receiveEvent(session, { type: "voice_activity", isSpeaking: true });
-    await receiveEvent(session, { type: "warning" });
-    expect(services.callAudio.activity).toBe("capturing");
+  it("says that it cannot hear on Done before any speech", async () => {
+    const { session } = await renderLearnerTurn();
+    session.isUnreachable = true;
 
-    await receiveEvent(session, { type: "voice_activity", isSpeaking: false });
+    await pressControl("Done");
+
+    expect(screen.getByText(/We can’t hear you/)).toBeOnTheScreen();
+  });
+
+  it("offers Done to a learner who mutes after speaking", async () => {
+    const { session } = await renderLearnerTurn();
+    await receiveSpeechSegment(session);
+    await pressControl("Mute", "switch");
+
+    await pressControl("Done");
+
+    expect(getSentEvents(session, "finish_turn")).toHaveLength(1);
+  });
+});
+
+describe("time limit", () => {
+  it("does not play the chime in a pause of the learner's sentence", async () => {
+    const { session, services } = await renderLearnerTurn();
+    await receiveSpeechSegment(session);
+
+    await receiveEvent(session, { type: "warning" });
+
+    expect(services.callAudio.activity).toBe("capturing");
+  });
+
+  it("plays the chime when the learner's turn has ended", async () => {
+    const { session, services } = await renderLearnerTurn();
+    await receiveSpeechSegment(session);
+    await receiveEvent(session, { type: "warning" });
+
+    await receiveEvent(session, { type: "caption", seq: 3, speaker: "user", fr: "Très bien.", en: "", tMs: 0 });
 
     expect(services.callAudio.activity).toBe("playing");
+  });
+
+  it("changes the warning in the last minute", async () => {
+    const { session } = await renderLearnerTurn();
+    await receiveEvent(session, { type: "warning" });
+
+    await receiveEvent(session, { type: "heartbeat", elapsedMs: 1_140_000 });
+    await advanceTime(1_500);
+
+    expect(screen.getByText("Under a minute left")).toBeOnTheScreen();
+  });
+
+  it("drops the reply that the server has cancelled for the goodbye", async () => {
+    const { session } = await renderCall();
+
+    await receiveEvent(session, { type: "turn_state", state: "thinking" });
+    await advanceTime(TURN_DURATION_MS);
+
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  it("does not set the timer back for a delayed heartbeat", async () => {
+    const { session } = await renderLearnerTurn();
+
+    await receiveEvent(session, { type: "heartbeat", elapsedMs: 500 });
+    await advanceTime(250);
+
+    expect(screen.getByText("00:02")).toBeOnTheScreen();
   });
 });
 
@@ -171,14 +249,34 @@ describe("controls", () => {
     expect(services.callAudio.playedSounds).toEqual(turnSounds);
   });
 
-  it("replays more slowly and stays slow on Slower", async () => {
-    const { api, session } = await renderLearnerTurn();
+  it("replays the last turn more slowly on Slower", async () => {
+    const { api } = await renderLearnerTurn();
 
     await pressControl("Slower", "switch");
 
     expect(api.getRequests("POST /speech")).toMatchObject([
-      { body: { text: `Salut Maya ! ${QUESTION}`, isSlower: true } },
+      { body: { text: "Salut Maya !", isSlower: true } },
+      { body: { text: QUESTION, isSlower: true } },
     ]);
+  });
+
+  it("does not replace an English sentence with its French on Slower", async () => {
+    const sentences: ScriptedTurn["sentences"] = [
+      { fr: "Écoute.", en: "Listen.", language: "en" },
+      { fr: "Ça va ?", en: "How are you?" },
+    ];
+    const { api } = await renderLearnerTurn({ session: createFakeCallSession([{ sentences, hint: YES_HINT }]) });
+
+    await pressControl("Slower", "switch");
+
+    expect(api.getRequests("POST /speech")).toMatchObject([{ body: { text: "Ça va ?" } }]);
+  });
+
+  it("keeps the tutor slow after Slower", async () => {
+    const { session } = await renderLearnerTurn();
+
+    await pressControl("Slower", "switch");
+
     expect(getSentEvents(session, "set_speed")).toEqual([{ type: "set_speed", isSlower: true }]);
   });
 
@@ -224,13 +322,39 @@ describe("Say it like this", () => {
     expect(screen.getByText(HINT)).toBeOnTheScreen();
   });
 
+  it("tells the server that it has opened", async () => {
+    const { session } = await renderLearnerTurn();
+
+    await pressControl("Say it like this");
+
+    expect(getSentEvents(session, "hint_opened")).toHaveLength(1);
+  });
+
   it("counts the 6 s from the end of the learner's speech", async () => {
     const { session } = await renderLearnerTurn();
     await advanceTime(3_000);
-    await receiveEvent(session, { type: "voice_activity", isSpeaking: true });
-    await receiveEvent(session, { type: "voice_activity", isSpeaking: false });
+    await receiveSpeechSegment(session);
 
     await advanceTime(5_000);
+
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
+
+  it("opens for a new hint that arrives after the 6 s", async () => {
+    const { session } = await renderLearnerTurn();
+    await advanceTime(6_000);
+    await pressControl("Close");
+
+    await receiveEvent(session, { type: "hint", fr: "Je suis allée au marché.", en: "I went to the market." });
+
+    expect(screen.getByText("Je suis allée au marché.")).toBeOnTheScreen();
+  });
+
+  it("does not open for a question that the learner has answered", async () => {
+    const { session } = await renderLearnerTurn();
+    await receiveEvent(session, { type: "caption", seq: 3, speaker: "user", fr: "Très bien.", en: "", tMs: 0 });
+
+    await advanceTime(7_000);
 
     expect(screen.queryByText(HINT)).toBeNull();
   });

@@ -55,6 +55,12 @@ export async function receiveEvent(session: FakeCallSession, event: ServerEvent)
   await advanceTime(0);
 }
 
+/** The server reports that the learner spoke and then paused. */
+export async function receiveSpeechSegment(session: FakeCallSession): Promise<void> {
+  await receiveEvent(session, { type: "voice_activity", isSpeaking: true });
+  await receiveEvent(session, { type: "voice_activity", isSpeaking: false });
+}
+
 export function getSentEvents(session: FakeCallSession, type: ClientEvent["type"]): ClientEvent[] {
   return session.clientEvents.filter((event) => event.type === type);
 }
