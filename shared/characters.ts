@@ -79,6 +79,6 @@ export const TUTORS: Record<TutorId, Tutor> = {
     country: "Belgium",
     coordinates: [4.35, 50.85],
     occupation: "Interpreter",
-    personality: "dry-humoured",
+    personality: "dry-humored",
   },
 };

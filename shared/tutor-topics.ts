@@ -52,13 +52,13 @@ export const TUTOR_TOPICS: Record<TutorId, Topic[]> = {
       "travel, traveling, travelling, trip, holiday, vacation, voyage, voyager",
     ),
     defineTopic(
-      "sport",
-      "Gives you the words to talk about sport",
+      "sports",
+      "Gives you the words to talk about sports",
       "sport, football, soccer, rugby, tennis, basketball, running, cycling, swimming, fitness, yoga",
     ),
     defineTopic(
       "the outdoors",
-      "Teaches French for trails and harbours",
+      "Teaches French for trails and harbors",
       "outdoor, nature, hiking, sailing, camping, climbing, skiing, surfing, randonnee",
     ),
   ],

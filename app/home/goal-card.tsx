@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GoalProgress } from "@/app/goal/goal-progress";
-import { MilestoneLine } from "@/app/summary/milestone-line";
+import { MilestoneLine } from "@/app/goal/milestone-line";
 import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { Icon } from "@/components/icon";
@@ -29,7 +29,7 @@ function GoalStatus({ goal }: { goal: Goal }): ReactElement {
     <>
       <GoalProgress points={goal.points} />
       {milestone === undefined ? (
-        <MilestoneLine icon="emoji-events" label="Goal reached!" text="Choose your next one" />
+        <MilestoneLine icon="emoji-events" label="Goal reached!" text="Set your next one" />
       ) : (
         <MilestoneLine icon="flag" label="Next:" text={milestone} />
       )}

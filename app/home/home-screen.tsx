@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
     <Screen edges={["top"]}>
       <ScreenContent contentContainerStyle={styles.content}>
         <HomeHeader isBeforeFirstCall={isBeforeFirstCall} />
-        <OfflineBanner description="Calls need a connection." />
+        <OfflineBanner description="Connect to make a call." />
         <FadeIn>
           <TutorCard isBeforeFirstCall={isBeforeFirstCall} isNextCallFree={isNextCallFree} />
         </FadeIn>

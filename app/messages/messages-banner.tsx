@@ -22,7 +22,7 @@ export function MessagesBanner(): ReactElement {
       tone="brand"
       icon="lock"
       title={`Keep texting ${tutor.name}`}
-      description="Sending needs a plan."
+      description="Messages need a plan."
       action={{ label: "See plans", onPress: () => navigation.navigate("Paywall", {}) }}
       style={styles.banner}
     />

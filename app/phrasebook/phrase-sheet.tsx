@@ -50,7 +50,7 @@ export function PhraseSheet({ phrase, onClose }: { phrase: Phrase; onClose(): vo
   return (
     <Sheet title="Practice" onClose={onClose} footer={deleteLink}>
       <OfflineBanner description="Connect to listen and get a score." />
-      <MicrophoneBanner description="Practice needs it, to hear you." />
+      <MicrophoneBanner description="Turn it on to practice." />
       <PracticeCard phrase={phrase.phrase} translation={phrase.gloss ?? ""} audio={audio} onClose={onClose} />
       <PhraseDetails phrase={phrase} />
     </Sheet>

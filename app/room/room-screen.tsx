@@ -7,7 +7,7 @@ import { MicrophoneBanner } from "@/components/microphone-banner";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Screen, ScreenFooter } from "@/components/screen";
 import { RADII, SCREEN_MARGIN } from "@/constants/theme";
-import { useLastCall } from "@/hooks/use-calls";
+import { useLastCall } from "@/hooks/call-queries";
 import { useLearner } from "@/hooks/use-learner";
 import { useMicrophonePermission } from "@/hooks/use-microphone-permission";
 import { useStartCall } from "@/hooks/use-start-call";
@@ -41,7 +41,7 @@ export function RoomScreen({ navigation }: ScreenProps<"Room">): ReactElement {
           style={styles.scene}
         />
         <View style={[styles.panel, { backgroundColor: colors.screenBackground }]}>
-          <OfflineBanner description="Calls need a connection." />
+          <OfflineBanner description="Connect to make a call." />
           <MicrophoneBanner description={`${tutor.name} can’t hear you on calls. You can still text.`} />
           {canCall && <Greeting displayName={user.displayName} hasCalledBefore={hasCalledBefore} />}
         </View>

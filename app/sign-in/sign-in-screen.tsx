@@ -26,7 +26,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     <Screen>
       <ScreenHeader title="Sign in" />
       <ScreenContent contentContainerStyle={styles.content}>
-        <OfflineBanner description="Signing in needs a connection." />
+        <OfflineBanner description="Connect to sign in." />
         {sentCode ? (
           <CodeStep
             key={sentCode.resendAtMs}

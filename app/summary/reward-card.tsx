@@ -2,14 +2,13 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { GoalProgress } from "@/app/goal/goal-progress";
+import { MilestoneLine } from "@/app/goal/milestone-line";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLearner } from "@/hooks/use-learner";
 import type { CallSummary } from "@/shared/api/call-summary";
 import { countReachedMilestones, MAX_STARS } from "@/shared/goal-progress";
-
-import { MilestoneLine } from "./milestone-line";
 
 export function RewardCard({
   summary: { goalPoints, pointsEarned },
@@ -32,7 +31,7 @@ export function RewardCard({
         <MilestoneLine icon="emoji-events" label="Milestone reached:" text={reachedMilestone} />
       )}
       {isAfterCall && goal.stars === MAX_STARS && (
-        <Button variant="secondary" icon="flag" label="Choose a new goal" onPress={() => navigation.navigate("Goal")} />
+        <Button variant="secondary" icon="flag" label="Set a new goal" onPress={() => navigation.navigate("Goal")} />
       )}
     </Card>
   );

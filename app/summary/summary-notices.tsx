@@ -35,7 +35,7 @@ export function LevelChangeNotice({
       tone="success"
       icon="trending-up"
       title={`You’ve moved up to ${levelChange.to}`}
-      description={`${tutorName} will stretch you a little more.`}
+      description={`${tutorName} will challenge you a little more.`}
     />
   ) : (
     <Banner

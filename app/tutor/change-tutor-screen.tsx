@@ -7,7 +7,7 @@ import { ErrorBanner } from "@/components/error-banner";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
-import { useUpdateAccount } from "@/hooks/use-account";
+import { useUpdateAccount } from "@/hooks/account-queries";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useLearner } from "@/hooks/use-learner";
 import { useToast } from "@/hooks/use-toast";
@@ -16,8 +16,8 @@ import type { ScreenProps } from "@/lib/routes";
 
 import { Globe } from "./globe/globe";
 import { NightSky } from "./night-sky";
-import { TutorCard } from "./tutor-card";
 import { TutorPicker } from "./tutor-picker";
+import { TutorProfile } from "./tutor-profile";
 
 const OPENING_SPIN_DEGREES = 90;
 
@@ -39,10 +39,10 @@ export function ChangeTutorScreen({ navigation }: ScreenProps<"ChangeTutor">): R
     <Screen background={<NightSky />}>
       <ScreenHeader title="Change tutor" />
       <ScreenContent contentContainerStyle={styles.content}>
-        <OfflineBanner description="Reconnect to change your tutor." />
+        <OfflineBanner description="Connect to change your tutor." />
         <Globe tutor={selectedTutor} initialSpinDegrees={OPENING_SPIN_DEGREES} />
         <TutorPicker selectedTutor={selectedTutor} onSelect={setSelectedTutor} />
-        <TutorCard tutor={selectedTutor} />
+        <TutorProfile tutor={selectedTutor} />
       </ScreenContent>
       <ScreenFooter>
         <ErrorBanner error={updateAccount.error} />

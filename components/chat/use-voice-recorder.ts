@@ -27,7 +27,7 @@ export function useVoiceRecorder({ onSendClip, onPermissionDenied }: VoiceRecord
   const showToast = useToast();
   const { requestPermission } = useMicrophonePermission();
   const [recorder] = useState(() =>
-    createVoiceRecorder(services, () => showToast("We couldn’t record that. Please try again.")),
+    createVoiceRecorder(services, () => showToast("We couldn’t record that. Try again.")),
   );
   const state = useStore(recorder.store);
   useOnLeave(recorder.stopRecording);

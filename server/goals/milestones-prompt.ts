@@ -15,7 +15,7 @@ role-play on a phone call. Never name a grammar topic.
 - Take the people, places and situations from the reason. The first is within reach at this level and follows on from \
 the reached milestones, without repeating one. The last is the conversation that best fulfils the reason.
 - If the reason is vague, unrelated to French or inappropriate, write milestones for everyday conversation.
-- Write in English, as an imperative of at most 7 words, with no number and no full stop: "Tell a story about your \
+- Write in American English, as an imperative of at most 7 words, with no number and no full stop: "Tell a story about your \
 weekend", "Ask a landlord about the rent".`;
 
 const outputSchema = z.object({ milestones: z.array(z.string()) });

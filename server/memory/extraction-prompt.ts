@@ -22,7 +22,7 @@ French for, "preference" for a lasting taste or fact about the learner, such as 
 one item for each subject, with all of its facts. Two sisters, or two appointments, are two subjects.
 - An item replaces the known item of the same kind and key. To add to a known item or correct it, copy its kind and \
 key unchanged, and repeat the facts and the "eventDate" that are still true.
-- "text": one English sentence of at most 25 words with no full stop, addressed to the learner, who will read it: \
+- "text": one American English sentence of at most 25 words with no full stop, addressed to the learner, who will read it: \
 "Your sister Léa is thirty". It is read weeks later, so a "week" item says when, and dates are absolute: "on Thursday, \
 January 14" or "in March", never "tomorrow" or "on Thursday". Look days up in "calendar".
 - "eventDate": for a plan on a known day that is still to come, that day (or its first day) as YYYY-MM-DD. For anything \

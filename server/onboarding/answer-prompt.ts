@@ -20,7 +20,7 @@ If "isSpoken" is true, it is a transcript and can have fillers and recognition e
 
 Set "value" by the rule below, taking the most plausible reading. Set it to null only if the text does not answer the question.
 
-"reply" is one warm line of plain English, at most 16 words, which is spoken aloud. No emoji.
+"reply" is one warm line of plain American English, at most 16 words, which is spoken aloud. No emoji.
 - With a value: acknowledge something specific in the answer. Ask nothing, because the app asks the next question.
 - With null: ask the question again, more simply. If they ask whether you are a person, say that you are an AI.`;
 

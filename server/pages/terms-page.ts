@@ -1,7 +1,9 @@
+import { and, or } from "drizzle-orm";
 import escapeHtml from "escape-html";
 
 import type { ServerConfig } from "@/server/config/server-config";
 import { FREE_CALL_LIMIT_SEC, PAID_CALL_LIMIT_SEC } from "@/shared/call-limits";
+import { SECONDS_PER_MINUTE } from "@/shared/durations";
 
 import { renderContactLink, renderPage } from "./page-layout";
 
@@ -10,15 +12,15 @@ export function renderTermsPage({ operator, limits }: ServerConfig): string {
     <p>Your agreement with ${escapeHtml(operator.name)} when you use Ouiallo.</p>
 
     <h2>Your tutor is an AI</h2>
-    <p>The tutors and the host are AI characters. They can make mistakes, in French too. They help you practise a
+    <p>The tutors and the host are AI characters. They can make mistakes, in French too. They help you practice a
       language, and give no medical, legal or financial advice. Ouiallo can’t call real people or emergency services.</p>
     <p>Calls are recorded and processed by outside AI services, as the <a href="/privacy">privacy page</a> explains.</p>
 
     <h2>Plans</h2>
     <ul>
-      <li><strong>Your first call is free,</strong> for up to ${FREE_CALL_LIMIT_SEC / 60} minutes. After it, calling and
+      <li><strong>Your first call is free,</strong> for up to ${FREE_CALL_LIMIT_SEC / SECONDS_PER_MINUTE} minutes. After it, calling and
         texting need a weekly or yearly plan.</li>
-      <li><strong>A plan includes</strong> calls of up to ${PAID_CALL_LIMIT_SEC / 60} minutes, with at most
+      <li><strong>A plan includes</strong> calls of up to ${PAID_CALL_LIMIT_SEC / SECONDS_PER_MINUTE} minutes, with at most
         ${limits.callMinutesPerDay} call minutes and ${limits.messagesPerDay} messages a day.</li>
       <li><strong>Your app store bills you</strong> the price shown before you buy, and handles refunds.</li>
       <li><strong>A plan renews automatically</strong> until you cancel it in the store. A free trial becomes a paid plan

@@ -19,7 +19,7 @@ it. Every "quote" holds only the learner's words.
 "highlights": 3 to 5 different things that the learner really did well for their level, best first. Give fewer rather \
 than invent or exaggerate one. You cannot hear the call, so never mention accent or fluency.
 - "quote": a few words that show it, copied exactly from one learner line, and never the words of a fix.
-- "text": English, addressed to the learner, at most 8 words, starting with a verb in the past tense, with no full \
+- "text": American English, addressed to the learner, at most 8 words, starting with a verb in the past tense, with no full \
 stop. Be specific: "Described your walk with Léa", "Used the past tense to tell a story". State no count.
 
 "phraseReviews": one entry for each of "duePhrases", judged by the learner's first try. The same construction with \

@@ -57,7 +57,7 @@ test("home before the first call", async ({ page, server, openApp, context }) =>
   await captureScreen(page, "home-first-call");
 
   await context.setOffline(true);
-  await expect(page.getByText("Calls need a connection.")).toBeVisible();
+  await expect(page.getByText("Connect to make a call.")).toBeVisible();
   await captureScreen(page, "home-offline");
 });
 

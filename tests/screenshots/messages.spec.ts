@@ -106,7 +106,7 @@ test("offline, then a lapsed plan", async ({ page, context, server, openApp }) =
   await updateEntitlement(server.db, learner.id, { freeCallUsed: true });
   await context.setOffline(false);
   await page.getByRole("button", { name: "Close", exact: true }).click();
-  await expect(page.getByText("Sending needs a plan.")).toBeVisible();
+  await expect(page.getByText("Messages need a plan.")).toBeVisible();
   await captureScreen(page, "messages-plan-required");
 });
 

@@ -86,6 +86,6 @@ test("change tutor", async ({ page, context, server, openApp }) => {
   await captureScreen(page, "change-tutor-selected");
 
   await context.setOffline(true);
-  await expect(page.getByText("Reconnect to change your tutor.")).toBeVisible();
+  await expect(page.getByText("Connect to change your tutor.")).toBeVisible();
   await captureScreen(page, "change-tutor-offline");
 });

@@ -117,7 +117,7 @@ describe("listMatchReasons", () => {
   it("claims nothing in common with a tutor who shares no topic", () => {
     expect(listMatchReasons("karim", profile).map(({ text }) => text)).toEqual([
       "Builds your calls around your goal",
-      "Loves travel, sport and the outdoors",
+      "Loves travel, sports and the outdoors",
       "Gives you time to think, at level A2",
     ]);
   });

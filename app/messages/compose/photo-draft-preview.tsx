@@ -16,7 +16,7 @@ const TEXT_BY_PROBLEM: Record<PhotoProblem, { title: string; description: string
   empty: { title: "That file is empty.", description: "Choose another photo." },
   unreadable: { title: "That file isn’t a photo we can open.", description: "Choose another photo." },
   camera_denied: { title: "Camera is off", description: "You can still choose from your library." },
-  picker_failed: { title: "We couldn’t add that photo.", description: "Please try again." },
+  picker_failed: { title: "We couldn’t add that photo.", description: "Try again." },
 };
 
 /** The attached photo, or the reason that the chosen one was not attached. */
@@ -45,7 +45,7 @@ export function PhotoDraftPreview({ photo, problem, discardPhoto, dismissProblem
           <View style={styles.text}>
             <AppText variant="rowLabel">Photo ready</AppText>
             <AppText variant="caption" color="textSecondary">
-              Add a caption, or send it as it is.
+              A caption is optional.
             </AppText>
           </View>
           <IconButton icon="close" label="Remove photo" tone="neutral" onPress={discardPhoto} />

@@ -69,7 +69,7 @@ export const SEED_CALLS: SeedCall[] = [
     ],
     highlights: [
       "You introduced your sister Léa",
-      "You practised giving someone’s age",
+      "You practiced giving someone’s age",
       "You answered in full sentences",
     ],
     memoryItems: [{ kind: "person", topicKey: "sister-lea", text: "Your sister Léa is thirty, and your best friend" }],
@@ -201,7 +201,7 @@ export const SEED_CALLS: SeedCall[] = [
       {
         speaker: "user",
         fr: "Oui\u00A0! On a rencontré dans une librairie.",
-        en: "Yes! We met in a bookshop.",
+        en: "Yes! We met in a bookstore.",
         fix: { said: "On a rencontré", better: "On s’est rencontrés" },
         fixGloss: "We met",
       },
@@ -209,11 +209,11 @@ export const SEED_CALLS: SeedCall[] = [
     ],
     highlights: [
       "You told the story of how you met Julien",
-      "You practised “depuis” for how long",
+      "You practiced “depuis” for how long",
       "You learned the French for love at first sight",
     ],
     memoryItems: [
-      { kind: "person", topicKey: "partner-julien", text: "Your partner Julien is from Lyon. You met in a bookshop" },
+      { kind: "person", topicKey: "partner-julien", text: "Your partner Julien is from Lyon. You met in a bookstore" },
     ],
   },
   {
@@ -245,7 +245,7 @@ export const SEED_CALLS: SeedCall[] = [
     highlights: [
       "You shared your plans for Lyon",
       "You said “j’ai hâte” straight after learning it",
-      "You practised “à” before a city",
+      "You practiced “à” before a city",
     ],
     memoryItems: [{ kind: "week", topicKey: "lyon-trip", text: "You’re planning a train trip to Lyon with Julien" }],
   },
@@ -275,17 +275,17 @@ export const SEED_CALLS: SeedCall[] = [
         en: "A homemade tart! Who is it for?",
         board: { phrase: "fait maison", gloss: "homemade", note: "It agrees: une tarte faite maison." },
       },
-      { speaker: "user", fr: "Pour Sylvie. Je veux m’entraîner.", en: "For Sylvie. I want to practise." },
+      { speaker: "user", fr: "Pour Sylvie. Je veux m’entraîner.", en: "For Sylvie. I want to practice." },
       { speaker: "tutor", fr: "Quelle bonne idée\u00A0!", en: "What a good idea!" },
     ],
     highlights: [
       "You described your trip to the market with Léa",
-      "You practised the past tense with “être”",
+      "You practiced the past tense with “être”",
       "You explained your plan for Sylvie’s tart",
     ],
     memoryItems: [
       { kind: "week", topicKey: "market", text: "You bought apples at the market with Léa" },
-      { kind: "week", topicKey: "apple-tart", text: "You’re practising an apple tart for Sylvie" },
+      { kind: "week", topicKey: "apple-tart", text: "You’re practicing an apple tart for Sylvie" },
     ],
   },
 ];

@@ -70,7 +70,7 @@ describe("GoalScreen", () => {
     await typeReason("Live in Nice");
     await pressButton("Save");
 
-    expect(screen.getByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
     expect(screen.getByLabelText(REASON_LABEL)).toHaveDisplayValue("Live in Nice");
   });
 

@@ -109,6 +109,6 @@ describe("describeError", () => {
   });
 
   it("hides the message of an unexpected error", () => {
-    expect(describeError(new TypeError("undefined is not a function"))).toBe("Something went wrong. Please try again.");
+    expect(describeError(new TypeError("undefined is not a function"))).toBe("Something went wrong. Try again.");
   });
 });

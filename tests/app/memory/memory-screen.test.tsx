@@ -70,7 +70,7 @@ describe("MemoryScreen", () => {
 
     await deleteSisterItem();
 
-    expect(screen.getByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
   });
 
   it("disables deletion offline", async () => {

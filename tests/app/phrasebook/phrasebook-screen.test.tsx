@@ -137,6 +137,6 @@ describe("PhrasebookScreen", () => {
 
     await deletePhrase(TIRED);
 
-    expect(screen.getByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
   });
 });

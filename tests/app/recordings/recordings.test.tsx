@@ -111,7 +111,7 @@ describe("Recording", () => {
     pressButton("Delete recording");
     pressButton("Delete");
 
-    expect(await screen.findByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+    expect(await screen.findByText("Something went wrong. Try again.")).toBeOnTheScreen();
   });
 });
 

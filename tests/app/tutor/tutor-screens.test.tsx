@@ -138,7 +138,7 @@ describe("ChangeTutorScreen", () => {
 
     await pressButton("Switch to Awa");
 
-    expect(screen.getByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
   });
 
   it("cannot save while offline", async () => {

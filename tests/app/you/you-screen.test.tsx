@@ -107,7 +107,7 @@ describe("the profile", () => {
     await pressText("Level");
     await pressText("I get by");
 
-    expect(screen.getByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
   });
 
   it("opens the store to manage a subscription", async () => {
@@ -212,7 +212,7 @@ describe("deleting the account", () => {
 
     await submitDeletion("DELETE");
 
-    expect(screen.getByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
     expect(await services.tokenStore.readToken()).toBe("test-token");
   });
 });
