@@ -1,3 +1,5 @@
+import { ScrollFade } from "@/components/scroll-fade";
+import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/app-text";
@@ -11,12 +13,13 @@ import { SectionHeader } from "@/components/section-header";
 import { useLearner } from "@/hooks/use-learner";
 import { countReachedMilestones, MAX_STARS, MILESTONE_COUNT } from "@/shared/goal-progress";
 
-import { GoalCard } from "./goal-card";
+import { GoalHero } from "./goal-hero";
 import { MilestoneList } from "./milestone-list";
 import { ReasonSheet } from "./reason-sheet";
 
 export function GoalScreen(): ReactElement {
   const { goal, tutor } = useLearner();
+  const endPadding = useScrollEndPadding();
   const [openSheet, setOpenSheet] = useState<"rewording" | "new_goal" | null>(null);
   // The draft is kept here, so that closing the sheet does not lose it.
   const [draftReason, setDraftReason] = useState<string | null>(null);
@@ -32,11 +35,11 @@ export function GoalScreen(): ReactElement {
     <IconButton icon="edit" tone="brand" label="Edit goal" onPress={() => setOpenSheet("rewording")} />
   );
   return (
-    <Screen>
+    <Screen edges={isComplete ? ["top", "bottom"] : ["top"]}>
       <ScreenHeader title="Goal" action={!isComplete && editButton} />
-      <ScreenContent>
+      <ScreenContent contentContainerStyle={!isComplete && endPadding}>
         <OfflineBanner />
-        <GoalCard />
+        <GoalHero />
         {goal.hasPendingMilestones && !isComplete && (
           <Banner
             tone="brand"
@@ -53,6 +56,7 @@ export function GoalScreen(): ReactElement {
           </AppText>
         )}
       </ScreenContent>
+      {isComplete && <ScrollFade />}
       {isComplete && (
         <ScreenFooter>
           <Button variant="main" icon="flag" label="Set a new goal" onPress={() => setOpenSheet("new_goal")} />

@@ -4,7 +4,7 @@ import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { Sheet } from "@/components/sheet";
 import { TextField } from "@/components/text-field";
-import { useUpdateAccount } from "@/hooks/use-account";
+import { useUpdateAccount } from "@/hooks/account-queries";
 import { reasonSchema } from "@/shared/api/fields";
 
 import { useStartNewGoal } from "./use-start-new-goal";

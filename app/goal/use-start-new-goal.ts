@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import { cacheAccount } from "@/hooks/use-account";
+import { cacheAccount } from "@/hooks/account-queries";
 import { useServices } from "@/hooks/use-services";
 import { type GoalResponse, goalResponseSchema, type NewGoalRequest } from "@/shared/api/goal";
 

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { HighlightsCard } from "@/app/summary/highlights-card";
 import { ErrorBanner } from "@/components/error-banner";
 import { SectionHeader } from "@/components/section-header";
+import { useLastCall } from "@/hooks/call-queries";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useLastCall } from "@/hooks/use-calls";
 
 const TITLE = "Last call’s highlights";
 const MAX_HIGHLIGHT_COUNT = 3;

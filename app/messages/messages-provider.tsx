@@ -1,16 +1,16 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { ACCOUNT_QUERY_KEY } from "@/hooks/account-queries";
 import { useLearner } from "@/hooks/use-learner";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
 
+import { cacheMessages } from "./message-queries";
 import { createOutbox, type Outbox } from "./outbox/outbox";
 import { isRefusedForPlan } from "./outbox/outbox-entry";
 import { OutboxContext } from "./outbox/use-outbox";
 import { usePendingReply } from "./use-pending-reply";
-import { cacheMessages } from "./use-thread";
 import { UnsentMessagesContext } from "./use-unsent-messages";
 
 /** Reloads the account when a message is refused for lack of a plan, and sends it again once there is one. */

@@ -6,11 +6,11 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Screen } from "@/components/screen";
 
 import { MessageComposer } from "./compose/message-composer";
+import { useThread } from "./message-queries";
 import { MessagesBanner } from "./messages-banner";
 import { MessagesHeader } from "./messages-header";
 import { Thread } from "./thread/thread";
 import { usePaywallOnRefusal } from "./use-plan-gate";
-import { useThread } from "./use-thread";
 import { useMarkAsRead } from "./use-unread-count";
 
 export function MessagesScreen(): ReactElement {

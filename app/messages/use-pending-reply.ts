@@ -6,8 +6,8 @@ import type { AppRuntime } from "@/lib/app-runtime";
 import type { ReplyText } from "@/shared/api/messages";
 import { MINUTE_MS } from "@/shared/durations";
 
+import { cacheMessages, useThread } from "./message-queries";
 import { readReplyStream, type ReplyProgress } from "./read-reply-stream";
-import { cacheMessages, useThread } from "./use-thread";
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const RETRY_DELAY_FACTOR = 3;

@@ -4,7 +4,7 @@ import { z } from "zod";
 
 import { type StoredValue, useStoredValue } from "@/hooks/use-stored-value";
 
-import { useThread } from "./use-thread";
+import { useThread } from "./message-queries";
 
 const LAST_READ_SEQ: StoredValue<number> = { key: "last-read-message-seq", schema: z.number(), defaultValue: 0 };
 

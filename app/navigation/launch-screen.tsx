@@ -8,7 +8,7 @@ import { ArtLayer } from "@/components/characters/art-layer";
 import { EmptyState } from "@/components/empty-state";
 import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenFooter } from "@/components/screen";
-import { useAccountQuery } from "@/hooks/use-account";
+import { useAccountQuery } from "@/hooks/account-queries";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useAppStateChange } from "@/hooks/use-app-state-change";
 import { useServices } from "@/hooks/use-services";

@@ -6,7 +6,7 @@ import { OnboardingScreen } from "@/app/onboarding/onboarding-screen";
 import { SignInScreen } from "@/app/sign-in/sign-in-screen";
 import { WelcomeScreen } from "@/app/welcome/welcome-screen";
 import { FadeIn } from "@/components/fade-in";
-import { useAccountQuery } from "@/hooks/use-account";
+import { useAccountQuery } from "@/hooks/account-queries";
 import { convertToLearner, LearnerContext } from "@/hooks/use-learner";
 import { useSessionState } from "@/hooks/use-session-state";
 import type { SessionState } from "@/lib/session";

@@ -13,7 +13,7 @@ import type { PartialProfile, QuestionId } from "@/shared/api/onboarding";
 import { HOST } from "@/shared/characters";
 import { QUESTION_TEXTS } from "@/shared/onboarding-questions";
 
-import { formatAnswer } from "./answer-choices";
+import { formatAnswer } from "./answers/answer-choices";
 import type { Interview } from "./use-interview";
 
 function HostBubble({ text }: { text: string }): ReactElement {

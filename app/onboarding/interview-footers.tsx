@@ -11,8 +11,8 @@ import { useIsOffline } from "@/hooks/use-is-offline";
 import { MAX_MESSAGE_LENGTH } from "@/shared/api/fields";
 import type { PartialProfile, QuestionId } from "@/shared/api/onboarding";
 
+import { useCompleteOnboarding } from "./onboarding-queries";
 import type { Interview } from "./use-interview";
-import { useCompleteOnboarding } from "./use-onboarding-mutations";
 
 const NAME_INPUT_PROPS = {
   placeholder: "Type or say your name",

@@ -7,10 +7,10 @@ import { FadeIn } from "@/components/fade-in";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 
-import { AnswerControls } from "./answer-controls";
+import { AnswerControls } from "./answers/answer-controls";
 import { AnsweredExchange, OpenExchange } from "./exchanges";
-import { getHostLines } from "./host-lines";
-import { HostIntroduction, HostPortrait, HostPrompt } from "./host-prompt";
+import { getHostLines } from "./host/host-lines";
+import { HostIntroduction, HostPortrait, HostPrompt } from "./host/host-prompt";
 import { listEarlierQuestions, type OnboardingDraft } from "./onboarding-draft";
 import type { Interview } from "./use-interview";
 

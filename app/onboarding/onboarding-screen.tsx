@@ -9,13 +9,13 @@ import { SCREEN_MARGIN } from "@/constants/theme";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useStoredValue } from "@/hooks/use-stored-value";
 
-import { HostHeader } from "./host-header";
-import { getSpokenText } from "./host-lines";
+import { HostHeader } from "./host/host-header";
+import { getSpokenText } from "./host/host-lines";
+import { useHostVoice } from "./host/use-host-voice";
 import { AnswerFooter, CompletionFooter } from "./interview-footers";
 import { InterviewThread } from "./interview-thread";
 import { listEarlierQuestions, ONBOARDING_DRAFT, type OnboardingDraft } from "./onboarding-draft";
 import { useAndroidBack } from "./use-android-back";
-import { useHostVoice } from "./use-host-voice";
 import { useInterview } from "./use-interview";
 
 type OnboardingChatProps = { draft: OnboardingDraft; onSaveDraft(draft: OnboardingDraft): void };
@@ -66,5 +66,5 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   chat: { flex: 1 },
-  banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: 8 },
 });

@@ -3,9 +3,9 @@ import { useState } from "react";
 import { type AnswerResponse, MAX_INTEREST_COUNT, type QuestionId } from "@/shared/api/onboarding";
 import { deduplicateInterests } from "@/shared/onboarding-questions";
 
-import { getEditableText, INTERESTS_REPLY } from "./answer-choices";
+import { getEditableText, INTERESTS_REPLY } from "./answers/answer-choices";
 import { type AcceptedAnswer, applyAnswer, type OnboardingDraft, reopenQuestion } from "./onboarding-draft";
-import { type FreeAnswer, useInterpretAnswer } from "./use-onboarding-mutations";
+import { type FreeAnswer, useInterpretAnswer } from "./onboarding-queries";
 
 export type Interview = {
   /** The answer that the host is reading. */

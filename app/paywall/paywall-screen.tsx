@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/icon-button";
 import { Screen } from "@/components/screen";
 import { RADII, SCREEN_MARGIN } from "@/constants/theme";
-import { useAccountQuery } from "@/hooks/use-account";
+import { useAccountQuery } from "@/hooks/account-queries";
 import { useTheme } from "@/hooks/use-theme";
 import type { ScreenProps } from "@/lib/routes";
 
 import { PaywallHero } from "./paywall-hero";
-import { PlanConfirmation } from "./plan-confirmation";
-import { PlanOfferPanel } from "./plan-offer-panel";
+import { PlanConfirmation } from "./plans/plan-confirmation";
+import { PlanOfferPanel } from "./plans/plan-offer-panel";
 import { useEntitlementSync } from "./use-entitlement-sync";
 
 /** The cached plan can have expired, so only a response from after the paywall opened confirms one. */

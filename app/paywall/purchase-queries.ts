@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { cacheAccount } from "@/hooks/use-account";
+import { cacheAccount } from "@/hooks/account-queries";
 import { useServices } from "@/hooks/use-services";
 import type { AppRuntime } from "@/lib/app-runtime";
 import { playHaptic } from "@/lib/haptics";

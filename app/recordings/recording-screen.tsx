@@ -1,3 +1,4 @@
+import { SkeletonRows } from "@/components/skeleton-rows";
 import { type ReactElement, useState } from "react";
 
 import { ConfirmSheet } from "@/components/confirm-sheet";
@@ -6,7 +7,7 @@ import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Skeleton } from "@/components/skeleton";
-import { useCallDetails, useDeleteCall } from "@/hooks/use-calls";
+import { useCallDetails, useDeleteCall } from "@/hooks/call-queries";
 import type { ScreenProps } from "@/lib/routes";
 
 import { RecordingContent } from "./recording-content";
@@ -26,7 +27,7 @@ export function RecordingScreen({ navigation, route }: ScreenProps<"Recording">)
   }
 
   return (
-    <Screen>
+    <Screen edges={["top"]}>
       <ScreenHeader
         title="Recording"
         action={
@@ -46,9 +47,7 @@ export function RecordingScreen({ navigation, route }: ScreenProps<"Recording">)
         <ScreenContent>
           <QueryFallback query={detailsQuery}>
             <Skeleton height={204} />
-            <Skeleton height={72} />
-            <Skeleton height={72} />
-            <Skeleton height={72} />
+            <SkeletonRows rowCount={3} hasAvatar />
           </QueryFallback>
         </ScreenContent>
       )}

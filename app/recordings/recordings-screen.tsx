@@ -1,3 +1,5 @@
+import { SkeletonRows } from "@/components/skeleton-rows";
+import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,16 +11,13 @@ import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SectionHeader } from "@/components/section-header";
-import { Skeleton } from "@/components/skeleton";
 import { SCREEN_MARGIN } from "@/constants/theme";
-import { useCallList } from "@/hooks/use-calls";
+import { useCallList } from "@/hooks/call-queries";
 import { useStartCall } from "@/hooks/use-start-call";
 import { formatDate } from "@/lib/format";
 import type { Call } from "@/shared/api/calls";
 
 import { RecordingRow } from "./recording-row";
-
-const ROW_HEIGHT = 66;
 
 function formatMonth(call: Call): string {
   return formatDate(call.startedAt, { month: "long", year: "numeric" });
@@ -47,16 +46,17 @@ function NoRecordings(): ReactElement {
 }
 
 export function RecordingsScreen(): ReactElement {
+  const endPadding = useScrollEndPadding();
   const callsQuery = useCallList();
   const { data: calls, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = callsQuery;
   const footer = isFetchNextPageError ? (
     <ErrorBanner error={callsQuery.error} action={{ label: "Try again", onPress: () => fetchNextPage() }} />
   ) : (
-    <Skeleton height={ROW_HEIGHT} />
+    <SkeletonRows rowCount={1} hasAvatar />
   );
 
   return (
-    <Screen>
+    <Screen edges={["top"]}>
       <ScreenHeader title="Recordings" />
       {calls?.length ? (
         <FlashList
@@ -67,7 +67,7 @@ export function RecordingsScreen(): ReactElement {
           ListHeaderComponent={<OfflineBanner description="Connect to play a recording." style={styles.banner} />}
           ListFooterComponent={hasNextPage ? footer : null}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={[styles.list, endPadding]}
         />
       ) : (
         <ScreenContent>
@@ -76,7 +76,7 @@ export function RecordingsScreen(): ReactElement {
           ) : (
             <QueryFallback query={callsQuery}>
               {Array.from({ length: 5 }, (_, index) => (
-                <Skeleton key={index} height={ROW_HEIGHT} />
+                <SkeletonRows key={index} rowCount={1} hasAvatar />
               ))}
             </QueryFallback>
           )}
@@ -87,7 +87,7 @@ export function RecordingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
   item: { gap: 12, paddingBottom: 8 },
   banner: { marginBottom: 8 },
 });

@@ -1,3 +1,5 @@
+import { SkeletonRows } from "@/components/skeleton-rows";
+import { ScrollFade } from "@/components/scroll-fade";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,8 +11,8 @@ import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SectionHeader } from "@/components/section-header";
 import { Skeleton } from "@/components/skeleton";
+import { useCallDetails } from "@/hooks/call-queries";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useCallDetails } from "@/hooks/use-calls";
 import { useLearner } from "@/hooks/use-learner";
 import type { ScreenProps } from "@/lib/routes";
 import type { Call, CallDetails } from "@/shared/api/calls";
@@ -89,10 +91,11 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">): Re
           <QueryFallback query={detailsQuery}>
             <Skeleton height={236} />
             <Skeleton height={96} />
-            <Skeleton height={140} />
+            <SkeletonRows rowCount={2} />
           </QueryFallback>
         )}
       </ScreenContent>
+      <ScrollFade />
       <ScreenFooter>
         {isAfterCall && <Button variant="main" label="Continue" onPress={leaveSummary} />}
         {!isAfterCall && details?.summary && <RecordingButton call={details.call} />}

@@ -20,7 +20,7 @@ import type { ScreenProps } from "@/lib/routes";
 import { Globe } from "./globe/globe";
 import { NightSky } from "./night-sky";
 import { IS_REVEAL_PENDING } from "./reveal-state";
-import { TutorCard, TutorCardSkeleton } from "./tutor-card";
+import { TutorProfile, TutorProfileSkeleton } from "./tutor-profile";
 
 const REVEAL_SPIN_DEGREES = 400;
 
@@ -71,10 +71,13 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
         </View>
         <Globe tutor={tutor} initialSpinDegrees={REVEAL_SPIN_DEGREES} onLand={revealTutor} />
         <View>
-          {!hasLanded && <TutorCardSkeleton />}
+          {!hasLanded && <TutorProfileSkeleton />}
           {/* The hidden card holds its space, so the globe keeps its size when it lands. */}
           <Animated.View aria-hidden={!hasLanded} style={cardStyle}>
-            <TutorCard tutor={tutor} reasonsTitle={`Why ${tutor.gender === "feminine" ? "she" : "he"}’s your match`} />
+            <TutorProfile
+              tutor={tutor}
+              reasonsTitle={`Why ${tutor.gender === "feminine" ? "she" : "he"}’s your match`}
+            />
           </Animated.View>
         </View>
       </ScreenContent>

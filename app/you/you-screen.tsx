@@ -10,13 +10,13 @@ import { StatisticsStrip } from "@/components/statistics-strip";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLearner } from "@/hooks/use-learner";
 
-import { useStatistics } from "./account-queries";
-import { AccountSection } from "./account-section";
-import { CallPreferencesSection } from "./call-preferences-section";
+import { AccountSection } from "./account/account-section";
+import { PrivacySection } from "./account/privacy-section";
 import { HistorySection } from "./history-section";
-import { LearningSection } from "./learning-section";
-import { PrivacySection } from "./privacy-section";
-import { ProfileCard } from "./profile-card";
+import { CallPreferencesSection } from "./profile/call-preferences-section";
+import { LearningSection } from "./profile/learning-section";
+import { ProfileCard } from "./profile/profile-card";
+import { useStatistics } from "./use-statistics";
 
 function SignInCard(): ReactElement {
   const navigation = useAppNavigation();

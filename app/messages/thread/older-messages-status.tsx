@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useTheme } from "@/hooks/use-theme";
 
-import { useThread } from "../use-thread";
+import { useThread } from "../message-queries";
 
 function StatusContent(): ReactElement {
   const { colors } = useTheme();

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ReportSheet } from "@/app/reports/report-sheet";
 import { SCREEN_MARGIN } from "@/constants/theme";
 
-import { useThread } from "../use-thread";
+import { useThread } from "../message-queries";
 import { DaySeparator } from "./day-separator";
 import { LearnerMessage } from "./learner-message";
 import { OlderMessagesStatus } from "./older-messages-status";

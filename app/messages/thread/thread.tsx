@@ -5,7 +5,7 @@ import { QueryFallback } from "@/components/query-fallback";
 import { Skeleton } from "@/components/skeleton";
 import { SCREEN_MARGIN } from "@/constants/theme";
 
-import { useThread } from "../use-thread";
+import { useThread } from "../message-queries";
 import { useUnsentMessages } from "../use-unsent-messages";
 import { EmptyThread } from "./empty-thread";
 import { buildThreadItems } from "./thread-items";

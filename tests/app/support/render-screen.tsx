@@ -8,7 +8,7 @@ import { type ComponentType, Fragment, type ReactElement, type ReactNode } from 
 
 import { AppProviders } from "@/app/app-providers";
 import { Stack, STACK_OPTIONS } from "@/app/navigation/stack";
-import { useAccountQuery } from "@/hooks/use-account";
+import { useAccountQuery } from "@/hooks/account-queries";
 import { convertToLearner, LearnerContext } from "@/hooks/use-learner";
 import { useSessionState } from "@/hooks/use-session-state";
 import type { ScreenProps, StackParams } from "@/lib/routes";

@@ -13,7 +13,7 @@ import { FONT_FAMILIES, RADII } from "@/constants/theme";
 import { useLearner } from "@/hooks/use-learner";
 import type { Plan } from "@/shared/api/entitlement";
 
-import { useDeleteAccount } from "./account-queries";
+import { useDeleteAccount } from "./account-lifecycle-queries";
 import { useOpenStoreSubscriptions } from "./use-open-store-subscriptions";
 
 const CONFIRMATION_WORD = "DELETE";

@@ -5,7 +5,7 @@ import { RowGroup } from "@/components/row-group";
 import { SectionHeader } from "@/components/section-header";
 import { Toggle } from "@/components/toggle";
 import { GRAMMATICAL_GENDER_OPTIONS, PACE_OPTIONS } from "@/constants/profile-options";
-import { useUpdateAccount } from "@/hooks/use-account";
+import { useUpdateAccount } from "@/hooks/account-queries";
 import { useLearner } from "@/hooks/use-learner";
 import { useToast } from "@/hooks/use-toast";
 import { describeError } from "@/lib/api/describe-error";

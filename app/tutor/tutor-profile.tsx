@@ -17,7 +17,7 @@ const AVATAR_SIZE = 72;
 const SKELETON_LINE_WIDTHS = ["45%", "80%", "60%", "72%"] as const;
 const ICON_BY_REASON: Record<MatchReason["kind"], IconName> = { goal: "flag", interests: "favorite", pace: "speed" };
 
-export function TutorCard({ tutor, reasonsTitle }: { tutor: Tutor; reasonsTitle?: string }): ReactElement {
+export function TutorProfile({ tutor, reasonsTitle }: { tutor: Tutor; reasonsTitle?: string }): ReactElement {
   const { user, goal } = useLearner();
   return (
     <Card style={styles.card}>
@@ -51,8 +51,8 @@ export function TutorCard({ tutor, reasonsTitle }: { tutor: Tutor; reasonsTitle?
   );
 }
 
-/** Fills its parent with the outline of a `TutorCard`. */
-export function TutorCardSkeleton(): ReactElement {
+/** Fills its parent with the outline of a `TutorProfile`. */
+export function TutorProfileSkeleton(): ReactElement {
   return (
     <Card style={[StyleSheet.absoluteFill, styles.skeletonCard]}>
       <View style={styles.identity}>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { PLAN_WORDING } from "@/app/paywall/plan-wording";
+import { PLAN_LABELS } from "@/app/paywall/plans/plan-labels";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { ListRow } from "@/components/list-row";
@@ -45,9 +45,9 @@ export function SubscriptionRow(): ReactElement {
     return <ListRow {...rowProps} value="No plan" onPress={openPaywall} />;
   }
   if (!active) {
-    return <ListRow {...rowProps} value={`${PLAN_WORDING[plan].name} · Ended`} onPress={openPaywall} />;
+    return <ListRow {...rowProps} value={`${PLAN_LABELS[plan].name} · Ended`} onPress={openPaywall} />;
   }
-  const status = `${PLAN_WORDING[plan].name} · ${inTrial ? "Free trial" : "Active"}`;
+  const status = `${PLAN_LABELS[plan].name} · ${inTrial ? "Free trial" : "Active"}`;
   return (
     <>
       <ListRow {...rowProps} value={status} onPress={() => setIsOpen(true)} />

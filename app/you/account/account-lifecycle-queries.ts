@@ -1,28 +1,12 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useServices } from "@/hooks/use-services";
 import { readBody } from "@/lib/api/read-body";
 import { hasErrorCode, NetworkError } from "@/lib/api/request-errors";
 import type { AppRuntime } from "@/lib/app-runtime";
-import { PERSISTED_QUERY_META } from "@/lib/query-client";
-import { type Statistics, statisticsSchema } from "@/shared/api/account";
 
 const EXPORT_FILE_NAME = "ouiallo-data.json";
 const EXPORT_TIMEOUT_MS = 60_000;
-
-export function useStatistics(): UseQueryResult<Statistics> {
-  const { api } = useServices();
-  const isFocused = useIsFocused();
-  return useQuery({
-    queryKey: ["statistics"],
-    queryFn: ({ signal }) => api.requestJson("GET", "/me/statistics", statisticsSchema, { signal }),
-    // Other screens change these counts, so they reload whenever the tab regains focus.
-    enabled: isFocused,
-    staleTime: 0,
-    meta: PERSISTED_QUERY_META,
-  });
-}
 
 export function useExportData(): UseMutationResult<void, Error, void> {
   const { api, mediaFiles } = useServices();

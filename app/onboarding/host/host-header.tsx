@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/progress-bar";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { HOST } from "@/shared/characters";
 
-import { QUESTION_IDS } from "./onboarding-draft";
+import { QUESTION_IDS } from "../onboarding-draft";
 
 type HostHeaderProps = { earlierQuestionCount: number; isMuted: boolean; onToggleMute(): void; onBack(): void };
 
@@ -39,7 +39,7 @@ export function HostHeader({ earlierQuestionCount, isMuted, onToggleMute, onBack
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN },
   row: { minHeight: 52, flexDirection: "row", alignItems: "center", marginHorizontal: -10 },
   title: { flex: 1 },
 });

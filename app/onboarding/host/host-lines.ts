@@ -1,8 +1,8 @@
 import { HOST } from "@/shared/characters";
 import { QUESTION_TEXTS } from "@/shared/onboarding-questions";
 
-import type { OnboardingDraft } from "./onboarding-draft";
-import type { Interview } from "./use-interview";
+import type { OnboardingDraft } from "../onboarding-draft";
+import type { Interview } from "../use-interview";
 
 /** `remark` precedes the question: the host's introduction, or her reply to the previous answer. */
 export type HostLines = { remark: string | null; question: string };

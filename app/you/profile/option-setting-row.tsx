@@ -8,7 +8,7 @@ import { ListRow } from "@/components/list-row";
 import { OptionRow } from "@/components/option-row";
 import { Sheet } from "@/components/sheet";
 import type { ProfileOption } from "@/constants/profile-options";
-import { useUpdateAccount } from "@/hooks/use-account";
+import { useUpdateAccount } from "@/hooks/account-queries";
 import { useLearner } from "@/hooks/use-learner";
 
 type OptionSetting = {

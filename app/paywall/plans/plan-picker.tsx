@@ -9,11 +9,11 @@ import { RADII } from "@/constants/theme";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import type { PaidPlan } from "@/shared/api/entitlement";
 
+import { usePlanOffers } from "../purchase-queries";
+import { SlowStoreBanner } from "../store-banners";
+import type { Checkout } from "../use-checkout";
 import { PLAN_CARD_HEIGHT, PlanCard } from "./plan-card";
-import { describeRenewalTerms } from "./plan-wording";
-import { usePlanOffers } from "./purchase-queries";
-import { SlowStoreBanner } from "./store-banners";
-import type { Checkout } from "./use-checkout";
+import { describeRenewalTerms } from "./plan-labels";
 
 function PlanSkeletons(): ReactElement {
   return (

@@ -29,7 +29,7 @@ function Celebration(): ReactElement {
   );
 }
 
-export function GoalCard(): ReactElement {
+export function GoalHero(): ReactElement {
   const { goal } = useLearner();
   const isComplete = goal.stars === MAX_STARS;
   const status = isComplete ? "Goal reached" : `${goal.stars} of ${MAX_STARS} stars`;

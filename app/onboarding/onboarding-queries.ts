@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { IS_REVEAL_PENDING } from "@/app/tutor/reveal-state";
-import { cacheAccount } from "@/hooks/use-account";
+import { cacheAccount } from "@/hooks/account-queries";
 import { useServices } from "@/hooks/use-services";
 import { useStoredValue } from "@/hooks/use-stored-value";
 import { AI_RESPONSE_TIMEOUT_MS, type ApiClient } from "@/lib/api/api-client";
@@ -15,7 +15,7 @@ import {
   type QuestionId,
 } from "@/shared/api/onboarding";
 
-import { parseLiteralAnswer, parseVerbatimAnswer } from "./local-answers";
+import { parseLiteralAnswer, parseVerbatimAnswer } from "./answers/local-answers";
 
 type TypedAnswer = { questionId: QuestionId; text: string };
 type SpokenAnswer = { questionId: QuestionId; clipUri: string };

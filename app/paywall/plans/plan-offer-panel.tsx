@@ -7,10 +7,10 @@ import { TextLink } from "@/components/text-link";
 import { useLearner } from "@/hooks/use-learner";
 import { useOpenPage } from "@/hooks/use-open-page";
 
+import { CheckoutBanner } from "../store-banners";
+import { useCheckout } from "../use-checkout";
 import { PlanBenefits } from "./plan-benefits";
 import { PlanPicker } from "./plan-picker";
-import { CheckoutBanner } from "./store-banners";
-import { useCheckout } from "./use-checkout";
 
 export function PlanOfferPanel(): ReactElement {
   const { tutor } = useLearner();

@@ -8,7 +8,7 @@ import { PALETTE, RADII } from "@/constants/theme";
 import { useTheme, useTint } from "@/hooks/use-theme";
 import type { PlanOffer } from "@/lib/services/billing";
 
-import { PLAN_WORDING } from "./plan-wording";
+import { PLAN_LABELS } from "./plan-labels";
 
 export const PLAN_CARD_HEIGHT = 98;
 const MAX_BADGE_SCALE = 1.3;
@@ -18,7 +18,7 @@ type PlanCardProps = { offer: PlanOffer; isSelected: boolean; isDisabled: boolea
 export function PlanCard({ offer, isSelected, isDisabled, onPress }: PlanCardProps): ReactElement {
   const { colors } = useTheme();
   const tint = useTint("brand");
-  const { name, period } = PLAN_WORDING[offer.plan];
+  const { name, period } = PLAN_LABELS[offer.plan];
   const nameColor = isSelected ? "textBrand" : "textSecondary";
   const surface = isSelected
     ? { backgroundColor: tint.fill, borderColor: colors.brandPrimary }

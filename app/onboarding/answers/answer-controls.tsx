@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import type { PartialProfile, QuestionId } from "@/shared/api/onboarding";
 
+import type { Interview } from "../use-interview";
 import { ChoiceList } from "./choice-list";
 import { InterestPicker } from "./interest-picker";
-import type { Interview } from "./use-interview";
 
 type AnswerControlsProps = { questionId: QuestionId; answers: PartialProfile; interview: Interview };
 

@@ -6,7 +6,7 @@ import { ConfirmSheet } from "@/components/confirm-sheet";
 import { useLearner } from "@/hooks/use-learner";
 import { formatCount } from "@/shared/format-count";
 
-import { useSignOut } from "./account-queries";
+import { useSignOut } from "./account-lifecycle-queries";
 
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { tutor } = useLearner();

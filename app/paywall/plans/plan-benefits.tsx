@@ -6,7 +6,7 @@ import type { IconName } from "@/components/icon";
 import { IconTile } from "@/components/icon-tile";
 import { PAID_CALL_LIMIT_SEC } from "@/shared/call-limits";
 
-import { usePlanLimits } from "./purchase-queries";
+import { usePlanLimits } from "../purchase-queries";
 
 function Benefit({ icon, label, detail }: { icon: IconName; label: string; detail?: string }): ReactElement {
   return (

@@ -7,7 +7,7 @@ import { useOpenPage } from "@/hooks/use-open-page";
 import { useToast } from "@/hooks/use-toast";
 import { describeError } from "@/lib/api/describe-error";
 
-import { useExportData } from "./account-queries";
+import { useExportData } from "./account-lifecycle-queries";
 
 export function PrivacySection(): ReactElement {
   const openPage = useOpenPage();
