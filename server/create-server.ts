@@ -1,8 +1,6 @@
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
-import { once } from "node:events";
 import http from "node:http";
-import type { AddressInfo } from "node:net";
 
 import { createAuthenticationMiddleware } from "./auth/authentication";
 import type { ServerConfig } from "./config/server-config";
@@ -15,6 +13,7 @@ import { ApiError } from "./http/api-error";
 import { createErrorHandler } from "./http/error-handler";
 import { createGracefulClose } from "./http/graceful-close";
 import { createRateLimiter } from "./http/rate-limiter";
+import { startListening } from "./http/start-listening";
 import { startJobRunner } from "./jobs/job-runner";
 import { createTickJobHandler, startMinuteTick } from "./jobs/minute-tick";
 
@@ -24,7 +23,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export type RunningServer = { port: number; stop(): Promise<void> };
 
-export type Server = {
+type Server = {
   dependencies: Dependencies;
   /** Migrates the database, starts the job runner and listens. `middleware` runs before every route. */
   start(middleware?: RequestHandler[]): Promise<RunningServer>;
@@ -41,6 +40,12 @@ function createApp(dependencies: Dependencies, features: Feature[], middleware: 
       throw new ApiError("not_found", `No route for method=${request.method} path=${request.path}`);
     })
     .use(createErrorHandler(dependencies.logger));
+}
+
+function createHttpServer(app: Express, features: Feature[]): http.Server {
+  return http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).on("upgrade", (request, socket, head) => {
+    features.forEach((feature) => feature.handleUpgrade?.(request, socket, head));
+  });
 }
 
 export function createServer(config: ServerConfig, services: ServerServices): Server {
@@ -62,16 +67,12 @@ export function createServer(config: ServerConfig, services: ServerServices): Se
     const jobRunner = await startJobRunner({ pool, logger, handlers, concurrency: config.jobConcurrency });
     const stopMinuteTick = startMinuteTick(dependencies, tickTasks);
 
-    const app = createApp(dependencies, features, middleware);
-    const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+    const httpServer = createHttpServer(createApp(dependencies, features, middleware), features);
     const closeHttpServer = createGracefulClose(httpServer);
-    httpServer.on("upgrade", (request, socket, head) => {
-      features.forEach((feature) => feature.handleUpgrade?.(request, socket, head));
-    });
-    await once(httpServer.listen(config.port, config.host), "listening");
+    const port = await startListening(httpServer, config.port, config.host);
 
     return {
-      port: (httpServer.address() as AddressInfo).port,
+      port,
       async stop() {
         stopMinuteTick();
         await Promise.all([closeHttpServer(), ...features.map((feature) => feature.stop?.())]);

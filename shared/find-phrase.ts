@@ -4,12 +4,12 @@ import { normalizeCharacters } from "./normalize-text";
 export type TextRange = { start: number; end: number };
 
 // U+02BC is an apostrophe that Unicode classifies as a letter.
-const WORD = /(?:(?!\u02BC)[\p{L}\p{M}\p{N}])+/gu;
+const WORD_PATTERN = /(?:(?!\u02BC)[\p{L}\p{M}\p{N}])+/gu;
 
 /** Finds the words of `phrase` in `text`, whatever their case, punctuation and apostrophe style. */
 export function findPhrase(text: string, phrase: string): TextRange | undefined {
-  const phraseWords = (phrase.match(WORD) ?? []).map(normalizeCharacters);
-  const textWords = [...text.matchAll(WORD)].map((match) => ({
+  const phraseWords = (phrase.match(WORD_PATTERN) ?? []).map(normalizeCharacters);
+  const textWords = [...text.matchAll(WORD_PATTERN)].map((match) => ({
     word: normalizeCharacters(match[0]),
     start: match.index,
     end: match.index + match[0].length,

@@ -10,7 +10,7 @@ const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 
 export type SlotTime = Pick<Slot, "weekday" | "localTime">;
 export type TimeOfDay = { hour: number; minute: number };
-export type ScheduleViolation = { code: "slot_limit" } | { code: "slot_spacing"; slotIndexes: [number, number] };
+type ScheduleViolation = { code: "slot_limit" } | { code: "slot_spacing"; slotIndexes: [number, number] };
 
 export function parseLocalTime(localTime: string): TimeOfDay {
   return { hour: Number(localTime.slice(0, 2)), minute: Number(localTime.slice(3)) };

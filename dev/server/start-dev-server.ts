@@ -9,7 +9,7 @@ import { createDirectoryMediaStore } from "@/server/storage/directory-media-stor
 import type { StandIns } from "./create-stand-ins";
 import { createDevRouter } from "./panel/dev-router";
 
-export type DevServer = RunningServer & { dependencies: Dependencies };
+type DevServer = RunningServer & { dependencies: Dependencies };
 
 /** Starts the production server with `standIns`, CORS and the `/dev` routes. `services` replaces stand-ins. */
 export async function startDevServer(

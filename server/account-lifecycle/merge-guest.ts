@@ -34,7 +34,7 @@ async function moveRows(db: Database, tables: MovableTable[], guestId: string, a
   }
 }
 
-async function adoptGuestProfile(db: Database, guest: UserRow, accountId: string): Promise<void> {
+async function moveGuestProfile(db: Database, guest: UserRow, accountId: string): Promise<void> {
   await updateUser(db, accountId, {
     displayName: guest.displayName,
     level: guest.level,
@@ -48,7 +48,7 @@ async function adoptGuestProfile(db: Database, guest: UserRow, accountId: string
   });
   await db.delete(scheduleSlots).where(eq(scheduleSlots.userId, accountId));
   await moveRows(db, PROFILE_TABLES, guest.id, accountId);
-  // A pending milestones job names the guest, so the account needs its own.
+  // A pending milestones job has the guest's userId, so the account needs its own.
   await enqueueMilestones(db, accountId);
 }
 
@@ -68,7 +68,7 @@ export async function mergeGuest(
 
   const guestGoal = await findGoal(db, guestId);
   if (account.tutorPersonaId === null) {
-    await adoptGuestProfile(db, guest, accountId);
+    await moveGuestProfile(db, guest, accountId);
   } else if (guestGoal) {
     await addGoalPoints(dependencies, accountId, guestGoal.points);
   }
@@ -78,7 +78,7 @@ export async function mergeGuest(
 
   await moveRows(db, HISTORY_TABLES, guestId, accountId);
   await mergeMemory(db, guestId, accountId);
-  // A pending extraction job names the guest, so the account needs its own.
+  // A pending extraction job has the guest's userId, so the account needs its own.
   await enqueueMessageMemory(db, accountId);
   await mergePhrases(db, guestId, accountId);
   await deleteAccount(dependencies, guestId);

@@ -45,8 +45,8 @@ export async function saveCode(
   }
 }
 
-/** Counts an attempt at the current code and returns its number, or undefined if there is no unexpired code. */
-export async function countAttempt(
+/** Returns the number of this attempt at the current code, or undefined if there is no unexpired code. */
+export async function incrementAttemptCount(
   { db, clock }: Dependencies<"db" | "clock">,
   emailCode: EmailCode,
 ): Promise<number | undefined> {

@@ -2,20 +2,20 @@ import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/api-error";
 import { deleteRateLimitCounters } from "@/server/http/rate-limiter";
 
-import { countAttempt, deleteMatchingCode, type EmailCode } from "./email-code-queries";
+import { incrementAttemptCount, deleteMatchingCode, type EmailCode } from "./email-code-queries";
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 
 type RedeemCodeDependencies = Dependencies<"db" | "clock" | "config" | "rateLimiter">;
 
-/** Uses up a correct code, or throws `code_incorrect`, `code_expired`, `code_exhausted` or `limit_reached`. */
+/** Consumes a correct code, or throws `code_incorrect`, `code_expired`, `code_exhausted` or `limit_reached`. */
 export async function redeemCode(
   dependencies: RedeemCodeDependencies,
   emailCode: EmailCode,
   clientAddress: string,
 ): Promise<void> {
   const { db, rateLimiter } = dependencies;
-  const attemptNumber = await countAttempt(dependencies, emailCode);
+  const attemptNumber = await incrementAttemptCount(dependencies, emailCode);
   if (attemptNumber === undefined) {
     throw new ApiError("code_expired", "The email has no unused, unexpired code");
   }

@@ -12,7 +12,7 @@ export type SendCodeDependencies = Dependencies<"db" | "clock" | "config" | "mai
 
 type CodeRequest = { email: string; purpose: CodePurpose; clientAddress: string };
 
-const WORDING_BY_PURPOSE: Record<CodePurpose, { codeName: string; instruction: string }> = {
+const EMAIL_TEXT_BY_PURPOSE: Record<CodePurpose, { codeName: string; instruction: string }> = {
   sign_in: { codeName: "sign-in code", instruction: "Enter it in the app to sign in." },
   account_deletion: {
     codeName: "account deletion code",
@@ -20,8 +20,8 @@ const WORDING_BY_PURPOSE: Record<CodePurpose, { codeName: string; instruction: s
   },
 };
 
-function composeEmail({ email, purpose, code }: EmailCode): Email {
-  const { codeName, instruction } = WORDING_BY_PURPOSE[purpose];
+function buildEmail({ email, purpose, code }: EmailCode): Email {
+  const { codeName, instruction } = EMAIL_TEXT_BY_PURPOSE[purpose];
   const paragraphs = [
     `Your Ouiallo ${codeName} is ${code}`,
     `${instruction} It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
@@ -33,7 +33,7 @@ function composeEmail({ email, purpose, code }: EmailCode): Email {
 async function deliverCode(dependencies: SendCodeDependencies, emailCode: EmailCode): Promise<void> {
   await saveCode(dependencies, emailCode);
   try {
-    await dependencies.mailer.sendEmail(composeEmail(emailCode));
+    await dependencies.mailer.sendEmail(buildEmail(emailCode));
   } catch (cause) {
     // An undelivered code must not start the resend delay.
     await deleteMatchingCode(dependencies, emailCode);

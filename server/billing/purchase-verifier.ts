@@ -1,6 +1,6 @@
 import type { PaidPlan } from "@/shared/api/entitlement";
 
-export type VerifiedPurchase = { subscriptionId: string; plan: PaidPlan; inTrial: boolean; expiresAt: Date };
+type VerifiedPurchase = { subscriptionId: string; plan: PaidPlan; inTrial: boolean; expiresAt: Date };
 
 export type PurchaseVerifier = {
   /** Resolves with null if the store does not accept `receipt`. */

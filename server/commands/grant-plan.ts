@@ -4,14 +4,37 @@ import { createSystemClock } from "@/server/clock";
 import { ConfigurationError, parseEnvironment } from "@/server/config/parse-environment";
 import { runEntryPoint } from "@/server/config/run-entry-point";
 import { createDatabase, createPool } from "@/server/db/database";
+import type { Dependencies } from "@/server/dependencies";
 import { grantPlan, PLAN_DURATION_MS } from "@/server/entitlements/grant-plan";
 import { getEntitlement } from "@/server/entitlements/queries";
 import { createLogger } from "@/server/logger";
 import { findUserByEmail } from "@/server/users/queries";
 import { emailSchema } from "@/shared/api/auth";
-import { paidPlanSchema } from "@/shared/api/entitlement";
+import { type PaidPlan, paidPlanSchema } from "@/shared/api/entitlement";
 
 const argumentsSchema = z.tuple([emailSchema, paidPlanSchema]);
+
+async function grantPlanToEmail(
+  dependencies: Dependencies<"db" | "clock">,
+  email: string,
+  plan: PaidPlan,
+): Promise<void> {
+  const { db, clock } = dependencies;
+  const user = await findUserByEmail(db, email);
+  if (!user) {
+    throw new ConfigurationError(`No account has email=${email}. The learner must sign in first.`);
+  }
+
+  const { expiresAt: currentExpiresAt } = await getEntitlement(dependencies, user.id);
+  const remainingMs = currentExpiresAt ? Date.parse(currentExpiresAt) - clock.now().getTime() : 0;
+  if (remainingMs > PLAN_DURATION_MS[plan]) {
+    throw new ConfigurationError(`plan=${plan} would shorten the current plan, which ends at ${currentExpiresAt}`);
+  }
+
+  await grantPlan(dependencies, user.id, plan);
+  const { expiresAt } = await getEntitlement(dependencies, user.id);
+  console.log(`Granted plan=${plan} to email=${email} until ${expiresAt}`);
+}
 
 runEntryPoint(async (environment) => {
   const commandArguments = argumentsSchema.safeParse(process.argv.slice(2)).data;
@@ -21,21 +44,8 @@ runEntryPoint(async (environment) => {
   const [email, plan] = commandArguments;
   const variables = parseEnvironment(z.object({ DATABASE_URL: z.string() }), environment);
   const pool = createPool({ databaseUrl: variables.DATABASE_URL, databasePoolSize: 1 }, createLogger("warn"));
-  const dependencies = { db: createDatabase(pool), clock: createSystemClock() };
-
   try {
-    const user = await findUserByEmail(dependencies.db, email);
-    if (!user) {
-      throw new ConfigurationError(`No account has email=${email}. The learner must sign in first.`);
-    }
-    const current = await getEntitlement(dependencies, user.id);
-    const remainingMs = current.expiresAt ? Date.parse(current.expiresAt) - dependencies.clock.now().getTime() : 0;
-    if (remainingMs > PLAN_DURATION_MS[plan]) {
-      throw new ConfigurationError(`plan=${plan} would shorten the current plan, which ends at ${current.expiresAt}`);
-    }
-    await grantPlan(dependencies, user.id, plan);
-    const { expiresAt } = await getEntitlement(dependencies, user.id);
-    console.log(`Granted plan=${plan} to email=${email} until ${expiresAt}`);
+    await grantPlanToEmail({ db: createDatabase(pool), clock: createSystemClock() }, email, plan);
   } finally {
     await pool.end();
   }

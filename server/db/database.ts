@@ -1,3 +1,4 @@
+import { type Column, type SQL, sql } from "drizzle-orm";
 import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import { Pool } from "pg";
@@ -52,4 +53,9 @@ export function getFirstRow<Row>(rows: Row[]): Row {
     throw new Error("Expected the query to return a row, but rowCount=0");
   }
   return row;
+}
+
+/** Unlike SQL's `sum`, the result is 0 when no row matches. */
+export function sumColumn(column: Column): SQL<number> {
+  return sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 }

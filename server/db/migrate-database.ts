@@ -6,6 +6,7 @@ import { connectClient } from "./connect-client";
 
 const MIGRATION_LOCK_ID = 1;
 const MIGRATIONS_DIRECTORY = "drizzle";
+const SILENT_WORKER_LOGGER = new WorkerLogger(() => () => {});
 
 /** Applies pending migrations. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
@@ -13,7 +14,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   try {
     await client.query("SELECT pg_advisory_lock($1)", [MIGRATION_LOCK_ID]);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
-    await runMigrations({ connectionString: databaseUrl, logger: new WorkerLogger(() => () => {}) });
+    await runMigrations({ connectionString: databaseUrl, logger: SILENT_WORKER_LOGGER });
   } finally {
     // Closing the connection releases the lock.
     await client.end();

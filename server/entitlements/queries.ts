@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import { type Database, getFirstRow } from "@/server/db/database";
 import { type EntitlementRow, entitlements, storeSubscriptions } from "@/server/db/schema/entitlements";
@@ -38,6 +38,6 @@ export async function updateEntitlement(db: Database, userId: string, changes: P
   await db.update(entitlements).set(changes).where(eq(entitlements.userId, userId));
 }
 
-export async function releaseStoreSubscriptions(db: Database, userId: string): Promise<void> {
+export async function unbindStoreSubscriptions(db: Database, userId: string): Promise<void> {
   await db.delete(storeSubscriptions).where(eq(storeSubscriptions.userId, userId));
 }

@@ -8,7 +8,7 @@ import { lockUser } from "@/server/users/queries";
 
 import { getEntitlement, updateEntitlement } from "./queries";
 
-async function claimSubscription(transaction: Database, userId: string, subscriptionId: string): Promise<void> {
+async function bindStoreSubscription(transaction: Database, userId: string, subscriptionId: string): Promise<void> {
   await transaction.insert(storeSubscriptions).values({ subscriptionId, userId }).onConflictDoNothing();
   const subscription = getFirstRow(
     await transaction.select().from(storeSubscriptions).where(eq(storeSubscriptions.subscriptionId, subscriptionId)),
@@ -37,7 +37,7 @@ export async function redeemReceipt(
     if (user.authSubject === null) {
       throw new ApiError("sign_in_required", `userId=${userId} is a guest`);
     }
-    await claimSubscription(transaction, userId, subscriptionId);
+    await bindStoreSubscription(transaction, userId, subscriptionId);
     const current = await getEntitlement({ db: transaction, clock }, userId);
     if (current.expiresAt === null || expiresAt > new Date(current.expiresAt)) {
       await updateEntitlement(transaction, userId, { plan, inTrial, expiresAt });

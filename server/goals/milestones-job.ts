@@ -27,9 +27,9 @@ export async function retryMilestones(db: Database, userId: string): Promise<voi
 
 /** Marks the goals of killed workers as failed, so that the app stops polling. The user's next call retries them. */
 export async function expirePendingMilestones({ db, clock }: Dependencies<"db" | "clock">): Promise<void> {
-  const cutoffTime = new Date(clock.now().getTime() - PENDING_TIMEOUT_MS);
+  const expiryCutoff = new Date(clock.now().getTime() - PENDING_TIMEOUT_MS);
   await db
     .update(goals)
     .set({ milestoneStatus: "failed" })
-    .where(and(eq(goals.milestoneStatus, "pending"), lte(goals.updatedAt, cutoffTime)));
+    .where(and(eq(goals.milestoneStatus, "pending"), lte(goals.updatedAt, expiryCutoff)));
 }

@@ -22,6 +22,11 @@ function redactTaskErrors({ name, task }: JobHandler, logger: Logger): JobHandle
   };
 }
 
+/** Lowers graphile-worker's levels, because it logs every job and `redactTaskErrors` logs the failures. */
+function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => (level === "error" ? logger.warn(message) : logger.debug(message)));
+}
+
 function startWorkers({ pool, logger, handlers, concurrency }: JobRunnerOptions): Promise<Runner> {
   return run({
     pgPool: pool,
@@ -32,7 +37,7 @@ function startWorkers({ pool, logger, handlers, concurrency }: JobRunnerOptions)
     // dropped connection becomes an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(handlers.map((handler) => [handler.name, redactTaskErrors(handler, logger)])),
-    logger: new WorkerLogger(() => (level, message) => logger[level === "error" ? "warn" : "debug"](message)),
+    logger: createWorkerLogger(logger),
   });
 }
 

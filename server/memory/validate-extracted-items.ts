@@ -48,7 +48,7 @@ function truncateText(text: string): string {
 }
 
 /** Models often quote a learner's line in its corrected form. */
-function appendCorrection(line: TranscriptLine): TranscriptLine {
+function appendFix(line: TranscriptLine): TranscriptLine {
   return line.fix ? { ...line, text: `${line.text} ${line.fix.better}` } : line;
 }
 
@@ -59,7 +59,7 @@ export function validateExtractedItems(
   transcriptDate: string,
 ): MemoryFact[] {
   const statedItems = items
-    .filter(({ quote }) => isLearnerQuote(transcript.map(appendCorrection), quote))
+    .filter(({ quote }) => isLearnerQuote(transcript.map(appendFix), quote))
     .map((item) => normalizeItem(item, transcriptDate))
     .filter(({ topicKey, text }) => text !== "" && topicKey !== "" && topicKey.length <= MAX_TOPIC_KEY_LENGTH);
   return mergeTopics(statedItems)

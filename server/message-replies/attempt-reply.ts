@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { transcribeSpeech } from "@/server/ai/transcribe-speech";
 import type { MessageRow } from "@/server/db/schema/messages";
 import type { Dependencies } from "@/server/dependencies";
 import { isValidFix } from "@/server/french/validate-fix";
-import { getOwnedMedia } from "@/server/media/queries";
+import { getUploadedAudio, transcribeUploadedAudio } from "@/server/media/uploaded-audio";
 import { enqueueMessageMemory } from "@/server/memory/message-memory-job";
 import { insertMessage, updateMessage } from "@/server/messages/queries";
 import { serializeMessage } from "@/server/messages/serialize-message";
@@ -12,8 +11,8 @@ import { lockUser } from "@/server/users/queries";
 import type { ReplyEvent } from "@/shared/api/messages";
 import { SECOND_MS } from "@/shared/durations";
 
-import { releaseLease, REPLY_LEASE_MS } from "./queries";
-import { loadReplyMessages } from "./reply-messages";
+import { releaseReplyLease, REPLY_LEASE_MS } from "./reply-lease";
+import { loadRequestMessages } from "./request-messages";
 import { type ReplyOutput, streamReply } from "./stream-reply";
 
 /** With the daily message limit, this bounds what retries can spend on AI services. */
@@ -36,34 +35,33 @@ export type ReplyListener = (event: ReplyEvent) => void;
 
 /** The transcript is stored at once, so that a later attempt does not request it again. */
 async function saveTranscript(
-  { db, mediaStore, transcriber }: ReplyDependencies,
+  dependencies: ReplyDependencies,
   message: MessageRow,
   signal: AbortSignal,
 ): Promise<MessageRow> {
   if (message.text !== null || message.mediaKey === null) {
     return message;
   }
-  const { key, contentType } = await getOwnedMedia(db, message.userId, message.mediaKey);
-  const audio = await mediaStore.readFile(key);
-  const text = await transcribeSpeech(transcriber, { audio, contentType, purpose: "conversation", signal });
-  return updateMessage(db, message.id, { text });
+  const file = await getUploadedAudio(dependencies.db, message.userId, message.mediaKey);
+  const text = await transcribeUploadedAudio(dependencies, file, { purpose: "conversation", signal });
+  return updateMessage(dependencies.db, message.id, { text });
 }
 
 async function generateReply(
   dependencies: ReplyDependencies,
-  claimedMessage: MessageRow,
+  leasedMessage: MessageRow,
   onEvent: ReplyListener | undefined,
 ): Promise<ReplyOutput> {
   const signal = AbortSignal.timeout(ATTEMPT_TIMEOUT_MS);
-  const isSpoken = claimedMessage.mediaKind === "voice";
-  const message = isSpoken ? await saveTranscript(dependencies, claimedMessage, signal) : claimedMessage;
+  const isSpoken = leasedMessage.mediaKind === "voice";
+  const message = isSpoken ? await saveTranscript(dependencies, leasedMessage, signal) : leasedMessage;
   if (isSpoken) {
     onEvent?.({ type: "transcript", message: serializeMessage(message) });
   }
   if (isSpoken && !message.text) {
     return SILENCE_REPLY;
   }
-  const request = { messages: await loadReplyMessages(dependencies, message), signal };
+  const request = { messages: await loadRequestMessages(dependencies, message), signal };
   const { fr, en, fix } = await streamReply(dependencies.chatModel, request, (text) =>
     onEvent?.({ type: "text", ...text }),
   );
@@ -94,7 +92,7 @@ function saveReply(
   });
 }
 
-/** Stores the reply to a claimed `message`, or releases its lease and rejects. The last attempt stores an apology. */
+/** Stores the reply to a leased `message`, or releases the lease and rejects. The last attempt stores a fallback. */
 export async function attemptReply(
   dependencies: ReplyDependencies,
   message: MessageRow,
@@ -108,7 +106,7 @@ export async function attemptReply(
     await saveReply(dependencies, message, await generateReply(dependencies, message, onEvent));
   } catch (error) {
     if (message.replyAttemptCount < MAX_REPLY_ATTEMPTS) {
-      await releaseLease(dependencies.db, message);
+      await releaseReplyLease(dependencies.db, message);
       throw error;
     }
     dependencies.logger.error({ error, messageId: message.id }, "last reply attempt failed");

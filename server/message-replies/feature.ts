@@ -8,13 +8,13 @@ import { idSchema } from "@/shared/api/fields";
 import type { ReplyDependencies } from "./attempt-reply";
 import { MISSED_CALL_NOTE_JOB } from "./missed-call-job";
 import { createMissedCallNote, type NoteDependencies } from "./missed-call-note";
-import { listUsersAwaitingReply } from "./queries";
+import { listUsersAwaitingReply } from "./reply-lease";
 import { createReplyRouter } from "./reply-router";
 import { createReplyRunner } from "./reply-runner";
 
 /** Stores the replies that no client requested or whose process was killed. The next tick is its retry. */
 const PENDING_REPLIES_JOB: JobDefinition<{ userId: string }> = {
-  name: "answer_pending_messages",
+  name: "reply_to_pending_messages",
   payloadSchema: z.object({ userId: idSchema }),
   maxAttempts: 1,
 };
@@ -34,7 +34,7 @@ export function createMessageRepliesFeature(dependencies: ReplyDependencies & No
     jobHandlers: [
       createJobHandler(PENDING_REPLIES_JOB, async ({ userId }) => {
         if (await findUser(db, userId)) {
-          await replyRunner.answerPendingMessages(userId);
+          await replyRunner.replyToPendingMessages(userId);
         }
       }),
       createJobHandler(MISSED_CALL_NOTE_JOB, (missedCall, { isLastAttempt }) =>

@@ -2,9 +2,11 @@ import { Router } from "express";
 import { z } from "zod";
 
 import { getUserId } from "@/server/auth/authentication";
+import { loadPage } from "@/server/db/load-page";
 import type { Dependencies } from "@/server/dependencies";
 import type { Feature } from "@/server/feature";
 import { parseInput } from "@/server/http/parse-request";
+import { seqCursorSchema } from "@/shared/api/fields";
 import { type MessagePage, type MessageResponse, sendMessageRequestSchema } from "@/shared/api/messages";
 
 import { listMessagesBefore } from "./queries";
@@ -13,17 +15,19 @@ import { serializeMessage } from "./serialize-message";
 
 const PAGE_SIZE = 50;
 
-const pageQuerySchema = z.object({ cursor: z.coerce.number().int().positive().optional() });
+const pageQuerySchema = z.object({ cursor: seqCursorSchema.optional() });
 
 export function createMessagesFeature(dependencies: Dependencies<"db" | "clock" | "rateLimiter">): Feature {
   const router = Router();
 
   router.get("/messages", async (request, response) => {
     const { cursor: beforeSeq } = parseInput(pageQuerySchema, request.query);
-    const rows = await listMessagesBefore(dependencies.db, getUserId(response), { count: PAGE_SIZE + 1, beforeSeq });
-    const messages = rows.slice(0, PAGE_SIZE).map(serializeMessage);
-    const nextCursor = rows.length > PAGE_SIZE ? String(messages.at(-1)?.seq) : null;
-    response.json({ messages, nextCursor } satisfies MessagePage);
+    const { rows, nextCursor } = await loadPage({
+      pageSize: PAGE_SIZE,
+      listRows: (limit) => listMessagesBefore(dependencies.db, getUserId(response), { limit, beforeSeq }),
+      getCursor: (message) => message.seq,
+    });
+    response.json({ messages: rows.map(serializeMessage), nextCursor } satisfies MessagePage);
   });
 
   router.post("/messages", async (request, response) => {

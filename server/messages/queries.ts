@@ -3,23 +3,23 @@ import { and, desc, eq, lt } from "drizzle-orm";
 import { type Database, getFirstRow } from "@/server/db/database";
 import { type MessageRow, messages, type NewMessage } from "@/server/db/schema/messages";
 
-/** Returns up to `count` messages that precede `beforeSeq`, newest first. */
+/** Returns up to `limit` messages that precede `beforeSeq`, newest first. */
 export function listMessagesBefore(
   db: Database,
   userId: string,
-  { count, beforeSeq }: { count: number; beforeSeq?: number },
+  { limit, beforeSeq }: { limit: number; beforeSeq?: number },
 ): Promise<MessageRow[]> {
   return db
     .select()
     .from(messages)
     .where(and(eq(messages.userId, userId), beforeSeq === undefined ? undefined : lt(messages.seq, beforeSeq)))
     .orderBy(desc(messages.seq))
-    .limit(count);
+    .limit(limit);
 }
 
-/** Returns the last `count` messages of the thread, oldest first. */
-export async function listRecentMessages(db: Database, userId: string, count: number): Promise<MessageRow[]> {
-  return (await listMessagesBefore(db, userId, { count })).reverse();
+/** Returns the last `limit` messages of the thread, oldest first. */
+export async function listRecentMessages(db: Database, userId: string, limit: number): Promise<MessageRow[]> {
+  return (await listMessagesBefore(db, userId, { limit })).reverse();
 }
 
 export async function findMessage(

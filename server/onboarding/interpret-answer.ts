@@ -1,8 +1,6 @@
 import { generateOutput } from "@/server/ai/generate-output";
-import { transcribeSpeech } from "@/server/ai/transcribe-speech";
 import type { Dependencies } from "@/server/dependencies";
-import { ApiError } from "@/server/http/api-error";
-import { getOwnedMedia } from "@/server/media/queries";
+import { getUploadedAudio, transcribeUploadedAudio } from "@/server/media/uploaded-audio";
 import { type AnswerRequest, type AnswerResponse, partialProfileSchema } from "@/shared/api/onboarding";
 
 import { buildAnswerRequest } from "./answer-prompt";
@@ -12,17 +10,9 @@ export type AnswerDependencies = Dependencies<"db" | "mediaStore" | "rateLimiter
 const SILENCE_REPLY = "I didn’t hear anything. Could you try again?";
 const INVALID_VALUE_REPLY = "I didn’t quite get that. Could you put it in a few words?";
 
-async function transcribeAnswer(
-  { db, mediaStore, transcriber }: AnswerDependencies,
-  userId: string,
-  mediaKey: string,
-): Promise<string> {
-  const { kind, contentType } = await getOwnedMedia(db, userId, mediaKey);
-  if (kind !== "audio") {
-    throw new ApiError("file_unsupported", `Expected kind=audio for mediaKey=${mediaKey}, but kind=${kind}`);
-  }
-  const audio = await mediaStore.readFile(mediaKey);
-  return transcribeSpeech(transcriber, { audio, contentType, purpose: "conversation" });
+async function transcribeAnswer(dependencies: AnswerDependencies, userId: string, mediaKey: string): Promise<string> {
+  const file = await getUploadedAudio(dependencies.db, userId, mediaKey);
+  return transcribeUploadedAudio(dependencies, file, { purpose: "conversation" });
 }
 
 /** Maps a typed or spoken answer to a profile field. It stores nothing. */

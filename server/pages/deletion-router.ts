@@ -13,9 +13,12 @@ import type { ErrorCode } from "@/shared/api/errors";
 
 import { renderCodeForm, renderDeletionResult, renderEmailForm, renderUnknownAccountResult } from "./deletion-pages";
 
+const MAX_FORM_BYTES = 4 * 1024;
+
 type FormError = { status: number; errorMessage: string };
 
 const formSchema = z.object({ email: z.string().default(""), code: z.string().default("") });
+type Form = z.infer<typeof formSchema>;
 
 const FORM_ERROR_BY_CODE: Partial<Record<ErrorCode, FormError>> = {
   code_incorrect: { status: 400, errorMessage: "That code isn’t right. Check it and try again." },
@@ -37,10 +40,37 @@ function convertToFormError(error: unknown): FormError {
   return formError;
 }
 
+async function sendDeletionCode(dependencies: SendCodeDependencies, form: Form, clientAddress: string): Promise<void> {
+  const email = emailSchema.parse(form.email);
+  try {
+    await sendCode(dependencies, { email, purpose: "account_deletion", clientAddress });
+  } catch (error) {
+    // After a repeated submission, the code of the first one is still valid.
+    const hasRecentCode = error instanceof ApiError && error.limit?.name === "codeResend";
+    if (!hasRecentCode) {
+      throw error;
+    }
+  }
+}
+
+/** Returns the HTML of the result page. */
+async function confirmDeletion(dependencies: SendCodeDependencies, form: Form, clientAddress: string): Promise<string> {
+  const { db, config } = dependencies;
+  const email = emailSchema.parse(form.email);
+  const code = codeSchema.parse(form.code);
+  await redeemCode(dependencies, { email, purpose: "account_deletion", code }, clientAddress);
+  const user = await findUserByEmail(db, email);
+  if (!user) {
+    return renderUnknownAccountResult(config.operator, email);
+  }
+  await deleteAccount(dependencies, user.id);
+  return renderDeletionResult(config.operator, email);
+}
+
 /** Account deletion without the app, as plain HTML forms. */
 export function createDeletionRouter(dependencies: SendCodeDependencies): Router {
   const { operator } = dependencies.config;
-  const router = Router().use(urlencoded({ limit: "4kb" }));
+  const router = Router().use(urlencoded({ limit: MAX_FORM_BYTES }));
 
   router.get("/", (_request, response) => {
     response.send(renderEmailForm(operator, { email: "" }));
@@ -49,31 +79,18 @@ export function createDeletionRouter(dependencies: SendCodeDependencies): Router
   router.post("/code", async (request, response) => {
     const form = parseInput(formSchema, request.body);
     try {
-      const email = emailSchema.parse(form.email);
-      await sendCode(dependencies, { email, purpose: "account_deletion", clientAddress: getClientAddress(request) });
+      await sendDeletionCode(dependencies, form, getClientAddress(request));
+      response.send(renderCodeForm(operator, { email: form.email }));
     } catch (error) {
-      // After a repeated submission, the code of the first one is still valid.
-      const hasRecentCode = error instanceof ApiError && error.limit?.name === "codeResend";
-      if (!hasRecentCode) {
-        const { status, errorMessage } = convertToFormError(error);
-        response.status(status).send(renderEmailForm(operator, { email: form.email, errorMessage }));
-        return;
-      }
+      const { status, errorMessage } = convertToFormError(error);
+      response.status(status).send(renderEmailForm(operator, { email: form.email, errorMessage }));
     }
-    response.send(renderCodeForm(operator, { email: form.email }));
   });
 
   router.post("/", async (request, response) => {
     const form = parseInput(formSchema, request.body);
     try {
-      const email = emailSchema.parse(form.email);
-      const code = codeSchema.parse(form.code);
-      await redeemCode(dependencies, { email, purpose: "account_deletion", code }, getClientAddress(request));
-      const user = await findUserByEmail(dependencies.db, email);
-      if (user) {
-        await deleteAccount(dependencies, user.id);
-      }
-      response.send(user ? renderDeletionResult(operator, email) : renderUnknownAccountResult(operator, email));
+      response.send(await confirmDeletion(dependencies, form, getClientAddress(request)));
     } catch (error) {
       const { status, errorMessage } = convertToFormError(error);
       response.status(status).send(renderCodeForm(operator, { email: form.email, errorMessage }));

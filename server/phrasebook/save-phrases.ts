@@ -2,11 +2,9 @@ import { and, eq, gt, inArray } from "drizzle-orm";
 
 import { type PhraseRow, phrases } from "@/server/db/schema/phrases";
 import type { Dependencies } from "@/server/dependencies";
+import { MAX_PHRASE_LENGTH } from "@/shared/api/fields";
 import { normalizePhrase } from "@/shared/normalize-text";
 import { buildSearchText } from "@/shared/phrase-search";
-
-/** The longest phrase that can be practiced. It also keeps the unique index within its row size. */
-const MAX_PHRASE_LENGTH = 300;
 
 export type NewPhrase = Pick<PhraseRow, "phrase" | "gloss" | "source"> & Partial<Pick<PhraseRow, "note" | "said">>;
 

@@ -1,7 +1,8 @@
 import { and, desc, eq, like, lt, type SQL } from "drizzle-orm";
 
 import type { Database } from "@/server/db/database";
-import { phrases } from "@/server/db/schema/phrases";
+import { loadPage } from "@/server/db/load-page";
+import { type PhraseRow, phrases } from "@/server/db/schema/phrases";
 import type { PhrasePage, PhraseQuery } from "@/shared/api/phrases";
 import { extractSearchTerms } from "@/shared/phrase-search";
 
@@ -15,22 +16,24 @@ function matchSearch(userId: string, search: string): SQL | undefined {
   return and(eq(phrases.userId, userId), ...termConditions);
 }
 
+function listPhrases(db: Database, condition: SQL | undefined, limit: number): Promise<PhraseRow[]> {
+  return db.select().from(phrases).where(condition).orderBy(desc(phrases.seq)).limit(limit);
+}
+
 export async function searchPhrases(
   db: Database,
   userId: string,
   { search, cursor }: PhraseQuery,
 ): Promise<Omit<PhrasePage, "duePhrases">> {
   const searchCondition = matchSearch(userId, search);
-  const [rows, totalCount] = await Promise.all([
-    db
-      .select()
-      .from(phrases)
-      .where(and(searchCondition, cursor === undefined ? undefined : lt(phrases.seq, cursor)))
-      .orderBy(desc(phrases.seq))
-      .limit(PAGE_SIZE + 1),
+  const pageCondition = and(searchCondition, cursor === undefined ? undefined : lt(phrases.seq, cursor));
+  const [{ rows, nextCursor }, totalCount] = await Promise.all([
+    loadPage({
+      pageSize: PAGE_SIZE,
+      listRows: (limit) => listPhrases(db, pageCondition, limit),
+      getCursor: (phrase) => phrase.seq,
+    }),
     db.$count(phrases, searchCondition),
   ]);
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  const nextCursor = rows.length > PAGE_SIZE ? String(pageRows.at(-1)?.seq) : null;
-  return { phrases: pageRows.map(serializePhrase), nextCursor, totalCount };
+  return { phrases: rows.map(serializePhrase), nextCursor, totalCount };
 }

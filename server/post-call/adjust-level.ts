@@ -25,6 +25,7 @@ export async function adjustLevel(
     lines.push(...(await listCaptions(transaction, call.id)));
   }
   const level = calculateLevel(user.level, lines);
+  // The added millisecond excludes `endedCall` from the next group.
   const levelGroupStartedAt = new Date(endedCall.startedAt.getTime() + 1);
   await updateUser(transaction, user.id, { level, levelGroupStartedAt });
   return level === user.level ? null : { from: user.level, to: level };

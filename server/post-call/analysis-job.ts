@@ -2,6 +2,7 @@ import { and, eq, isNull, lte, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Clock } from "@/server/clock";
+import type { Database } from "@/server/db/database";
 import { type CallSummaryRow, callSummaries } from "@/server/db/schema/call-summaries";
 import type { Dependencies } from "@/server/dependencies";
 import { AI_JOB_MAX_ATTEMPTS, enqueueJob, type JobDefinition } from "@/server/jobs/job";
@@ -17,7 +18,11 @@ export const ANALYSIS_JOB: JobDefinition<{ callId: string }> = {
   maxAttempts: AI_JOB_MAX_ATTEMPTS,
 };
 
-export function calculateRetryTime(clock: Clock): Date {
+export function enqueueAnalysis(db: Database, callId: string): Promise<void> {
+  return enqueueJob(db, ANALYSIS_JOB, { callId }, callId);
+}
+
+export function calculateAnalysisRetryAt(clock: Clock): Date {
   return new Date(clock.now().getTime() + RETRY_DELAY_MS);
 }
 
@@ -30,7 +35,7 @@ export async function startAnalysisAttempt(
     .update(callSummaries)
     .set({
       analysisAttemptCount: sql`${callSummaries.analysisAttemptCount} + 1`,
-      analysisRetryAt: calculateRetryTime(clock),
+      analysisRetryAt: calculateAnalysisRetryAt(clock),
     })
     .where(and(eq(callSummaries.callId, callId), isNull(callSummaries.completedAt)))
     .returning();
@@ -42,11 +47,11 @@ export function enqueueOverdueAnalyses({ db, clock }: Dependencies<"db" | "clock
   return db.transaction(async (transaction) => {
     const overdueSummaries = await transaction
       .update(callSummaries)
-      .set({ analysisRetryAt: calculateRetryTime(clock) })
+      .set({ analysisRetryAt: calculateAnalysisRetryAt(clock) })
       .where(and(isNull(callSummaries.completedAt), lte(callSummaries.analysisRetryAt, clock.now())))
       .returning({ callId: callSummaries.callId });
     for (const { callId } of overdueSummaries) {
-      await enqueueJob(transaction, ANALYSIS_JOB, { callId }, callId);
+      await enqueueAnalysis(transaction, callId);
     }
   });
 }

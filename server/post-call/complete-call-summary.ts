@@ -15,8 +15,8 @@ import { selectHighlights } from "./highlights";
 
 export type PostCallDependencies = Dependencies<"db" | "clock" | "chatModel" | "logger">;
 
-/** Returns null if the learner said nothing or the attempts are used up. An earlier failure throws, for a retry. */
-async function analyzeWithinAttempts(
+/** Returns null if the learner said nothing or no attempts remain. An earlier failure throws, for a retry. */
+async function attemptAnalysis(
   dependencies: PostCallDependencies,
   finishedCall: FinishedCall,
   attemptCount: number,
@@ -61,16 +61,19 @@ function saveAnalysis(
   });
 }
 
-/** Adds what needs the model to a pending summary: highlights, phrase reviews and memory. */
+/** Adds the model's analysis to a pending summary: highlights, phrase reviews and memory. */
 export async function completeCallSummary(dependencies: PostCallDependencies, callId: string): Promise<void> {
   const { db } = dependencies;
   const call = await findCall(db, callId);
   const user = call && (await findUser(db, call.userId));
-  const summary = user && (await startAnalysisAttempt(dependencies, callId));
+  if (!call || !user) {
+    return;
+  }
+  const summary = await startAnalysisAttempt(dependencies, callId);
   if (!summary) {
     return;
   }
   const finishedCall = { user, call, lines: await listCaptions(db, callId), duePhraseIds: summary.duePhraseIds };
-  const analysis = await analyzeWithinAttempts(dependencies, finishedCall, summary.analysisAttemptCount);
+  const analysis = await attemptAnalysis(dependencies, finishedCall, summary.analysisAttemptCount);
   await saveAnalysis(dependencies, finishedCall, analysis);
 }

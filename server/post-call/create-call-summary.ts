@@ -6,7 +6,6 @@ import type { CallRow } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
 import { retryMilestones } from "@/server/goals/milestones-job";
 import { addGoalPoints } from "@/server/goals/queries";
-import { enqueueJob } from "@/server/jobs/job";
 import { markEventsFollowedUp } from "@/server/memory/dated-events";
 import { listDuePhrases, updatePhrases } from "@/server/phrasebook/queries";
 import { savePhrases } from "@/server/phrasebook/save-phrases";
@@ -15,12 +14,12 @@ import { SECOND_MS } from "@/shared/durations";
 import { calculateCallPoints } from "@/shared/goal-progress";
 
 import { adjustLevel } from "./adjust-level";
-import { ANALYSIS_JOB, calculateRetryTime } from "./analysis-job";
+import { calculateAnalysisRetryAt, enqueueAnalysis } from "./analysis-job";
 import { isLearnerLine, listDistinctFixes, sumTurnDurationMs } from "./call-statistics";
 import { collectPhrases } from "./collect-phrases";
 
 /**
- * Stores everything that a finished call changes without the model, once a call, and enqueues the rest.
+ * Stores the summary, points, phrases and level change of a finished call once, and enqueues its analysis.
  * `db` must be the transaction that ended `call`, holding the user's lock.
  */
 export async function createCallSummary(dependencies: Dependencies<"db" | "clock">, call: CallRow): Promise<void> {
@@ -56,7 +55,7 @@ export async function createCallSummary(dependencies: Dependencies<"db" | "clock
     learnerSpeechSec: Math.round(sumTurnDurationMs(lines) / SECOND_MS),
     levelChange: await adjustLevel(db, user, call),
     duePhraseIds,
-    analysisRetryAt: calculateRetryTime(clock),
+    analysisRetryAt: calculateAnalysisRetryAt(clock),
   });
-  await enqueueJob(db, ANALYSIS_JOB, { callId: call.id }, call.id);
+  await enqueueAnalysis(db, call.id);
 }

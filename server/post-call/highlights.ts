@@ -1,5 +1,6 @@
 import type { CallRow } from "@/server/db/schema/calls";
 import { TUTORS } from "@/shared/characters";
+import { SECONDS_PER_MINUTE } from "@/shared/durations";
 import { formatCount } from "@/shared/format-count";
 import { calculateCallPoints } from "@/shared/goal-progress";
 import { normalizePhrase } from "@/shared/normalize-text";
@@ -18,7 +19,8 @@ function countDistinctWords(lines: CallLine[]): number {
 }
 
 function formatCallLength(durationSec: number): string {
-  return durationSec < 60 ? formatCount(durationSec, "second") : formatCount(Math.floor(durationSec / 60), "minute");
+  const minuteCount = Math.floor(durationSec / SECONDS_PER_MINUTE);
+  return minuteCount === 0 ? formatCount(durationSec, "second") : formatCount(minuteCount, "minute");
 }
 
 /** Lists facts computed from the call, the most specific first. The last three apply to every call. */
@@ -41,8 +43,8 @@ function listCallFacts({ origin, tutorPersonaId, durationSec }: CallFields, line
 
 /** Returns 3 to 5 highlights: the model's, unless the call was very short, followed by as many facts as needed. */
 export function selectHighlights(call: CallFields, lines: CallLine[], modelHighlights: string[]): string[] {
-  const isVeryShort = lines.filter(isLearnerLine).length < MIN_TURNS_FOR_MODEL_HIGHLIGHTS;
-  const highlights = new Set(isVeryShort ? [] : modelHighlights);
+  const hasTooFewTurns = lines.filter(isLearnerLine).length < MIN_TURNS_FOR_MODEL_HIGHLIGHTS;
+  const highlights = new Set(hasTooFewTurns ? [] : modelHighlights);
   for (const fact of listCallFacts(call, lines)) {
     if (highlights.size < MIN_HIGHLIGHTS) {
       highlights.add(fact);

@@ -3,7 +3,7 @@ import type { Readable } from "node:stream";
 export class MediaStoreError extends Error {}
 
 /** Inclusive byte offsets, as in an HTTP `Range` header. */
-export type ByteRange = { start: number; end: number };
+type ByteRange = { start: number; end: number };
 
 /** Stores files by key. Every method rejects with `MediaStoreError`. */
 export type MediaStore = {

@@ -8,7 +8,7 @@ import { ApiError } from "@/server/http/api-error";
 import type { TutorId } from "@/shared/characters";
 
 /** A user who has completed onboarding, and so has a tutor and a goal. */
-export type LearnerRow = UserRow & { tutorPersonaId: TutorId };
+type LearnerRow = UserRow & { tutorPersonaId: TutorId };
 
 type NewUser = Pick<typeof users.$inferInsert, "timezone" | "consentVersion" | "authSubject">;
 

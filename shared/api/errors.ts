@@ -30,7 +30,7 @@ export const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-export const limitNameSchema = z.enum([
+const limitNameSchema = z.enum([
   "callMinutesPerDay",
   "callStartsPerDay",
   "freeCallMinutesPerDay",

@@ -3,13 +3,15 @@ import { z } from "zod";
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_REASON_LENGTH = 200;
 export const MAX_MESSAGE_LENGTH = 2_000;
+/** The longest phrase that can be saved or practiced. It keeps the phrasebook's unique index within its row size. */
+export const MAX_PHRASE_LENGTH = 300;
 
 // PostgreSQL rejects NUL in text and unpaired surrogates in jsonb. With the u flag, a surrogate pair does not match.
-const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\u007F\uD800-\uDFFF]/gu;
+const UNSTORABLE_CHARACTER_PATTERN = /[\u0000-\u0008\u000E-\u001F\u007F\uD800-\uDFFF]/gu;
 
 /** Returns `text` in NFC form, trimmed, without control characters and unpaired surrogates. */
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, "").normalize("NFC").trim();
+  return text.replace(UNSTORABLE_CHARACTER_PATTERN, "").normalize("NFC").trim();
 }
 
 /** Like `sanitizeText`, and replaces each run of whitespace with one space. */
@@ -58,3 +60,6 @@ export const timezoneSchema = z
   .transform(expandTimezoneAbbreviation);
 export const idSchema = z.uuid();
 export const timestampSchema = z.iso.datetime();
+
+/** The `seq` of the previous page's last row. */
+export const seqCursorSchema = z.coerce.number().int().positive();

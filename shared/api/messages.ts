@@ -1,10 +1,10 @@
 import { z } from "zod";
 
+import { WAVEFORM_BAR_COUNT } from "../audio/waveform";
 import { fixSchema } from "./call-summary";
 import { errorCodeSchema } from "./errors";
 import { idSchema, MAX_MESSAGE_LENGTH, sanitizeText, timestampSchema } from "./fields";
 import { mediaKeySchema } from "./media";
-import { WAVEFORM_BAR_COUNT } from "../audio/waveform";
 
 const waveformSchema = z.array(z.number().min(0).max(1)).max(WAVEFORM_BAR_COUNT);
 
@@ -61,7 +61,7 @@ export type ReplyText = z.infer<typeof replyTextSchema>;
 export const replyEventSchema = z.discriminatedUnion("type", [
   /** The learner's voice note, with its transcript. */
   z.object({ type: z.literal("transcript"), message: messageSchema }),
-  /** The whole reply so far, so a repeated or missed event does no harm. */
+  /** The cumulative text, so the app needs no earlier event. */
   replyTextSchema.extend({ type: z.literal("text") }),
   /** The learner's message with its fix, and the stored reply. */
   z.object({ type: z.literal("done"), message: messageSchema, reply: messageSchema }),

@@ -5,7 +5,7 @@ import { displayNameSchema, messageTextSchema, reasonSchema, sanitizeLine } from
 import { mediaKeySchema } from "./media";
 
 export const MAX_INTEREST_COUNT = 20;
-export const MAX_INTEREST_LENGTH = 40;
+const MAX_INTEREST_LENGTH = 40;
 
 const interestSchema = z.string().overwrite(sanitizeLine).min(1).max(MAX_INTEREST_LENGTH);
 

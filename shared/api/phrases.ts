@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idSchema, sanitizeLine, timestampSchema } from "./fields";
+import { idSchema, sanitizeLine, seqCursorSchema, timestampSchema } from "./fields";
 
 export const MAX_SEARCH_LENGTH = 100;
 
@@ -21,7 +21,7 @@ export type Phrase = z.infer<typeof phraseSchema>;
 /** The query of `GET /phrases`. */
 export const phraseQuerySchema = z.object({
   search: z.string().overwrite(sanitizeLine).max(MAX_SEARCH_LENGTH).default(""),
-  cursor: z.coerce.number().int().positive().optional(),
+  cursor: seqCursorSchema.optional(),
 });
 export type PhraseQuery = z.infer<typeof phraseQuerySchema>;
 

@@ -1,13 +1,11 @@
 import { z } from "zod";
 
-import { idSchema, sanitizeLine } from "./fields";
+import { idSchema, MAX_PHRASE_LENGTH, sanitizeLine } from "./fields";
 import { mediaKeySchema } from "./media";
-
-const MAX_TARGET_PHRASE_LENGTH = 300;
 
 export const practiceRequestSchema = z.object({
   callId: idSchema.optional(),
-  targetPhrase: z.string().overwrite(sanitizeLine).min(1).max(MAX_TARGET_PHRASE_LENGTH),
+  targetPhrase: z.string().overwrite(sanitizeLine).min(1).max(MAX_PHRASE_LENGTH),
   audioKey: mediaKeySchema,
 });
 export type PracticeRequest = z.infer<typeof practiceRequestSchema>;

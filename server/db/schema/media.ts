@@ -5,7 +5,7 @@ import { createTimestampColumn } from "./columns";
 import { createUserIdColumn } from "./users";
 
 /** `photo` and `audio` are uploads. `speech` is synthesized, and `recording` is the audio of a call. */
-export type MediaKind = "photo" | "audio" | "speech" | "recording";
+type MediaKind = "photo" | "audio" | "speech" | "recording";
 
 /** One row for each file in the `MediaStore`. Account deletion finds a user's files through this table. */
 export const media = pgTable(

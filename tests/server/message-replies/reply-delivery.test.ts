@@ -1,6 +1,6 @@
 import { describe, expect } from "vitest";
 
-import { claimNextMessage } from "@/server/message-replies/queries";
+import { acquireReplyLease } from "@/server/message-replies/reply-lease";
 import { updateUser } from "@/server/users/queries";
 import { MINUTE_MS } from "@/shared/durations";
 import { it, TEST_START_TIME } from "@/tests/server/fixtures";
@@ -155,7 +155,7 @@ describe("the minute tick", () => {
   it("answers a message whose process was killed while it held the lease", async ({ server, learner }) => {
     server.chatModel.queueOutput("message_reply", REPLY);
     await postMessage(learner, { text: "Salut" });
-    await claimNextMessage(server, learner.id);
+    await acquireReplyLease(server, learner.id);
 
     await runMinuteTick(server);
 

@@ -19,7 +19,7 @@ function convertToChatMessage({ sender, mediaKind, text }: MessageRow): ChatMess
     : { role: "user", text: `${LABEL_BY_MEDIA_KIND[mediaKind]} ${text ?? ""}`.trim() };
 }
 
-/** Leaves out messages that await their own replies, and those that can state a memory item that was deleted since. */
+/** Omits messages that await their own replies, and those that can state a memory item that was deleted since. */
 async function loadHistory(db: Database, userId: string): Promise<MessageRow[]> {
   const [rows, { lastDeletedAt }] = await Promise.all([
     listRecentMessages(db, userId, HISTORY_MESSAGE_COUNT),
@@ -41,7 +41,7 @@ async function loadConversation(
 }
 
 /** Returns the chat messages that request the reply to `message`. */
-export async function loadReplyMessages(
+export async function loadRequestMessages(
   dependencies: Dependencies<"db" | "clock" | "mediaStore">,
   message: MessageRow,
 ): Promise<ChatMessage[]> {

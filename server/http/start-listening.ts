@@ -1,0 +1,12 @@
+import { once } from "node:events";
+import type { Server } from "node:net";
+
+/** Resolves with the bound port, which the system assigns if `port` is 0. */
+export async function startListening(server: Server, port: number, host: string | undefined): Promise<number> {
+  await once(server.listen(port, host), "listening");
+  const address = server.address();
+  if (address === null || typeof address === "string") {
+    throw new Error(`Expected a TCP address, but address=${address}`);
+  }
+  return address.port;
+}
