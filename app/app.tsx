@@ -2,7 +2,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 
-import type { AppServices } from "@/lib/services/app-services";
+import type { PlatformServices } from "@/lib/services/platform-services";
 
 import { AppProviders } from "./app-providers";
 import { CrashScreen } from "./navigation/crash-screen";
@@ -12,10 +12,10 @@ import { useAppFonts } from "./use-app-fonts";
 // `RootNavigator` hides the splash screen when the first screen is ready.
 void preventAutoHideAsync();
 
-export function App({ services }: { services: AppServices }): ReactElement {
+export function App({ services }: { services: PlatformServices }): ReactElement {
   const areFontsReady = useAppFonts();
   return (
-    <AppProviders services={services}>
+    <AppProviders platformServices={services}>
       <ErrorBoundary FallbackComponent={CrashScreen}>{areFontsReady && <RootNavigator />}</ErrorBoundary>
     </AppProviders>
   );

@@ -7,7 +7,7 @@ import { FadeIn } from "./fade-in";
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 
-type EmptyStateProps = {
+export type EmptyStateProps = {
   /** An icon's name, or an element such as an avatar. */
   art: IconName | ReactElement;
   title: string;

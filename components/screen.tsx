@@ -9,7 +9,7 @@ import { SCREEN_MARGIN } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
 /** Leaves room above the keyboard for a field's error and the button under it. */
-const KEYBOARD_CLEARANCE = 140;
+const KEYBOARD_OFFSET = 140;
 
 type ScreenProps = {
   /** The edges that are padded by the safe area. A tab screen omits the bottom, and full-bleed art the top. */
@@ -40,7 +40,7 @@ export function Screen({ edges = ["top", "bottom"], background, statusBarStyle, 
 export function ScreenContent({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
       contentContainerStyle={[styles.content, contentContainerStyle]}

@@ -9,7 +9,7 @@ const PULSE_MS = 1_100;
 
 type SkeletonProps = { height: number; width?: DimensionValue; style?: StyleProp<ViewStyle> };
 
-/** A pulsing block that stands in for content of the same size while it loads. */
+/** A pulsing placeholder with the size of the content that is loading. */
 export function Skeleton({ height, width, style }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(0.7);

@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { AppText } from "./app-text";
 import { AppTextInput, type AppTextInputProps } from "./app-text-input";
 
-type TextFieldProps = Omit<AppTextInputProps, "onFocus" | "onBlur"> & {
+export type TextFieldProps = Omit<AppTextInputProps, "onFocus" | "onBlur"> & {
   label: string;
   /** Keeps `label` as the accessible name only, where a heading already names the field. */
   isLabelHidden?: boolean;

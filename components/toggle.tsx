@@ -10,7 +10,7 @@ import { animateTo } from "@/lib/motion";
 import { Touchable } from "./touchable";
 
 const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
+const THUMB_TRAVEL_DISTANCE = 20;
 const TRACK_PADDING = 3;
 const SLIDE_MS = 180;
 
@@ -30,7 +30,7 @@ export function Toggle({ label, isOn, onChange, isDisabled = false }: ToggleProp
   const trackStyle = useAnimatedStyle(() => ({
     backgroundColor: interpolateColor(progress.get(), [0, 1], trackColors),
   }));
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: progress.get() * THUMB_TRAVEL }] }));
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: progress.get() * THUMB_TRAVEL_DISTANCE }] }));
 
   return (
     <Touchable
@@ -50,7 +50,11 @@ export function Toggle({ label, isOn, onChange, isDisabled = false }: ToggleProp
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
-  track: { width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING, padding: TRACK_PADDING, borderRadius: RADII.round },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL_DISTANCE + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: RADII.round,
+  },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADII.round, backgroundColor: PALETTE.white },
   disabled: { opacity: 0.5 },
 });

@@ -9,6 +9,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { deleteResource } from "@/lib/api/delete-resource";
+import { buildPagePath, CURSOR_PAGINATION } from "@/lib/api/pagination";
 import { PERSISTED_QUERY_META } from "@/lib/query-client";
 import { type Call, type CallDetails, callDetailsSchema, type CallPage, callPageSchema } from "@/shared/api/calls";
 
@@ -31,18 +33,19 @@ function isRecordingPending({ call, captions }: CallDetails): boolean {
   return call.recordingKey === null && captions.some((caption) => caption.recordingOffsetMs !== null);
 }
 
+function joinPages({ pages }: InfiniteData<CallPage>): Call[] {
+  return pages.flatMap((page) => page.calls);
+}
+
 /** Finished calls, newest first. */
 export function useCallList(): UseInfiniteQueryResult<Call[]> {
   const { api } = useServices();
   return useInfiniteQuery({
     queryKey: CALL_LIST_QUERY_KEY,
     queryFn: ({ pageParam, signal }) =>
-      api.requestJson("GET", pageParam ? `/calls?cursor=${encodeURIComponent(pageParam)}` : "/calls", callPageSchema, {
-        signal,
-      }),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.calls),
+      api.requestJson("GET", buildPagePath("/calls", pageParam), callPageSchema, { signal }),
+    ...CURSOR_PAGINATION,
+    select: joinPages,
     meta: PERSISTED_QUERY_META,
   });
 }
@@ -89,11 +92,11 @@ export function cacheFinishedCall(queryClient: QueryClient, details: CallDetails
   void queryClient.invalidateQueries();
 }
 
-export function useDeleteCall(): UseMutationResult<unknown, Error, string> {
+export function useDeleteCall(): UseMutationResult<void, Error, string> {
   const { api, queryClient } = useServices();
   return useMutation({
-    mutationFn: (callId) => api.sendRequest("DELETE", `/calls/${callId}`),
-    onSuccess: (_response, callId) => {
+    mutationFn: (callId) => deleteResource(api, `/calls/${callId}`),
+    onSuccess: (_result, callId) => {
       queryClient.setQueryData<InfiniteData<CallPage>>(
         CALL_LIST_QUERY_KEY,
         (data) =>

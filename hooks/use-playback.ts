@@ -6,14 +6,11 @@ import type { MediaPlayer, PlayerEvent } from "@/lib/services/media-audio";
 import { useOnLeave } from "./use-on-leave";
 import { useServices } from "./use-services";
 
-type PlaybackState = {
-  status: "paused" | "loading" | "playing" | "failed";
-  positionMs: number;
-  /** Undefined until the file has loaded. */
-  durationMs: number | undefined;
-};
+type PlaybackState = { status: "paused" | "loading" | "playing" | "failed"; positionMs: number };
 
 export type Playback = PlaybackState & {
+  /** True while loading too, so that the button offers Pause at once. */
+  isPlaying: boolean;
   /** Plays from `positionMs`, or else from the current position. */
   startPlayback(positionMs?: number): void;
   pausePlayback(): void;
@@ -23,9 +20,7 @@ function applyPlayerEvent(state: PlaybackState, event: PlayerEvent): PlaybackSta
   switch (event.type) {
     case "progress":
       // An event that was sent before the pause can arrive after it.
-      return state.status === "paused"
-        ? state
-        : { status: "playing", positionMs: event.positionMs, durationMs: event.durationMs };
+      return state.status === "paused" ? state : { status: "playing", positionMs: event.positionMs };
     case "paused":
       return state.status === "playing" ? { ...state, status: "paused" } : state;
     case "finished":
@@ -42,7 +37,7 @@ function applyPlayerEvent(state: PlaybackState, event: PlayerEvent): PlaybackSta
 export function usePlayback(getSource: () => MediaSource, rate = 1): Playback {
   const { mediaAudio, audioFocus } = useServices();
   const playerRef = useRef<MediaPlayer>(null);
-  const [state, setState] = useState<PlaybackState>({ status: "paused", positionMs: 0, durationMs: undefined });
+  const [state, setState] = useState<PlaybackState>({ status: "paused", positionMs: 0 });
 
   const releasePlayer = useCallback(() => {
     playerRef.current?.release();
@@ -78,5 +73,6 @@ export function usePlayback(getSource: () => MediaSource, rate = 1): Playback {
   useEffect(() => void playerRef.current?.setRate(rate), [rate]);
   useEffect(() => releasePlayer, [releasePlayer]);
   useOnLeave(pausePlayback);
-  return { ...state, startPlayback, pausePlayback };
+  const isPlaying = state.status === "loading" || state.status === "playing";
+  return { ...state, isPlaying, startPlayback, pausePlayback };
 }

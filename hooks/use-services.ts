@@ -1,11 +1,11 @@
 import { createContext } from "react";
 
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppServices } from "@/lib/app-services";
 
 import { useRequiredContext } from "./use-required-context";
 
-export const ServicesContext = createContext<AppRuntime | null>(null);
+export const ServicesContext = createContext<AppServices | null>(null);
 
-export function useServices(): AppRuntime {
+export function useServices(): AppServices {
   return useRequiredContext(ServicesContext, "ServicesContext");
 }

@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
 import { fetchSpeech } from "@/lib/api/fetch-speech";
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppServices } from "@/lib/app-services";
 import { animateLoudness } from "@/lib/loudness";
 import { playAudio } from "@/lib/play-audio";
 import type { SpeechRequest } from "@/shared/api/speech";
@@ -23,7 +23,7 @@ type Speech = {
 };
 
 async function playWav(
-  { mediaAudio, mediaFiles }: AppRuntime,
+  { mediaAudio, mediaFiles }: AppServices,
   wav: Uint8Array<ArrayBuffer>,
   loudness: SharedValue<number>,
   signal: AbortSignal,

@@ -8,7 +8,7 @@ import { useToast } from "./use-toast";
 
 type StartCall = {
   isCallDisabled: boolean;
-  /** Opens the call, or the paywall if the learner has no access. Without the microphone it only says why not. */
+  /** Opens the call, or the paywall if the learner has no access. Without microphone access it shows a toast. */
   startCall(): Promise<void>;
 };
 

@@ -6,7 +6,7 @@ type ShowToast = (message: string) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 
-/** For a brief result that has no place in the layout. A sheet covers a toast, so use a banner there. */
+/** For a transient result that the screen does not show. A sheet covers a toast, so use a banner there. */
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, "ToastContext");
 }

@@ -11,9 +11,19 @@ export function uses24HourClock(): boolean {
   return getCalendars()[0].uses24hourClock ?? false;
 }
 
-/** Formats `timestamp` in the device's time zone. */
+/** Returns a formatter in the device's time zone. */
+export function createDateFormatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const timeZone = getDeviceTimezone();
+  try {
+    return new Intl.DateTimeFormat(LOCALE, { ...options, timeZone });
+  } catch {
+    // Android can report a custom zone such as "GMT+05:30", for which Hermes throws a RangeError.
+    return new Intl.DateTimeFormat(LOCALE, options);
+  }
+}
+
 export function formatDate(timestamp: string | Date, options: Intl.DateTimeFormatOptions): string {
-  return new Intl.DateTimeFormat(LOCALE, { ...options, timeZone: getDeviceTimezone() }).format(new Date(timestamp));
+  return createDateFormatter(options).format(new Date(timestamp));
 }
 
 /** "Wednesday, January 13" */

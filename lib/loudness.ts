@@ -11,6 +11,11 @@ export function calculateMeterLevel(levelDb: number): number {
   return Math.min(1, Math.max(0, 1 - levelDb / METER_FLOOR_DB));
 }
 
+/** Returns the height of a level meter for a microphone frame, from 0 to 1. */
+export function calculateFrameLevel(samples: Int16Array): number {
+  return calculateMeterLevel(20 * Math.log10(calculateRms(samples)));
+}
+
 /** Returns the loudness of each `frameMs` of `audio`, from 0 to 1 relative to its loudest frame. */
 function calculateLoudnessEnvelope({ samples, sampleRate }: PcmAudio, frameMs: number): number[] {
   const frameLength = Math.round((sampleRate * frameMs) / SECOND_MS);

@@ -33,9 +33,8 @@ export function createSession({ tokenStore, clearLocalData, reloadServerData }: 
   async function replaceToken(requestSession: () => Promise<SessionResponse>): Promise<void> {
     const { token, user } = await requestSession();
     // A guest who signs in is the same person, even though the user id can change.
-    const isSamePerson =
-      store.getState().status === "signed_in" || (await AsyncStorage.getItem(USER_ID_KEY)) === user.id;
-    if (!isSamePerson) {
+    const isSameUser = store.getState().status === "signed_in" || (await AsyncStorage.getItem(USER_ID_KEY)) === user.id;
+    if (!isSameUser) {
       await clearLocalData();
     }
     await Promise.all([tokenStore.writeToken(token), AsyncStorage.setItem(USER_ID_KEY, user.id)]);

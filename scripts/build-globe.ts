@@ -47,7 +47,7 @@ function extractPolygons(atlas: Atlas, detailLevel: DetailLevel, countryName?: s
     });
 }
 
-/** Omits overseas territory, which would look like a second highlighted place. */
+/** Omits overseas territory, which would look like a second highlighted country. */
 function extractCountry(atlas: Atlas, tutor: Tutor): Polygon[] {
   return extractPolygons(atlas, DETAILED, tutor.country).filter((coordinates) => {
     const centroid = geoCentroid({ type: "Polygon", coordinates });

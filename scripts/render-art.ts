@@ -19,12 +19,12 @@ function convertToCamelCase(name: string): string {
 }
 
 async function listBitmaps(sourceDirectory: string, scale: number): Promise<Bitmap[]> {
-  return (await fs.readdir(sourceDirectory)).flatMap((fileName): Bitmap[] => {
+  return (await fs.readdir(sourceDirectory)).map((fileName) => {
     const bitmap = { name: path.parse(fileName).name, sourcePath: path.join(sourceDirectory, fileName), scale };
     if (/^(eyes|mouth)-/.test(bitmap.name)) {
-      return [{ ...bitmap, region: FACE_REGION }];
+      return { ...bitmap, region: FACE_REGION };
     }
-    return bitmap.name === "portrait" ? [bitmap, { ...bitmap, name: "avatar", region: AVATAR_REGION }] : [bitmap];
+    return bitmap.name === "portrait" ? { ...bitmap, name: "avatar", region: AVATAR_REGION } : bitmap;
   });
 }
 

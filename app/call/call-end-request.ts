@@ -8,7 +8,7 @@ import { idSchema } from "@/shared/api/fields";
 const pendingCallEndSchema = endCallRequestSchema.extend({ callId: idSchema });
 export type PendingCallEnd = z.infer<typeof pendingCallEndSchema>;
 
-/** One is enough, because starting a call ends the learner's abandoned one on the server. */
+/** Only one is stored, because starting a call ends the learner's abandoned one on the server. */
 export const PENDING_CALL_END: StoredValue<PendingCallEnd | null> = {
   key: "pending-call-end",
   schema: pendingCallEndSchema.nullable(),

@@ -4,8 +4,8 @@ import { useStore } from "zustand";
 import type { ScreenProps } from "@/lib/routes";
 
 import { CallContext } from "./call-context";
-import { LiveCall } from "./components/live-call";
-import { RefusedCall } from "./components/refused-call";
+import { LiveCall } from "./live-call";
+import { RefusedCall } from "./refused-call";
 import { useCallExit } from "./use-call-exit";
 import { useNewCall } from "./use-new-call";
 

@@ -16,7 +16,8 @@ export function useNewCall(ringingCallId: string | undefined): CallController {
   const [, savePendingCallEnd] = useStoredValue(PENDING_CALL_END);
   const microphoneLevel = useSharedValue(0);
   const tutorLoudness = useSharedValue(0);
-  const [request] = useState({ ringingCallId });
+  // A later change of `ringingCallId` must not restart the call.
+  const [initialRequest] = useState({ ringingCallId });
   const [controller] = useState(() =>
     createCallController({
       ...services,
@@ -28,9 +29,9 @@ export function useNewCall(ringingCallId: string | undefined): CallController {
   );
 
   useEffect(() => {
-    controller.startCall(request);
+    controller.startCall(initialRequest);
     return () => controller.store.dispatch({ type: "hung_up" });
-  }, [controller, request]);
+  }, [controller, initialRequest]);
   useAppStateChange("background", () => controller.store.dispatch({ type: "app_state_changed", isInBackground: true }));
   useAppStateChange("active", () => controller.store.dispatch({ type: "app_state_changed", isInBackground: false }));
   return controller;

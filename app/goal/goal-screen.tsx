@@ -20,7 +20,7 @@ import { ReasonSheet } from "./reason-sheet";
 export function GoalScreen(): ReactElement {
   const { goal, tutor } = useLearner();
   const endPadding = useScrollEndPadding();
-  const [openSheet, setOpenSheet] = useState<"rewording" | "new_goal" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"edit_goal" | "new_goal" | null>(null);
   // The draft is kept here, so that closing the sheet does not lose it.
   const [draftReason, setDraftReason] = useState<string | null>(null);
   const isComplete = goal.stars === MAX_STARS;
@@ -32,7 +32,7 @@ export function GoalScreen(): ReactElement {
   }
 
   const editButton = (
-    <IconButton icon="edit" tone="brand" label="Edit goal" onPress={() => setOpenSheet("rewording")} />
+    <IconButton icon="edit" tone="brand" label="Edit goal" onPress={() => setOpenSheet("edit_goal")} />
   );
   return (
     <Screen edges={isComplete ? ["top", "bottom"] : ["top"]}>

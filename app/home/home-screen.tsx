@@ -6,6 +6,7 @@ import { MicrophoneBanner } from "@/components/microphone-banner";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Screen, ScreenContent } from "@/components/screen";
 import { useLearner } from "@/hooks/use-learner";
+import { hasFreeCall } from "@/shared/api/entitlement";
 
 import { GoalCard } from "./goal-card";
 import { HomeHeader } from "./home-header";
@@ -15,7 +16,7 @@ import { TutorCard } from "./tutor-card";
 
 export function HomeScreen(): ReactElement {
   const { goal, entitlement } = useLearner();
-  const isNextCallFree = !entitlement.active && !entitlement.freeCallUsed;
+  const isNextCallFree = hasFreeCall(entitlement);
   const isBeforeFirstCall = isNextCallFree && goal.points === 0;
 
   return (

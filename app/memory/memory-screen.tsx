@@ -2,16 +2,17 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { CallNowEmptyState } from "@/components/call-now-empty-state";
 import { Card } from "@/components/card";
 import { Avatar } from "@/components/characters/avatar";
-import { EmptyState } from "@/components/empty-state";
 import { OfflineBanner } from "@/components/offline-banner";
 import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Skeleton } from "@/components/skeleton";
+import { SkeletonRows } from "@/components/skeleton-rows";
 import { useLearner } from "@/hooks/use-learner";
-import { useStartCall } from "@/hooks/use-start-call";
+import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import type { MemoryItem } from "@/shared/api/memory";
 
 import { DeleteMemorySheet } from "./delete-memory-sheet";
@@ -32,27 +33,26 @@ function MemoryIntroduction(): ReactElement {
 
 function NoMemory(): ReactElement {
   const { tutor } = useLearner();
-  const { isCallDisabled, startCall } = useStartCall();
   return (
-    <EmptyState
+    <CallNowEmptyState
       art={<Avatar characterId={tutor.id} size={104} />}
       title="No notes yet"
       description={`What you tell ${tutor.name} about your week and the people in it will appear here.`}
-      action={{ label: "Call now", icon: "call", onPress: startCall, isDisabled: isCallDisabled }}
     />
   );
 }
 
 export function MemoryScreen(): ReactElement {
   const { tutor } = useLearner();
+  const endPadding = useScrollEndPadding();
   const memoryQuery = useMemoryItems();
   const [itemToDelete, setItemToDelete] = useState<MemoryItem | null>(null);
   const items = memoryQuery.data;
 
   return (
-    <Screen>
+    <Screen edges={["top"]}>
       <ScreenHeader title={`What ${tutor.name} remembers`} hasAiBadge />
-      <ScreenContent>
+      <ScreenContent contentContainerStyle={endPadding}>
         {items ? (
           <>
             <OfflineBanner />
@@ -61,11 +61,11 @@ export function MemoryScreen(): ReactElement {
           </>
         ) : (
           <QueryFallback query={memoryQuery}>
-            <Skeleton height={78} />
+            <SkeletonRows rowCount={1} hasAvatar />
             <Skeleton height={16} width={90} />
-            <Skeleton height={120} />
+            <SkeletonRows rowCount={2} />
             <Skeleton height={16} width={110} />
-            <Skeleton height={120} />
+            <SkeletonRows rowCount={2} />
           </QueryFallback>
         )}
       </ScreenContent>

@@ -6,12 +6,16 @@ import {
 } from "@tanstack/react-query";
 
 import { useServices } from "@/hooks/use-services";
+import { buildPagePath, CURSOR_PAGINATION, FIRST_PAGE_CURSOR } from "@/lib/api/pagination";
 import { PERSISTED_QUERY_META } from "@/lib/query-client";
 import { type Message, type MessagePage, messagePageSchema } from "@/shared/api/messages";
 import { MINUTE_MS } from "@/shared/durations";
 
 const THREAD_QUERY_KEY = ["messages"];
-const EMPTY_THREAD: InfiniteData<MessagePage> = { pages: [{ messages: [], nextCursor: null }], pageParams: [""] };
+const EMPTY_THREAD: InfiniteData<MessagePage> = {
+  pages: [{ messages: [], nextCursor: null }],
+  pageParams: [FIRST_PAGE_CURSOR],
+};
 
 function listOldestFirst({ pages }: InfiniteData<MessagePage>): Message[] {
   return pages.flatMap((page) => page.messages).reverse();
@@ -22,12 +26,9 @@ export function useThread(): UseInfiniteQueryResult<Message[]> {
   const { api } = useServices();
   return useInfiniteQuery({
     queryKey: THREAD_QUERY_KEY,
-    queryFn: ({ pageParam, signal }) => {
-      const path = pageParam ? `/messages?cursor=${encodeURIComponent(pageParam)}` : "/messages";
-      return api.requestJson("GET", path, messagePageSchema, { signal });
-    },
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam, signal }) =>
+      api.requestJson("GET", buildPagePath("/messages", pageParam), messagePageSchema, { signal }),
+    ...CURSOR_PAGINATION,
     select: listOldestFirst,
     // The note for a missed call can arrive while the app is open. A refetch requests every loaded page, so the
     // interval grows with the page count.

@@ -11,7 +11,6 @@ import { createOutbox, type Outbox } from "./outbox/outbox";
 import { isRefusedForPlan } from "./outbox/outbox-entry";
 import { OutboxContext } from "./outbox/use-outbox";
 import { usePendingReply } from "./use-pending-reply";
-import { UnsentMessagesContext } from "./use-unsent-messages";
 
 /** Reloads the account when a message is refused for lack of a plan, and sends it again once there is one. */
 function usePlanRetry(outbox: Outbox): void {
@@ -40,13 +39,8 @@ export function MessagesProvider({ children }: { children: ReactNode }): ReactEl
       onStorageError: () => showToast("We couldn’t save your unsent messages on this phone."),
     }),
   );
-  const unsentMessages = useStore(outbox.store);
-  useEffect(() => outbox.start(), [outbox]);
+  useEffect(() => outbox.startSending(), [outbox]);
   usePlanRetry(outbox);
   usePendingReply();
-  return (
-    <OutboxContext value={outbox}>
-      <UnsentMessagesContext value={unsentMessages}>{children}</UnsentMessagesContext>
-    </OutboxContext>
-  );
+  return <OutboxContext value={outbox}>{children}</OutboxContext>;
 }

@@ -1,8 +1,8 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/hooks/use-services";
-import { ServerError } from "@/lib/api/request-errors";
-import type { AppRuntime } from "@/lib/app-runtime";
+import { isClientError, ServerError } from "@/lib/api/request-errors";
+import type { AppServices } from "@/lib/app-services";
 import type { ReplyText } from "@/shared/api/messages";
 import { MINUTE_MS } from "@/shared/durations";
 
@@ -17,7 +17,7 @@ function getReplyQueryKey(messageId: string | undefined): unknown[] {
 }
 
 async function receiveReply(
-  { api, queryClient }: AppRuntime,
+  { api, queryClient }: AppServices,
   messageId: string,
   signal: AbortSignal,
 ): Promise<ReplyText | null> {
@@ -50,7 +50,7 @@ export function usePendingReply(): UseQueryResult<ReplyText | null> {
   return useQuery({
     queryKey: getReplyQueryKey(messageId),
     queryFn: messageId ? ({ signal }) => receiveReply(services, messageId, signal) : skipToken,
-    retry: (_failureCount, error) => !(error instanceof ServerError && error.status < 500),
+    retry: (_failureCount, error) => !isClientError(error),
     retryDelay: (failureCount) => Math.min(MINUTE_MS, FIRST_RETRY_DELAY_MS * RETRY_DELAY_FACTOR ** failureCount),
     // A static query is not restarted by `invalidateQueries`.
     staleTime: "static",

@@ -57,7 +57,7 @@ export function AnsweredExchange({ questionId, answers, onChange }: AnsweredExch
   );
 }
 
-/** A typed or spoken answer that the host is reading, did not understand or could not read. */
+/** A typed or spoken answer whose interpretation is pending, was unclear or has failed. */
 export function OpenExchange({
   questionId,
   interview,

@@ -35,7 +35,7 @@ export function AnswerFooter({
     <>
       <Divider />
       <ScreenFooter style={styles.answerFooter}>
-        {/* The text moves to a bubble while the host reads it, and returns if she cannot use it. */}
+        {/* The text is shown in a bubble while it is interpreted, and returns to the field if that fails. */}
         <Composer
           label="Your answer"
           placeholder="Tap an answer, type or speak"

@@ -5,7 +5,7 @@ import { cacheAccount } from "@/hooks/account-queries";
 import { useServices } from "@/hooks/use-services";
 import { useStoredValue } from "@/hooks/use-stored-value";
 import { AI_RESPONSE_TIMEOUT_MS, type ApiClient } from "@/lib/api/api-client";
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppServices } from "@/lib/app-services";
 import { type Account, accountSchema } from "@/shared/api/account";
 import {
   type AnswerRequest,
@@ -19,7 +19,7 @@ import { parseLiteralAnswer, parseVerbatimAnswer } from "./answers/local-answers
 
 type TypedAnswer = { questionId: QuestionId; text: string };
 type SpokenAnswer = { questionId: QuestionId; clipUri: string };
-export type FreeAnswer = TypedAnswer | SpokenAnswer;
+export type FreeformAnswer = TypedAnswer | SpokenAnswer;
 
 function postAnswer(api: ApiClient, body: AnswerRequest): Promise<AnswerResponse> {
   return api.requestJson("POST", "/onboarding/answers", answerResponseSchema, {
@@ -41,7 +41,7 @@ async function interpretText(api: ApiClient, { questionId, text }: TypedAnswer):
 }
 
 async function interpretClip(
-  { api, mediaFiles }: AppRuntime,
+  { api, mediaFiles }: AppServices,
   { questionId, clipUri }: SpokenAnswer,
 ): Promise<AnswerResponse> {
   try {
@@ -52,7 +52,7 @@ async function interpretClip(
   }
 }
 
-export function useInterpretAnswer(): UseMutationResult<AnswerResponse, Error, FreeAnswer> {
+export function useInterpretAnswer(): UseMutationResult<AnswerResponse, Error, FreeformAnswer> {
   const services = useServices();
   return useMutation({
     mutationFn: (answer) => ("text" in answer ? interpretText(services.api, answer) : interpretClip(services, answer)),

@@ -5,16 +5,16 @@ import { deduplicateInterests } from "@/shared/onboarding-questions";
 
 import { getEditableText, INTERESTS_REPLY } from "./answers/answer-choices";
 import { type AcceptedAnswer, applyAnswer, type OnboardingDraft, reopenQuestion } from "./onboarding-draft";
-import { type FreeAnswer, useInterpretAnswer } from "./onboarding-queries";
+import { type FreeformAnswer, useInterpretAnswer } from "./onboarding-queries";
 
 export type Interview = {
-  /** The answer that the host is reading. */
-  pendingAnswer: FreeAnswer | undefined;
+  /** The answer that is being interpreted. */
+  pendingAnswer: FreeformAnswer | undefined;
   unclearAnswer: AnswerResponse | undefined;
   error: Error | null;
   getTypedText(questionId: QuestionId): string;
   setTypedText(questionId: QuestionId, text: string): void;
-  sendAnswer(answer: FreeAnswer): void;
+  sendAnswer(answer: FreeformAnswer): void;
   acceptAnswer(answer: AcceptedAnswer): void;
   selectInterests(interests: string[]): void;
   confirmInterests(): void;
@@ -40,7 +40,7 @@ export function useInterview(draft: OnboardingDraft, saveDraft: (draft: Onboardi
   }
 
   function updateDraft(nextDraft: OnboardingDraft): void {
-    // A tap overrides an answer that the model is still reading: after `reset`, its `onSuccess` does not run.
+    // A tap overrides a pending interpretation: after `reset`, its `onSuccess` does not run.
     interpretation.reset();
     saveDraft(nextDraft);
   }
@@ -49,7 +49,7 @@ export function useInterview(draft: OnboardingDraft, saveDraft: (draft: Onboardi
     updateDraft(applyAnswer(draft, answer));
   }
 
-  function sendAnswer(answer: FreeAnswer): void {
+  function sendAnswer(answer: FreeformAnswer): void {
     interpretation.mutate(answer, {
       onSuccess: ({ value, reply }) => {
         if (value === null) {

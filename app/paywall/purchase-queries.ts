@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { cacheAccount } from "@/hooks/account-queries";
 import { useServices } from "@/hooks/use-services";
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppServices } from "@/lib/app-services";
 import { playHaptic } from "@/lib/haptics";
 import type { PlanOffer, StorePurchase } from "@/lib/services/billing";
 import {
@@ -18,7 +18,7 @@ export type StoreOutcome = "active" | "expired" | "cancelled" | "refused" | "not
 
 /** Sends the receipt to the server, and caches the entitlement that the server grants for it. */
 export async function submitPurchase(
-  { api, queryClient }: AppRuntime,
+  { api, queryClient }: AppServices,
   { receipt }: StorePurchase,
 ): Promise<Entitlement> {
   const { entitlement } = await api.requestJson("POST", "/purchases", purchaseResponseSchema, { body: { receipt } });
@@ -26,24 +26,24 @@ export async function submitPurchase(
   return entitlement;
 }
 
-async function activatePurchase(runtime: AppRuntime, purchase: StorePurchase): Promise<StoreOutcome> {
-  const { active } = await submitPurchase(runtime, purchase);
+async function activatePurchase(services: AppServices, purchase: StorePurchase): Promise<StoreOutcome> {
+  const { active } = await submitPurchase(services, purchase);
   return active ? "active" : "expired";
 }
 
-async function sendStoreRequest(runtime: AppRuntime, request: StoreRequest): Promise<StoreOutcome> {
+async function sendStoreRequest(services: AppServices, request: StoreRequest): Promise<StoreOutcome> {
   if (request.type === "restore") {
-    const purchase = await runtime.billing.restore();
-    return purchase ? activatePurchase(runtime, purchase) : "nothing_to_restore";
+    const purchase = await services.billing.restore();
+    return purchase ? activatePurchase(services, purchase) : "nothing_to_restore";
   }
-  const result = await runtime.billing.purchase(request.plan);
-  return result.status === "purchased" ? activatePurchase(runtime, result) : result.status;
+  const result = await services.billing.purchase(request.plan);
+  return result.status === "purchased" ? activatePurchase(services, result) : result.status;
 }
 
 export function useStoreRequest(): UseMutationResult<StoreOutcome, Error, StoreRequest> {
-  const runtime = useServices();
+  const services = useServices();
   return useMutation({
-    mutationFn: (request) => sendStoreRequest(runtime, request),
+    mutationFn: (request) => sendStoreRequest(services, request),
     onMutate: () => playHaptic("medium"),
   });
 }

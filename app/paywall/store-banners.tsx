@@ -39,10 +39,10 @@ export function CheckoutBanner({ checkout }: { checkout: Checkout }): ReactEleme
     return <SlowStoreBanner />;
   }
   if (error) {
-    const advice = hasErrorCode(error, "receipt_in_use")
+    const description = hasErrorCode(error, "receipt_in_use")
       ? "Sign in with the email that you subscribed with."
       : "If you were charged, Restore brings your plan back.";
-    return <Banner tone="error" title={describeError(error)} description={advice} />;
+    return <Banner tone="error" title={describeError(error)} description={description} />;
   }
   const bannerProps = outcome && BANNER_BY_OUTCOME[outcome];
   return bannerProps ? <Banner {...bannerProps} /> : null;

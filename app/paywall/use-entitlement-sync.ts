@@ -10,13 +10,13 @@ import { submitPurchase } from "./purchase-queries";
  * That delivers renewals, and a purchase whose receipt did not reach the server.
  */
 export function useEntitlementSync(): void {
-  const runtime = useServices();
+  const services = useServices();
   const { user } = useLearner();
   useQuery({
     queryKey: ["entitlement-sync", user.id],
     queryFn: async () => {
-      const purchase = await runtime.billing.getEntitlement();
-      return purchase && submitPurchase(runtime, purchase);
+      const purchase = await services.billing.getEntitlement();
+      return purchase && submitPurchase(services, purchase);
     },
     enabled: !user.isGuest,
     notifyOnChangeProps: [],

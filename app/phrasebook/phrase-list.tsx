@@ -5,13 +5,13 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Divider } from "@/components/divider";
-import { ErrorBanner } from "@/components/error-banner";
+import { NextPageFooter } from "@/components/next-page-footer";
 import { OfflineBanner } from "@/components/offline-banner";
 import { SectionHeader } from "@/components/section-header";
-import { Skeleton } from "@/components/skeleton";
 import { RADII, SCREEN_MARGIN } from "@/constants/theme";
-import { useIsOffline } from "@/hooks/use-is-offline";
+import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import { useTheme } from "@/hooks/use-theme";
+import { loadNextPage } from "@/lib/api/pagination";
 import type { Phrase } from "@/shared/api/phrases";
 
 import { DuePhrasesCard } from "./due-phrases-card";
@@ -34,23 +34,6 @@ function CardRow({
   );
 }
 
-function ListFooter({ query }: { query: UseInfiniteQueryResult }): ReactElement | null {
-  const isOffline = useIsOffline();
-  if (isOffline) {
-    return null;
-  }
-  if (query.isFetchNextPageError) {
-    return <ErrorBanner error={query.error} action={{ label: "Try again", onPress: () => query.fetchNextPage() }} />;
-  }
-  return query.hasNextPage ? (
-    <Skeleton height={72} />
-  ) : (
-    <AppText variant="caption" color="textSecondary" isCentered>
-      Tap a phrase to practice it.
-    </AppText>
-  );
-}
-
 type PhraseListProps = {
   query: UseInfiniteQueryResult;
   phrasebook: Phrasebook;
@@ -59,6 +42,7 @@ type PhraseListProps = {
 };
 
 export function PhraseList({ query, phrasebook, isSearchResult, onSelect }: PhraseListProps): ReactElement {
+  const endPadding = useScrollEndPadding();
   const duePhrases = isSearchResult ? [] : phrasebook.duePhrases;
   const otherPhrases = phrasebook.phrases.filter((phrase) => !duePhrases.some(({ id }) => id === phrase.id));
   const header = (
@@ -73,6 +57,13 @@ export function PhraseList({ query, phrasebook, isSearchResult, onSelect }: Phra
       )}
     </View>
   );
+  const footer = (
+    <NextPageFooter query={query}>
+      <AppText variant="caption" color="textSecondary" isCentered>
+        Tap a phrase to practice it.
+      </AppText>
+    </NextPageFooter>
+  );
 
   return (
     <FlashList
@@ -81,14 +72,14 @@ export function PhraseList({ query, phrasebook, isSearchResult, onSelect }: Phra
       renderItem={({ item, index }) => (
         <CardRow phrase={item} isFirst={index === 0} isLast={index === otherPhrases.length - 1} onSelect={onSelect} />
       )}
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header}
-      ListFooterComponent={<ListFooter query={query} />}
+      ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={[styles.list, endPadding]}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
 
 import { useServices } from "@/hooks/use-services";
 import { deleteResource } from "@/lib/api/delete-resource";
+import { buildPagePath, CURSOR_PAGINATION, FIRST_PAGE_CURSOR } from "@/lib/api/pagination";
 import { PERSISTED_QUERY_META } from "@/lib/query-client";
 import { sanitizeLine } from "@/shared/api/fields";
 import { type PhrasePage, phrasePageSchema } from "@/shared/api/phrases";
@@ -19,7 +20,7 @@ const PHRASES_QUERY_KEY = ["phrases"];
 type PhrasePages = InfiniteData<PhrasePage, string>;
 export type Phrasebook = Omit<PhrasePage, "nextCursor">;
 
-function getQueryKey(search: string): string[] {
+function getPhrasesQueryKey(search: string): string[] {
   return [...PHRASES_QUERY_KEY, search];
 }
 
@@ -30,7 +31,7 @@ function joinPages({ pages }: PhrasePages): Phrasebook {
 
 /** Returns undefined if the cache has no match and cannot rule one out. */
 function searchCachedPhrases(queryClient: QueryClient, search: string): PhrasePages | undefined {
-  const cachedPages = queryClient.getQueryData<PhrasePages>(getQueryKey(""));
+  const cachedPages = queryClient.getQueryData<PhrasePages>(getPhrasesQueryKey(""));
   if (!cachedPages) {
     return undefined;
   }
@@ -39,7 +40,10 @@ function searchCachedPhrases(queryClient: QueryClient, search: string): PhrasePa
   if (matches.length === 0 && phrases.length < totalCount) {
     return undefined;
   }
-  return { pages: [{ phrases: matches, totalCount: matches.length, duePhrases, nextCursor: null }], pageParams: [""] };
+  return {
+    pages: [{ phrases: matches, totalCount: matches.length, duePhrases, nextCursor: null }],
+    pageParams: [FIRST_PAGE_CURSOR],
+  };
 }
 
 /** The server searches every page. Until it answers, and offline, the result is the matches among cached phrases. */
@@ -47,13 +51,10 @@ export function usePhrasebook(typedSearch: string): UseInfiniteQueryResult<Phras
   const { api, queryClient } = useServices();
   const search = sanitizeLine(typedSearch);
   return useInfiniteQuery({
-    queryKey: getQueryKey(search),
-    queryFn: ({ pageParam, signal }) => {
-      const query = new URLSearchParams(pageParam ? { search, cursor: pageParam } : { search });
-      return api.requestJson("GET", `/phrases?${query}`, phrasePageSchema, { signal });
-    },
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
+    queryKey: getPhrasesQueryKey(search),
+    queryFn: ({ pageParam, signal }) =>
+      api.requestJson("GET", buildPagePath("/phrases", pageParam, { search }), phrasePageSchema, { signal }),
+    ...CURSOR_PAGINATION,
     placeholderData: () => searchCachedPhrases(queryClient, search),
     select: joinPages,
     staleTime: 0,

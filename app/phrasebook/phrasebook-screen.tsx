@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { CallNowEmptyState } from "@/components/call-now-empty-state";
 import { EmptyState } from "@/components/empty-state";
 import { IconButton } from "@/components/icon-button";
 import { OfflineBanner } from "@/components/offline-banner";
@@ -8,10 +9,10 @@ import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Skeleton } from "@/components/skeleton";
+import { SkeletonRows } from "@/components/skeleton-rows";
 import { TextField } from "@/components/text-field";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { useLearner } from "@/hooks/use-learner";
-import { useStartCall } from "@/hooks/use-start-call";
 import { MAX_SEARCH_LENGTH, type Phrase } from "@/shared/api/phrases";
 
 import { PhraseList } from "./phrase-list";
@@ -19,13 +20,11 @@ import { usePhrasebook } from "./phrase-queries";
 import { PhraseSheet } from "./phrase-sheet";
 
 function NoPhrases(): ReactElement {
-  const { isCallDisabled, startCall } = useStartCall();
   return (
-    <EmptyState
+    <CallNowEmptyState
       art="menu-book"
       title="No phrases yet"
       description="Your fixes, whiteboard notes and practiced phrases are saved here."
-      action={{ label: "Call now", icon: "call", onPress: startCall, isDisabled: isCallDisabled }}
     />
   );
 }
@@ -66,7 +65,7 @@ export function PhrasebookScreen(): ReactElement {
     );
 
   return (
-    <Screen>
+    <Screen edges={["top"]}>
       <ScreenHeader title="Phrasebook" action={searchButton} />
       {search !== null && (
         <View style={styles.searchField}>
@@ -102,9 +101,9 @@ export function PhrasebookScreen(): ReactElement {
       {!phrasebook && (
         <ScreenContent>
           <QueryFallback query={query}>
-            {!isSearchResult && <Skeleton height={180} />}
+            {!isSearchResult && <SkeletonRows rowCount={2} hasAvatar />}
             <Skeleton height={16} width={120} />
-            <Skeleton height={288} />
+            <SkeletonRows rowCount={4} hasAvatar />
           </QueryFallback>
         </ScreenContent>
       )}

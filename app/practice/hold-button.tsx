@@ -14,7 +14,7 @@ import { animateTo } from "@/lib/motion";
 
 import type { Practice } from "./use-practice";
 
-/** A thumb moves while its owner speaks, which must not end the recording. */
+/** Larger than the screen, so that moving the finger does not end the recording. */
 const MAX_DRAG_DISTANCE = 1_000;
 
 function getLabel({ activity, isScoring }: Practice): string {

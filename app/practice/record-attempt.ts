@@ -1,7 +1,7 @@
 import type { SharedValue } from "react-native-reanimated";
 
 import { runOnAbort } from "@/lib/abort-signals";
-import { calculateFrameLevel } from "@/lib/frame-level";
+import { calculateFrameLevel } from "@/lib/loudness";
 import { concatenateSamples, type PcmAudio } from "@/shared/audio/pcm";
 import { CALL_SAMPLE_RATE } from "@/shared/call-protocol";
 

@@ -47,8 +47,7 @@ export function PlayerCard({
   isTranslationVisible,
   onToggleTranslation,
 }: PlayerCardProps): ReactElement {
-  const { status, rate, startPlayback, pausePlayback, cycleRate, skipBackward, skipForward } = player;
-  const isPlaying = status === "playing" || status === "loading";
+  const { isPlaying, rate, startPlayback, pausePlayback, cycleRate, skipBackward, skipForward } = player;
 
   if (call.recordingKey === null) {
     const hasRecordedLine = captions.some((caption) => caption.recordingOffsetMs !== null);

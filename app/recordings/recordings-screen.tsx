@@ -1,19 +1,19 @@
-import { SkeletonRows } from "@/components/skeleton-rows";
-import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { EmptyState } from "@/components/empty-state";
-import { ErrorBanner } from "@/components/error-banner";
+import { CallNowEmptyState } from "@/components/call-now-empty-state";
+import { NextPageFooter } from "@/components/next-page-footer";
 import { OfflineBanner } from "@/components/offline-banner";
 import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { SectionHeader } from "@/components/section-header";
+import { SkeletonRows } from "@/components/skeleton-rows";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { useCallList } from "@/hooks/call-queries";
-import { useStartCall } from "@/hooks/use-start-call";
+import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
+import { loadNextPage } from "@/lib/api/pagination";
 import { formatDate } from "@/lib/format";
 import type { Call } from "@/shared/api/calls";
 
@@ -34,13 +34,11 @@ function RecordingListItem({ call, previousCall }: { call: Call; previousCall: C
 }
 
 function NoRecordings(): ReactElement {
-  const { isCallDisabled, startCall } = useStartCall();
   return (
-    <EmptyState
+    <CallNowEmptyState
       art="graphic-eq"
       title="No recordings yet"
       description="After each call, you can listen back here and read along."
-      action={{ label: "Call now", icon: "call", onPress: startCall, isDisabled: isCallDisabled }}
     />
   );
 }
@@ -48,12 +46,7 @@ function NoRecordings(): ReactElement {
 export function RecordingsScreen(): ReactElement {
   const endPadding = useScrollEndPadding();
   const callsQuery = useCallList();
-  const { data: calls, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = callsQuery;
-  const footer = isFetchNextPageError ? (
-    <ErrorBanner error={callsQuery.error} action={{ label: "Try again", onPress: () => fetchNextPage() }} />
-  ) : (
-    <SkeletonRows rowCount={1} hasAvatar />
-  );
+  const calls = callsQuery.data;
 
   return (
     <Screen edges={["top"]}>
@@ -63,9 +56,9 @@ export function RecordingsScreen(): ReactElement {
           data={calls}
           keyExtractor={(call) => call.id}
           renderItem={({ item, index }) => <RecordingListItem call={item} previousCall={calls[index - 1]} />}
-          onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+          onEndReached={() => loadNextPage(callsQuery)}
           ListHeaderComponent={<OfflineBanner description="Connect to play a recording." style={styles.banner} />}
-          ListFooterComponent={hasNextPage ? footer : null}
+          ListFooterComponent={<NextPageFooter query={callsQuery} />}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={[styles.list, endPadding]}
         />

@@ -4,6 +4,7 @@ import { Banner } from "@/components/banner";
 import { useLearner } from "@/hooks/use-learner";
 import type { CallSummary } from "@/shared/api/call-summary";
 import type { Call } from "@/shared/api/calls";
+import { hasFreeCall } from "@/shared/api/entitlement";
 import { TUTORS } from "@/shared/characters";
 
 export function CutShortNotice({ call }: { call: Call }): ReactElement | null {
@@ -11,7 +12,7 @@ export function CutShortNotice({ call }: { call: Call }): ReactElement | null {
   if (call.state !== "cut_short") {
     return null;
   }
-  const isFreeCallKept = call.isFreeCall && !entitlement.freeCallUsed && !entitlement.active;
+  const isFreeCallKept = call.isFreeCall && hasFreeCall(entitlement);
   const description = isFreeCallKept
     ? "Your progress counts, and you still have your free call."
     : "Your progress so far still counts.";

@@ -19,12 +19,12 @@ import { NightSky } from "./night-sky";
 import { TutorPicker } from "./tutor-picker";
 import { TutorProfile } from "./tutor-profile";
 
-const OPENING_SPIN_DEGREES = 90;
+const INITIAL_SPIN_DEGREES = 90;
 
 export function ChangeTutorScreen({ navigation }: ScreenProps<"ChangeTutor">): ReactElement {
   const { tutor: currentTutor } = useLearner();
   const [selectedTutor, setSelectedTutor] = useState(currentTutor);
-  const updateAccount = useUpdateAccount();
+  const accountUpdate = useUpdateAccount();
   const isOffline = useIsOffline();
   const showToast = useToast();
   const isCurrentTutor = selectedTutor.id === currentTutor.id;
@@ -40,18 +40,18 @@ export function ChangeTutorScreen({ navigation }: ScreenProps<"ChangeTutor">): R
       <ScreenHeader title="Change tutor" />
       <ScreenContent contentContainerStyle={styles.content}>
         <OfflineBanner description="Connect to change your tutor." />
-        <Globe tutor={selectedTutor} initialSpinDegrees={OPENING_SPIN_DEGREES} />
+        <Globe tutor={selectedTutor} initialSpinDegrees={INITIAL_SPIN_DEGREES} />
         <TutorPicker selectedTutor={selectedTutor} onSelect={setSelectedTutor} />
         <TutorProfile tutor={selectedTutor} />
       </ScreenContent>
       <ScreenFooter>
-        <ErrorBanner error={updateAccount.error} />
+        <ErrorBanner error={accountUpdate.error} />
         <Button
           variant="main"
           label={isCurrentTutor ? `${selectedTutor.name} is your tutor` : `Switch to ${selectedTutor.name}`}
           isDisabled={isCurrentTutor || isOffline}
-          isBusy={updateAccount.isPending}
-          onPress={() => updateAccount.mutate({ tutorPersonaId: selectedTutor.id }, { onSuccess: confirmChange })}
+          isBusy={accountUpdate.isPending}
+          onPress={() => accountUpdate.mutate({ tutorPersonaId: selectedTutor.id }, { onSuccess: confirmChange })}
         />
         <AppText variant="caption" color="textSecondary" isCentered>
           Your progress and memories come with you.

@@ -22,7 +22,7 @@ import { NightSky } from "./night-sky";
 import { IS_REVEAL_PENDING } from "./reveal-state";
 import { TutorProfile, TutorProfileSkeleton } from "./tutor-profile";
 
-const REVEAL_SPIN_DEGREES = 400;
+const INITIAL_SPIN_DEGREES = 400;
 
 function MicrophoneNotice(): ReactElement {
   return (
@@ -39,14 +39,14 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
   const { user, tutor } = useLearner();
   const { isGranted, isDenied, requestPermission } = useMicrophonePermission();
   const [, setIsRevealPending] = useStoredValue(IS_REVEAL_PENDING);
-  const [hasLanded, setHasLanded] = useState(false);
-  const cardStyle = useAnimatedStyle(() => ({ opacity: animateTo(hasLanded ? 1 : 0, MOTION.enterMs) }));
+  const [isRevealed, setIsRevealed] = useState(false);
+  const cardStyle = useAnimatedStyle(() => ({ opacity: animateTo(isRevealed ? 1 : 0, MOTION.enterMs) }));
   const isPermissionUndetermined = !isGranted && !isDenied;
-  useAnnouncement(hasLanded ? `Your tutor is ${tutor.name}, in ${tutor.city}.` : undefined);
+  useAnnouncement(isRevealed ? `Your tutor is ${tutor.name}, in ${tutor.city}.` : undefined);
 
   function revealTutor(): void {
     playHaptic("success");
-    setHasLanded(true);
+    setIsRevealed(true);
   }
 
   async function enterRoom(): Promise<void> {
@@ -63,17 +63,17 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
       <ScreenContent contentContainerStyle={styles.content}>
         <View>
           <AppText variant="sectionLabel" color="textBrand" isCentered>
-            {hasLanded ? formatSalutation("It’s a match", user.displayName) : "Finding your match…"}
+            {isRevealed ? formatSalutation("It’s a match", user.displayName) : "Finding your match…"}
           </AppText>
           <AppText role="heading" variant="display" isCentered>
             Meet your tutor
           </AppText>
         </View>
-        <Globe tutor={tutor} initialSpinDegrees={REVEAL_SPIN_DEGREES} onLand={revealTutor} />
+        <Globe tutor={tutor} initialSpinDegrees={INITIAL_SPIN_DEGREES} onSpinEnd={revealTutor} />
         <View>
-          {!hasLanded && <TutorProfileSkeleton />}
-          {/* The hidden card holds its space, so the globe keeps its size when it lands. */}
-          <Animated.View aria-hidden={!hasLanded} style={cardStyle}>
+          {!isRevealed && <TutorProfileSkeleton />}
+          {/* The hidden card holds its space, so the globe keeps its size when the spin ends. */}
+          <Animated.View aria-hidden={!isRevealed} style={cardStyle}>
             <TutorProfile
               tutor={tutor}
               reasonsTitle={`Why ${tutor.gender === "feminine" ? "she" : "he"}’s your match`}
@@ -83,7 +83,7 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
       </ScreenContent>
       <ScreenFooter>
         <MicrophoneBanner description="Your tutor can’t hear you on calls. You can still text." />
-        <Button variant="main" label="Enter room" isDisabled={!hasLanded} onPress={enterRoom} />
+        <Button variant="main" label="Enter room" isDisabled={!isRevealed} onPress={enterRoom} />
         {isPermissionUndetermined && <MicrophoneNotice />}
       </ScreenFooter>
     </Screen>

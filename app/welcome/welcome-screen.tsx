@@ -35,14 +35,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { status } = useSessionState();
-  const startGuest = useStartGuest();
+  const guestCreation = useStartGuest();
 
   function startOnboarding(): void {
     // A guest who came back from the first question already has a session.
     if (status === "signed_in") {
       navigation.replace("Onboarding");
     } else {
-      startGuest.mutate();
+      guestCreation.mutate();
     }
   }
 
@@ -60,8 +60,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
             Talk about your day. Learn as you speak.
           </AppText>
           <Disclosure />
-          <ErrorBanner error={startGuest.error} style={styles.error} />
-          <Button variant="main" label="Start" isBusy={startGuest.isPending} onPress={startOnboarding} />
+          <ErrorBanner error={guestCreation.error} style={styles.error} />
+          <Button variant="main" label="Start" isBusy={guestCreation.isPending} onPress={startOnboarding} />
           <Button
             variant="text"
             label="I already have an account"

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppTextInput, type AppTextInputProps } from "@/components/app-text-input";
 import { IconButton, type IconButtonProps } from "@/components/icon-button";
 import { MicrophoneBanner } from "@/components/microphone-banner";
-import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
-import { useTheme, useTint } from "@/hooks/use-theme";
+import { MIN_TOUCH_SIZE } from "@/constants/theme";
 
+import { InputPill } from "./input-pill";
 import { RecordingMeter } from "./recording-meter";
 import { useVoiceRecorder } from "./use-voice-recorder";
 import type { VoiceClip } from "./voice-recorder";
@@ -37,15 +37,12 @@ function ComposerPill({
   onPermissionDenied,
   ...inputProps
 }: ComposerProps & { onPermissionDenied(): void }): ReactElement {
-  const { colors } = useTheme();
-  const tint = useTint("brand");
   const recorder = useVoiceRecorder({ onSendClip, onPermissionDenied });
-  const pillStyle = [styles.pill, { backgroundColor: colors.cardBackground, borderColor: tint.border }];
   const hasContent = hasAttachment || inputProps.value.trim() !== "";
 
   if (recorder.state.status !== "idle") {
     return (
-      <View style={pillStyle}>
+      <InputPill>
         <IconButton icon="delete-outline" label="Cancel recording" tone="error" onPress={recorder.discardClip} />
         <RecordingMeter {...recorder.state} />
         <IconButton
@@ -55,11 +52,11 @@ function ComposerPill({
           isDisabled={isSendDisabled || !recorder.canSendClip}
           onPress={recorder.sendClip}
         />
-      </View>
+      </InputPill>
     );
   }
   return (
-    <View style={pillStyle}>
+    <InputPill>
       {leadingAction && <IconButton tone="brand" {...leadingAction} />}
       <AppTextInput
         aria-label={label}
@@ -79,7 +76,7 @@ function ComposerPill({
           onPress={recorder.startRecording}
         />
       )}
-    </View>
+    </InputPill>
   );
 }
 
@@ -101,14 +98,6 @@ export function Composer({ onChangeText, ...pillProps }: ComposerProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexDirection: "row",
-    alignItems: "flex-end",
-    gap: 4,
-    padding: 4,
-    borderRadius: RADII.composer,
-    borderWidth: 1,
-  },
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, maxHeight: 124, paddingVertical: 12, paddingHorizontal: 0 },
   inputAtEdge: { marginLeft: 14 },
 });

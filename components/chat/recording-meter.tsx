@@ -13,7 +13,7 @@ import { SECOND_MS } from "@/shared/durations";
 
 import type { RecorderState } from "./voice-recorder";
 
-const COUNTDOWN_SEC = 10;
+const COUNTDOWN_DURATION_SEC = 10;
 const SILENT_LEVELS = Array.from({ length: WAVEFORM_BAR_COUNT }, () => 0);
 
 /** Keeps the screen on while it is shown, because locking the phone stops the recording. */
@@ -28,7 +28,7 @@ export function RecordingMeter({ status, elapsedMs, levels }: RecorderState): Re
   const isStopped = status === "stopped";
   const elapsedSec = elapsedMs / SECOND_MS;
   const remainingSec = Math.ceil(MAX_VOICE_NOTE_SEC - elapsedSec);
-  const isNearLimit = !isStopped && remainingSec <= COUNTDOWN_SEC;
+  const isNearLimit = !isStopped && remainingSec <= COUNTDOWN_DURATION_SEC;
   useAnnouncement(isStopped ? "Recording stopped. Ready to send." : undefined);
   return (
     <View style={styles.meter}>

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppServices } from "@/lib/app-services";
 import { playHaptic } from "@/lib/haptics";
 import { type ActiveRecording, type AudioClip, LEVEL_INTERVAL_MS } from "@/lib/services/media-audio";
 import { MAX_VOICE_NOTE_SEC } from "@/shared/api/media";
@@ -16,7 +16,7 @@ export type RecorderState = {
   levels: number[];
 };
 
-export type VoiceRecorder = {
+type VoiceRecorder = {
   store: StoreApi<RecorderState>;
   startRecording(): Promise<void>;
   /** Releases the microphone and keeps the clip. */
@@ -29,7 +29,7 @@ export type VoiceRecorder = {
 const IDLE_STATE: RecorderState = { status: "idle", elapsedMs: 0, levels: [] };
 
 export function createVoiceRecorder(
-  { mediaAudio, mediaFiles, audioFocus }: Pick<AppRuntime, "mediaAudio" | "mediaFiles" | "audioFocus">,
+  { mediaAudio, mediaFiles, audioFocus }: Pick<AppServices, "mediaAudio" | "mediaFiles" | "audioFocus">,
   onError: () => void,
 ): VoiceRecorder {
   const store = createStore(() => IDLE_STATE);

@@ -20,3 +20,8 @@ export class NetworkError extends Error {}
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ServerError && error.code === code;
 }
+
+/** The server refused the request with a 4xx status, so repeating it would fail too. */
+export function isClientError(error: unknown): error is ServerError {
+  return error instanceof ServerError && error.status < 500;
+}

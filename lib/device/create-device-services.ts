@@ -1,16 +1,16 @@
 import { openSettings } from "expo-linking";
 
-import type { AppServices } from "@/lib/services/app-services";
 import { createUnavailableBilling } from "@/lib/services/billing";
 import { createWebSocketConnector } from "@/lib/services/call-connection";
 
+import type { PlatformServices } from "../services/platform-services";
 import { createExpoCallAudio } from "./expo-call-audio";
 import { createExpoMediaAudio } from "./expo-media-audio";
 import { createExpoMediaFiles } from "./expo-media-files";
 import { createExpoPushNotifications } from "./expo-push-notifications";
 import { createSecureTokenStore } from "./secure-token-store";
 
-export function createDeviceServices(apiUrl: string): AppServices {
+export function createDeviceServices(apiUrl: string): PlatformServices {
   return {
     apiUrl,
     billing: createUnavailableBilling(),

@@ -22,7 +22,7 @@ const RECORDING_OPTIONS: RecordingOptions = {
   isMeteringEnabled: true,
 };
 
-/** Each take has its own recorder and file. On iOS a recorder that stays prepared starts by itself on foreground. */
+/** Each recording has its own recorder and file. On iOS a recorder that stays prepared starts by itself on foreground. */
 async function startRecording(onLevel: (level: number) => void): Promise<ActiveRecording> {
   await setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, allowsRecording: true });
   // The constructor takes the platform's options at the top level.

@@ -9,7 +9,7 @@ const PROGRESS_INTERVAL_MS = 200;
 
 export function createExpoMediaPlayer(
   source: AudioSource,
-  { isLooping = false, onEvent }: PlayerOptions = {},
+  { isLooping = false, playsInSilentMode = true, onEvent }: PlayerOptions = {},
 ): MediaPlayer {
   // Without `keepAudioSessionActive`, stopping deactivates the iOS session 100 ms later and silences what started since.
   const player = createAudioPlayer(source, { updateInterval: PROGRESS_INTERVAL_MS, keepAudioSessionActive: true });
@@ -25,11 +25,7 @@ export function createExpoMediaPlayer(
     } else if (status.didJustFinish && !isLooping) {
       onEvent?.({ type: "finished" });
     } else if (status.playing) {
-      onEvent?.({
-        type: "progress",
-        positionMs: status.currentTime * SECOND_MS,
-        durationMs: status.duration * SECOND_MS,
-      });
+      onEvent?.({ type: "progress", positionMs: status.currentTime * SECOND_MS });
     } else if (hasStopped) {
       onEvent?.({ type: "paused" });
     }
@@ -37,7 +33,7 @@ export function createExpoMediaPlayer(
 
   async function startPlayback(): Promise<void> {
     shouldPlay = true;
-    await setAudioModeAsync(PLAYBACK_AUDIO_MODE);
+    await setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, playsInSilentMode });
     if (shouldPlay) {
       player.play();
     }
@@ -64,6 +60,10 @@ export function createExpoMediaPlayer(
       pausePlayback();
       player.remove();
       player.release();
+      // The audio mode applies to the whole app, and the next sound can be a call's.
+      if (!playsInSilentMode) {
+        void setAudioModeAsync(PLAYBACK_AUDIO_MODE).catch(reportFailure);
+      }
     },
   };
 }

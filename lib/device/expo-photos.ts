@@ -18,7 +18,7 @@ const SAVE_QUALITY = 0.85;
 
 function convertPickerResult(result: ImagePickerResult | ImagePickerErrorResult | null): PickResult {
   const photo = result && "assets" in result ? result.assets?.[0] : undefined;
-  return photo ? { status: "picked", photo } : { status: "canceled" };
+  return photo ? { status: "picked", photo } : { status: "cancelled" };
 }
 
 /** The system's photo picker needs no permission. */

@@ -10,7 +10,7 @@ export type PlanOffer = {
 
 export type StorePurchase = { receipt: string };
 
-export type PurchaseResult = ({ status: "purchased" } & StorePurchase) | { status: "cancelled" | "refused" };
+type PurchaseResult = ({ status: "purchased" } & StorePurchase) | { status: "cancelled" | "refused" };
 
 /** The phone's store. A receipt grants nothing until the server has verified it. */
 export type Billing = {

@@ -6,7 +6,7 @@ export type PermissionStatus = "undetermined" | "granted" | "denied";
 export type AudioSource = MediaSource | number;
 
 export type PlayerEvent =
-  | { type: "progress"; positionMs: number; durationMs: number }
+  | { type: "progress"; positionMs: number }
   /** The system paused the player, for example for a phone call. Also follows `pause()`. */
   | { type: "paused" }
   | { type: "finished" }
@@ -17,11 +17,16 @@ export type MediaPlayer = {
   pause(): void;
   seekTo(positionMs: number): void;
   setRate(rate: number): void;
-  /** Stops the player for good. No event follows. */
+  /** Frees the player. No event follows. */
   release(): void;
 };
 
-export type PlayerOptions = { isLooping?: boolean; onEvent?(event: PlayerEvent): void };
+export type PlayerOptions = {
+  isLooping?: boolean;
+  /** True by default, because a learner who presses Play expects a sound. */
+  playsInSilentMode?: boolean;
+  onEvent?(event: PlayerEvent): void;
+};
 
 export type AudioClip = { uri: string; durationMs: number };
 

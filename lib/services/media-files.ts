@@ -3,7 +3,7 @@ export type PhotoSource = "camera" | "library";
 /** A file as the picker returned it. It can be HEIC, very large, or not an image at all. */
 export type PickedPhoto = { uri: string; mimeType?: string };
 
-export type PickResult = { status: "picked"; photo: PickedPhoto } | { status: "canceled" | "denied" };
+export type PickResult = { status: "picked"; photo: PickedPhoto } | { status: "cancelled" | "denied" };
 
 export type PhotoFormat = "jpeg" | "webp";
 

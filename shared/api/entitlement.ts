@@ -22,6 +22,10 @@ export function hasTutorAccess({ active, freeCallUsed }: Entitlement): boolean {
   return active || !freeCallUsed;
 }
 
+export function hasFreeCall({ active, freeCallUsed }: Entitlement): boolean {
+  return !active && !freeCallUsed;
+}
+
 export const purchaseRequestSchema = z.object({ receipt: z.string().min(1) });
 
 export const purchaseResponseSchema = z.object({ entitlement: entitlementSchema });

@@ -1,11 +1,11 @@
 import type { SharedValue } from "react-native-reanimated";
 
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppServices } from "@/lib/app-services";
 
 import type { PendingCallEnd } from "../call-end-request";
 import type { CallStore } from "../state/call-store";
 
-type AllCallDependencies = Pick<AppRuntime, "api" | "callAudio" | "openCallConnection" | "queryClient" | "session"> & {
+type AllCallDependencies = Pick<AppServices, "api" | "callAudio" | "openCallConnection" | "queryClient" | "session"> & {
   store: CallStore;
   /** These two change ten times a second, so they bypass the store. Both range from 0 to 1. */
   microphoneLevel: SharedValue<number>;

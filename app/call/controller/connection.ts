@@ -8,7 +8,7 @@ import { startInterval, startTimeout } from "./timers";
 import type { CallAction } from "../state/reduce-call";
 import { selectLastPlayedSeq, selectOpenCall } from "../state/selectors";
 
-/** The server answers every heartbeat, so a socket that is silent for this long is dead. */
+/** The server answers every heartbeat, so a socket without a message for this long is disconnected. */
 const INACTIVITY_TIMEOUT_MS = 5_000;
 const CHECK_INTERVAL_MS = 1_000;
 
@@ -31,7 +31,7 @@ export function maintainConnection(
   let connection: CallConnection | undefined;
   let lastActivityAtMs = 0;
 
-  function dropConnection(): void {
+  function closeConnection(): void {
     connection?.close();
     connection = undefined;
     store.dispatch({ type: "connection_lost" });
@@ -54,13 +54,13 @@ export function maintainConnection(
         handleMessage({ type: "event_received", event, nowMs: Date.now() });
       },
       onAudio: (wav) => handleMessage({ type: "audio_received", wav }),
-      onClose: dropConnection,
+      onClose: closeConnection,
     });
   }
 
   function ensureConnection(callId: string): void {
     if (connection && Date.now() - lastActivityAtMs >= INACTIVITY_TIMEOUT_MS) {
-      dropConnection();
+      closeConnection();
     }
     const { token } = session.store.getState();
     if (!connection && token !== null) {
@@ -68,7 +68,7 @@ export function maintainConnection(
     }
   }
 
-  store.runWhile(selectOpenCall, (signal) => runOnAbort(signal, dropConnection));
+  store.runWhile(selectOpenCall, (signal) => runOnAbort(signal, closeConnection));
   store.runWhile(
     (state) => !state.isInBackground && selectOpenCall(state),
     (signal, call) => {

@@ -1,10 +1,10 @@
 import { runOnAbort, waitForAbort } from "@/lib/abort-signals";
-import { calculateFrameLevel } from "@/lib/frame-level";
+import { calculateFrameLevel } from "@/lib/loudness";
 import type { CallAudio, FrameListener } from "@/lib/services/call-audio";
 
+import { selectIsMicrophoneOpen, selectIsInputSuspended } from "../state/selectors";
 import type { CallDependencies } from "./call-dependencies";
 import type { CallSender } from "./connection";
-import { selectIsMicrophoneOpen, selectIsMicrophoneWithheld } from "../state/selectors";
 
 /** Streams the microphone in the learner's turn. Returns a function that diverts its frames to a practice recording. */
 export function manageMicrophone(
@@ -15,7 +15,7 @@ export function manageMicrophone(
 
   const handleFrame: FrameListener = (samples) => {
     practiceListener?.(samples);
-    if (!selectIsMicrophoneWithheld(store.getState())) {
+    if (!selectIsInputSuspended(store.getState())) {
       microphoneLevel.set(calculateFrameLevel(samples));
       sender.sendAudio(samples);
     }
@@ -29,7 +29,7 @@ export function manageMicrophone(
   });
   // A new socket starts unpaused, so this also runs after each reconnection.
   store.runWhile(
-    (state) => state.phase.status === "connected" && selectIsMicrophoneWithheld(state),
+    (state) => state.phase.status === "connected" && selectIsInputSuspended(state),
     (signal) => {
       sender.sendEvent({ type: "pause" });
       runOnAbort(signal, () => sender.sendEvent({ type: "resume" }));

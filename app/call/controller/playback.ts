@@ -39,8 +39,8 @@ async function playRingback(callAudio: CallAudio, signal: AbortSignal): Promise<
 
 /** The chime closes the microphone, so it waits for the end of a turn that the learner has begun. */
 function queueChimeOnWarning(store: CallStore): void {
-  const unsubscribe = store.subscribe(({ isTimeRunningOut, hasPendingSpeech }) => {
-    if (isTimeRunningOut && !hasPendingSpeech) {
+  const unsubscribe = store.subscribe(({ isNearTimeLimit, hasPendingSpeech }) => {
+    if (isNearTimeLimit && !hasPendingSpeech) {
       unsubscribe();
       store.dispatch({ type: "sound_queued", item: { kind: "other", sound: chimeSound } });
     }

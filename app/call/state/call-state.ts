@@ -39,7 +39,7 @@ export type LiveCallState = CallSettings & {
   isInBackground: boolean;
   /** The device time at which the server's call clock was 0. Null until the tutor's first audio. */
   startedAtMs: number | null;
-  isTimeRunningOut: boolean;
+  isNearTimeLimit: boolean;
 
   turnState: TurnState;
   /** True from an interruption until the server listens again. The rest of the reply is dropped meanwhile. */
@@ -56,7 +56,7 @@ export type LiveCallState = CallSettings & {
   /** Null while the learner is silent. */
   speechStartedAtMs: number | null;
   learnerSpeechMs: number;
-  hasHeardLearner: boolean;
+  hasLearnerInput: boolean;
   /** The learner has spoken, and the server has not made a line of it yet. */
   hasPendingSpeech: boolean;
 
@@ -88,7 +88,7 @@ export const INITIAL_CALL_STATE: LiveCallState = {
   isTyping: false,
   isInBackground: false,
   startedAtMs: null,
-  isTimeRunningOut: false,
+  isNearTimeLimit: false,
   turnState: "thinking",
   isDiscardingReply: false,
   pendingCaption: null,
@@ -98,7 +98,7 @@ export const INITIAL_CALL_STATE: LiveCallState = {
   isReplayRequested: false,
   speechStartedAtMs: null,
   learnerSpeechMs: 0,
-  hasHeardLearner: false,
+  hasLearnerInput: false,
   hasPendingSpeech: false,
   lines: [],
   boardEntries: [],

@@ -8,7 +8,7 @@ import {
   endCall,
   hangUp,
   interruptTutor,
-  loseConnection,
+  startReconnecting,
   mergeHistory,
   openDueHint,
   queueSentence,
@@ -54,7 +54,7 @@ export function reduceCall(state: LiveCallState, action: CallAction): LiveCallSt
     case "audio_received":
       return queueSentence(state, action.wav);
     case "connection_lost":
-      return loseConnection(state);
+      return startReconnecting(state);
     case "reconnection_timed_out":
       return endCall(state, "network_loss");
     case "history_loaded":
@@ -88,7 +88,7 @@ export function reduceCall(state: LiveCallState, action: CallAction): LiveCallSt
         isTyping: false,
         isPaused: false,
         unconfirmedTexts: [...state.unconfirmedTexts, action.text],
-        hasHeardLearner: true,
+        hasLearnerInput: true,
       };
     case "card_opened":
       return {

@@ -75,13 +75,13 @@ function receiveTurnState(state: LiveCallState, turnState: TurnState): LiveCallS
     return { ...stopPlayback(state), turnState };
   }
   // Before the learner has been heard, the tutor takes a turn only to prompt after a long silence.
-  const isSilencePrompt = state.turnState === "listening" && !state.hasHeardLearner;
+  const isSilencePrompt = state.turnState === "listening" && !state.hasLearnerInput;
   return { ...state, turnState, notice: isSilencePrompt ? "not_heard" : state.notice };
 }
 
 function receiveVoiceActivity(state: LiveCallState, isSpeaking: boolean, nowMs: number): LiveCallState {
   if (isSpeaking) {
-    return { ...state, speechStartedAtMs: nowMs, hasHeardLearner: true, hasPendingSpeech: true, notice: null };
+    return { ...state, speechStartedAtMs: nowMs, hasLearnerInput: true, hasPendingSpeech: true, notice: null };
   }
   const learnerSpeechMs = state.learnerSpeechMs + nowMs - (state.speechStartedAtMs ?? nowMs);
   return { ...state, speechStartedAtMs: null, learnerSpeechMs };
@@ -129,7 +129,7 @@ export function reduceServerEvent(state: LiveCallState, event: ServerEvent, nowM
     case "voice_activity":
       return receiveVoiceActivity(state, event.isSpeaking, nowMs);
     case "warning":
-      return { ...state, isTimeRunningOut: true };
+      return { ...state, isNearTimeLimit: true };
     case "error":
       return receiveError(state, event.code);
     case "end":

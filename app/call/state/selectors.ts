@@ -57,7 +57,7 @@ export function selectPlayingItem(state: LiveCallState): PlaybackItem | undefine
 }
 
 /** While this is true the server receives no audio, and its silence timers are paused. */
-export function selectIsMicrophoneWithheld(state: LiveCallState): boolean {
+export function selectIsInputSuspended(state: LiveCallState): boolean {
   return (
     state.isMuted ||
     state.isPaused ||
@@ -69,17 +69,17 @@ export function selectIsMicrophoneWithheld(state: LiveCallState): boolean {
   );
 }
 
-function selectIsStreaming(state: LiveCallState): boolean {
+function selectIsStreamingInput(state: LiveCallState): boolean {
   const isTutorSilent = state.turnState !== "speaking" && state.playbackQueue.length === 0;
-  return selectIsConversing(state) && isTutorSilent && !selectIsMicrophoneWithheld(state);
+  return selectIsConversing(state) && isTutorSilent && !selectIsInputSuspended(state);
 }
 
 export function selectIsMicrophoneOpen(state: LiveCallState): boolean {
-  return selectIsStreaming(state) || (selectIsLive(state) && state.practiceStatus === "recording");
+  return selectIsStreamingInput(state) || (selectIsLive(state) && state.practiceStatus === "recording");
 }
 
 export function selectIsAwaitingSpeech(state: LiveCallState): boolean {
-  return selectIsStreaming(state) && state.turnState === "listening" && state.speechStartedAtMs === null;
+  return selectIsStreamingInput(state) && state.turnState === "listening" && state.speechStartedAtMs === null;
 }
 
 type CallActivity =

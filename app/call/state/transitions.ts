@@ -85,7 +85,7 @@ function restoreUnconfirmedTexts(state: LiveCallState): LiveCallState {
   return { ...state, draft, unconfirmedTexts: [], isTyping: true, notice: "text_not_sent" };
 }
 
-export function loseConnection(state: LiveCallState): LiveCallState {
+export function startReconnecting(state: LiveCallState): LiveCallState {
   const call = selectOpenCall(state);
   if (!call) {
     return state;

@@ -9,9 +9,9 @@ import { IconButton } from "@/components/icon-button";
 import { RADII } from "@/constants/theme";
 import { useServices } from "@/hooks/use-services";
 
-import type { PhotoDraft, PhotoProblem } from "./use-photo-draft";
+import type { PhotoDraft, PhotoErrorCode } from "./use-photo-draft";
 
-const TEXT_BY_PROBLEM: Record<PhotoProblem, { title: string; description: string }> = {
+const TEXT_BY_ERROR_CODE: Record<PhotoErrorCode, { title: string; description: string }> = {
   too_large: { title: "File too large.", description: "Choose a photo of up to 5 MB." },
   empty: { title: "That file is empty.", description: "Choose another photo." },
   unreadable: { title: "That file isn’t a photo we can open.", description: "Choose another photo." },
@@ -20,18 +20,18 @@ const TEXT_BY_PROBLEM: Record<PhotoProblem, { title: string; description: string
 };
 
 /** The attached photo, or the reason that the chosen one was not attached. */
-export function PhotoDraftPreview({ photo, problem, discardPhoto, dismissProblem }: PhotoDraft): ReactElement {
+export function PhotoDraftPreview({ photo, errorCode, discardPhoto, dismissError }: PhotoDraft): ReactElement {
   const { mediaFiles, openSystemSettings } = useServices();
   const action =
-    problem === "camera_denied"
+    errorCode === "camera_denied"
       ? { label: "Open settings", onPress: openSystemSettings }
-      : { label: "OK", onPress: dismissProblem };
+      : { label: "OK", onPress: dismissError };
   return (
     <>
-      {problem && (
+      {errorCode && (
         <Banner
-          tone={problem === "camera_denied" ? "warning" : "error"}
-          {...TEXT_BY_PROBLEM[problem]}
+          tone={errorCode === "camera_denied" ? "warning" : "error"}
+          {...TEXT_BY_ERROR_CODE[errorCode]}
           action={action}
         />
       )}

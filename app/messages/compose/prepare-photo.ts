@@ -5,7 +5,7 @@ import type { LocalMedia } from "../outbox/outbox-entry";
 
 const OPAQUE_MIME_TYPES = ["image/jpeg", "image/heic", "image/heif"];
 
-export type PhotoRefusal = "too_large" | "empty" | "unreadable";
+export type InvalidPhotoCode = "too_large" | "empty" | "unreadable";
 
 /** Android's JPEG encoder turns transparent pixels black. Lossy WebP keeps them, for the server to flatten on white. */
 function selectUploadFormat({ mimeType = "" }: PickedPhoto): PhotoFormat {
@@ -16,7 +16,7 @@ async function getSizeBytes(mediaFiles: MediaFiles, uri: string): Promise<number
   return (await mediaFiles.openFile(uri)).size;
 }
 
-function classifyUndecodableFile(sizeBytes: number): PhotoRefusal {
+function classifyUndecodableFile(sizeBytes: number): InvalidPhotoCode {
   if (sizeBytes === 0) {
     return "empty";
   }
@@ -27,7 +27,7 @@ function classifyUndecodableFile(sizeBytes: number): PhotoRefusal {
 export async function preparePhoto(
   mediaFiles: MediaFiles,
   pickedPhoto: PickedPhoto,
-): Promise<LocalMedia | PhotoRefusal> {
+): Promise<LocalMedia | InvalidPhotoCode> {
   let photo: LocalPhoto;
   try {
     photo = await mediaFiles.downscalePhoto(pickedPhoto.uri, selectUploadFormat(pickedPhoto));

@@ -5,7 +5,7 @@ import { useServices } from "@/hooks/use-services";
 import { type StoredValue, useStoredValue } from "@/hooks/use-stored-value";
 import type { PhotoSource, PickResult } from "@/lib/services/media-files";
 
-import { type PhotoRefusal, preparePhoto } from "./prepare-photo";
+import { type InvalidPhotoCode, preparePhoto } from "./prepare-photo";
 import { type LocalMedia, localMediaSchema } from "../outbox/outbox-entry";
 
 const PHOTO_DRAFT: StoredValue<LocalMedia | null> = {
@@ -14,14 +14,14 @@ const PHOTO_DRAFT: StoredValue<LocalMedia | null> = {
   defaultValue: null,
 };
 
-export type PhotoProblem = PhotoRefusal | "camera_denied" | "picker_failed";
+export type PhotoErrorCode = InvalidPhotoCode | "camera_denied" | "picker_failed";
 
 export type PhotoDraft = {
   photo: LocalMedia | null;
   isPreparing: boolean;
-  problem: PhotoProblem | undefined;
+  errorCode: PhotoErrorCode | undefined;
   pickPhoto(source: PhotoSource): void;
-  dismissProblem(): void;
+  dismissError(): void;
   /** Removes the photo and deletes its file. */
   discardPhoto(): void;
   /** Removes the photo and keeps its file, which the outbox now owns. */
@@ -39,7 +39,7 @@ export function usePhotoDraft(): PhotoDraft {
     }
   }
 
-  async function attachPhoto(result: PickResult): Promise<PhotoProblem | undefined> {
+  async function attachPhoto(result: PickResult): Promise<PhotoErrorCode | undefined> {
     if (result.status !== "picked") {
       return result.status === "denied" ? "camera_denied" : undefined;
     }
@@ -65,9 +65,9 @@ export function usePhotoDraft(): PhotoDraft {
   return {
     photo,
     isPreparing: isPending,
-    problem: isError ? "picker_failed" : data,
+    errorCode: isError ? "picker_failed" : data,
     pickPhoto: (source) => mutate(() => mediaFiles.pickPhoto(source)),
-    dismissProblem: reset,
+    dismissError: reset,
     discardPhoto() {
       deletePhotoFile();
       clearDraft();

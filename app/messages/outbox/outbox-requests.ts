@@ -1,13 +1,13 @@
 import type { ApiClient } from "@/lib/api/api-client";
 import { describeError } from "@/lib/api/describe-error";
-import { hasErrorCode, NetworkError, ServerError } from "@/lib/api/request-errors";
-import type { AppRuntime } from "@/lib/app-runtime";
+import { hasErrorCode, isClientError, NetworkError } from "@/lib/api/request-errors";
+import type { AppServices } from "@/lib/app-services";
 import { type Message, messageResponseSchema, type SendMessageRequest } from "@/shared/api/messages";
 
 import type { LocalMedia, OutboxEntry, SendFailure } from "./outbox-entry";
 
 export async function uploadLocalMedia(
-  { api, mediaFiles }: Pick<AppRuntime, "api" | "mediaFiles">,
+  { api, mediaFiles }: Pick<AppServices, "api" | "mediaFiles">,
   { fileId }: LocalMedia,
 ): Promise<string> {
   return api.uploadMedia(await mediaFiles.openFile(mediaFiles.getPersistedUri(fileId)));
@@ -36,5 +36,5 @@ export function convertToFailure(error: unknown, entry: OutboxEntry): SendFailur
   if (hasErrorCode(error, "unauthorized") || (error instanceof NetworkError && !isUpload)) {
     return null;
   }
-  return error instanceof ServerError && error.status < 500 ? { code: error.code, reason: describeError(error) } : {};
+  return isClientError(error) ? { code: error.code, reason: describeError(error) } : {};
 }

@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppServices } from "@/lib/app-services";
 import type { Message } from "@/shared/api/messages";
 
 import type { MessageContent, OutboxEntry } from "./outbox-entry";
@@ -15,8 +15,8 @@ const RETRY_INTERVAL_MS = 5_000;
 /** Stores each message on the phone, then sends the stored messages one at a time, oldest first. */
 export type Outbox = {
   store: StoreApi<OutboxEntry[]>;
-  /** Starts sending. Returns a function that stops it, after which nothing more is written to storage. */
-  start(): () => void;
+  /** Returns a function that stops sending, after which nothing more is written to storage. */
+  startSending(): () => void;
   enqueueMessage(content: MessageContent): Promise<void>;
   retryMessages(shouldRetry: (entry: OutboxEntry) => boolean): Promise<void>;
   deleteMessage(id: string): Promise<void>;
@@ -29,7 +29,7 @@ type OutboxListeners = {
 };
 
 export function createOutbox(
-  services: Pick<AppRuntime, "api" | "mediaFiles">,
+  services: Pick<AppServices, "api" | "mediaFiles">,
   { onSent, onStorageError }: OutboxListeners,
 ): Outbox {
   const { api, mediaFiles } = services;
@@ -97,7 +97,7 @@ export function createOutbox(
 
   return {
     store,
-    start() {
+    startSending() {
       isRunning = true;
       scheduleFlush();
       const unsubscribeFromNetwork = onlineManager.subscribe(scheduleFlush);

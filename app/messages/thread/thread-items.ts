@@ -1,7 +1,7 @@
+import { calculateDayNumbers } from "@/lib/calendar-days";
 import type { Attachment, Message } from "@/shared/api/messages";
 import { HOUR_MS } from "@/shared/durations";
 
-import { calculateDayNumbers } from "./calendar-days";
 import type { OutboxEntry } from "../outbox/outbox-entry";
 
 /** Within a day, messages this far apart also get a separator, which shows the time. */

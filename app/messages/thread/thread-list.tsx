@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ReportSheet } from "@/app/reports/report-sheet";
 import { SCREEN_MARGIN } from "@/constants/theme";
+import { loadNextPage } from "@/lib/api/pagination";
 
 import { useThread } from "../message-queries";
 import { DaySeparator } from "./day-separator";
@@ -20,7 +21,7 @@ const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
   const { listProps, isFarFromEnd, resumeAutoScroll } = useAutoScroll();
-  const { hasNextPage, isFetchingNextPage, fetchNextPage } = useThread();
+  const threadQuery = useThread();
   const speech = useReplySpeech(items.findLast((item) => item.type === "tutor")?.id);
   const [reportedId, setReportedId] = useState<string>();
 
@@ -46,7 +47,7 @@ export function ThreadList({ items }: { items: ThreadItem[] }): ReactElement {
         getItemType={(item) => item.type}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={() => hasNextPage && !isFetchingNextPage && fetchNextPage()}
+        onStartReached={() => loadNextPage(threadQuery)}
         onStartReachedThreshold={1}
         ListHeaderComponent={OlderMessagesStatus}
         keyboardDismissMode="on-drag"

@@ -6,7 +6,7 @@ import { Skeleton } from "@/components/skeleton";
 import { SCREEN_MARGIN } from "@/constants/theme";
 
 import { useThread } from "../message-queries";
-import { useUnsentMessages } from "../use-unsent-messages";
+import { useUnsentMessages } from "../outbox/use-outbox";
 import { EmptyThread } from "./empty-thread";
 import { buildThreadItems } from "./thread-items";
 import { ThreadList } from "./thread-list";

@@ -29,8 +29,7 @@ type VoiceNoteProps = {
 export function VoiceNote({ media, durationMs, waveform, isLearner, children }: VoiceNoteProps): ReactElement {
   const { colors } = useTheme();
   const source = useMediaSource(media);
-  const { status, positionMs, startPlayback, pausePlayback } = usePlayback(() => source);
-  const isPlaying = status === "loading" || status === "playing";
+  const { status, isPlaying, positionMs, startPlayback, pausePlayback } = usePlayback(() => source);
   const hasStarted = isPlaying || positionMs > 0;
   const dividerColor = isLearner ? applyOpacity(PALETTE.white, 0.25) : colors.borderDefault;
   return (

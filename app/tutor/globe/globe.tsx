@@ -19,9 +19,9 @@ const MemoizedAtmosphere = memo(Atmosphere);
 
 type GlobeProps = {
   tutor: Tutor;
-  /** How far the globe turns before it first lands. */
+  /** The angle of the first spin. */
   initialSpinDegrees: number;
-  onLand?(): void;
+  onSpinEnd?(): void;
 };
 
 function DetailedSphere({ tutor }: { tutor: Tutor }): ReactElement {

@@ -12,7 +12,7 @@ const easeOut = Easing.out(Easing.cubic);
 /** `restingTutor` is the tutor on whose city the globe rests, or null while it turns. */
 type GlobeFrame = { center: Coordinates; restingTutor: Tutor | null };
 
-type SpinOptions = { initialSpinDegrees: number; onLand?(): void };
+type SpinOptions = { initialSpinDegrees: number; onSpinEnd?(): void };
 
 function createRestingFrame(tutor: Tutor): GlobeFrame {
   return { center: getRestingCenter(tutor), restingTutor: tutor };
@@ -37,17 +37,17 @@ function calculateFrame([fromLongitude, fromLatitude]: Coordinates, tutor: Tutor
 
 /**
  * Turns the globe to the tutor's city, and again whenever the tutor changes. d3-geo cannot run in a worklet,
- * so each frame is a render. Frames follow the elapsed time, so a slow phone skips some and still lands on time.
+ * so each frame is a render. Frames follow the elapsed time, so a slow phone skips some and the spin still ends on time.
  */
-export function useGlobeSpin(tutor: Tutor, { initialSpinDegrees, onLand }: SpinOptions): GlobeFrame {
+export function useGlobeSpin(tutor: Tutor, { initialSpinDegrees, onSpinEnd }: SpinOptions): GlobeFrame {
   const isMotionReduced = useReducedMotion();
   const [frame, setFrame] = useState(() => createInitialFrame(tutor, initialSpinDegrees));
   const getCurrentCenter = useEffectEvent(() => frame.center);
-  const handleLanding = useEffectEvent(() => onLand?.());
+  const handleSpinEnd = useEffectEvent(() => onSpinEnd?.());
 
   useEffect(() => {
     if (isMotionReduced) {
-      handleLanding();
+      handleSpinEnd();
       return undefined;
     }
     const startCenter = getCurrentCenter();
@@ -58,7 +58,7 @@ export function useGlobeSpin(tutor: Tutor, { initialSpinDegrees, onLand }: SpinO
       const nextFrame = calculateFrame(startCenter, tutor, performance.now() - startedAtMs);
       setFrame(nextFrame);
       if (nextFrame.restingTutor) {
-        handleLanding();
+        handleSpinEnd();
       } else {
         requestId = requestAnimationFrame(drawFrame);
       }

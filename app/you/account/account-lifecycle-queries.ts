@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useServices } from "@/hooks/use-services";
 import { readBody } from "@/lib/api/read-body";
 import { hasErrorCode, NetworkError } from "@/lib/api/request-errors";
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppServices } from "@/lib/app-services";
 
 const EXPORT_FILE_NAME = "ouiallo-data.json";
 const EXPORT_TIMEOUT_MS = 60_000;
@@ -18,31 +18,31 @@ export function useExportData(): UseMutationResult<void, Error, void> {
   });
 }
 
-async function signOutLocally({ session, pushNotifications }: AppRuntime): Promise<void> {
+async function signOutLocally({ session, pushNotifications }: AppServices): Promise<void> {
   await Promise.all([session.endSession(), pushNotifications.unregisterDevice()]);
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const runtime = useServices();
+  const services = useServices();
   return useMutation({
     mutationFn: async () => {
-      await runtime.api.sendRequest("POST", "/auth/sign-out").catch((error: unknown) => {
+      await services.api.sendRequest("POST", "/auth/sign-out").catch((error: unknown) => {
         // Offline, the phone still deletes its token, which then expires unused on the server.
         if (!(error instanceof NetworkError) && !hasErrorCode(error, "unauthorized")) {
           throw error;
         }
       });
-      await signOutLocally(runtime);
+      await signOutLocally(services);
     },
   });
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const runtime = useServices();
+  const services = useServices();
   return useMutation({
     mutationFn: async () => {
-      await runtime.api.sendRequest("DELETE", "/me");
-      await signOutLocally(runtime);
+      await services.api.sendRequest("DELETE", "/me");
+      await signOutLocally(services);
     },
   });
 }

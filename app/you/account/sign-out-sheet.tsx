@@ -1,12 +1,20 @@
 import type { ReactElement } from "react";
 
-import { describeUnsentMessage, useUnsentMessages } from "@/app/messages/use-unsent-messages";
+import type { OutboxEntry } from "@/app/messages/outbox/outbox-entry";
+import { useUnsentMessages } from "@/app/messages/outbox/use-outbox";
 import { Banner } from "@/components/banner";
 import { ConfirmSheet } from "@/components/confirm-sheet";
 import { useLearner } from "@/hooks/use-learner";
 import { formatCount } from "@/shared/format-count";
 
 import { useSignOut } from "./account-lifecycle-queries";
+
+const ATTACHMENT_LABELS = { photo: "Photo", voice: "Voice note" };
+
+/** "On part samedi !", "Voice note" or "Photo: Mon chat" */
+function describeUnsentMessage({ text, media }: OutboxEntry): string {
+  return [media && ATTACHMENT_LABELS[media.attachment.kind], text].filter(Boolean).join(": ");
+}
 
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { tutor } = useLearner();

@@ -1,9 +1,6 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { Button } from "@/components/button";
-import { ErrorBanner } from "@/components/error-banner";
-import { Sheet } from "@/components/sheet";
-import { TextField } from "@/components/text-field";
+import { TextFieldSheet } from "@/components/text-field-sheet";
 import { useUpdateAccount } from "@/hooks/account-queries";
 import { useLearner } from "@/hooks/use-learner";
 import { displayNameSchema } from "@/shared/api/fields";
@@ -13,32 +10,20 @@ type NameSheetProps = { name: string; onChangeName(name: string): void; onSaved(
 export function NameSheet({ name, onChangeName, onSaved, onClose }: NameSheetProps): ReactElement {
   const { tutor } = useLearner();
   const accountUpdate = useUpdateAccount();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const parsedName = displayNameSchema.safeParse(name);
-
-  function saveName(): void {
-    setHasSubmitted(true);
-    if (parsedName.success) {
-      accountUpdate.mutate({ displayName: parsedName.data }, { onSuccess: onSaved });
-    }
-  }
-
-  const footer = <Button label="Save" onPress={saveName} isBusy={accountUpdate.isPending} />;
   return (
-    <Sheet title="Your name" onClose={onClose} footer={footer}>
-      <TextField
-        label={`What should ${tutor.name} call you?`}
-        value={name}
-        onChangeText={onChangeName}
-        onSubmitEditing={saveName}
-        errorMessage={hasSubmitted ? parsedName.error?.issues[0]?.message : undefined}
-        autoComplete="given-name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-        autoFocus
-      />
-      <ErrorBanner error={accountUpdate.error} />
-    </Sheet>
+    <TextFieldSheet
+      title="Your name"
+      label={`What should ${tutor.name} call you?`}
+      schema={displayNameSchema}
+      value={name}
+      onChangeText={onChangeName}
+      autoComplete="given-name"
+      autoCapitalize="words"
+      autoCorrect={false}
+      isSaving={accountUpdate.isPending}
+      saveError={accountUpdate.error}
+      onSubmit={(displayName) => accountUpdate.mutate({ displayName }, { onSuccess: onSaved })}
+      onClose={onClose}
+    />
   );
 }

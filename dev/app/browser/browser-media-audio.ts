@@ -1,6 +1,6 @@
-import { calculateMeterLevel } from "@/lib/loudness";
+import { calculateFrameLevel } from "@/lib/loudness";
 import type { ActiveRecording, MediaAudio, PermissionStatus } from "@/lib/services/media-audio";
-import { calculateDurationMs, calculateRms, concatenateSamples } from "@/shared/audio/pcm";
+import { calculateDurationMs, concatenateSamples } from "@/shared/audio/pcm";
 import { encodeWav, WAV_CONTENT_TYPE } from "@/shared/audio/wav";
 import { CALL_SAMPLE_RATE } from "@/shared/call-protocol";
 
@@ -12,7 +12,7 @@ async function startRecording(onLevel: (level: number) => void): Promise<ActiveR
   const frames: Int16Array[] = [];
   const stopCapture = await captureMicrophone((frame) => {
     frames.push(frame);
-    onLevel(calculateMeterLevel(20 * Math.log10(calculateRms(frame))));
+    onLevel(calculateFrameLevel(frame));
   });
   return {
     async stopRecording() {

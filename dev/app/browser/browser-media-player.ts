@@ -29,11 +29,7 @@ export function createBrowserMediaPlayer(
 
   function emitProgress(): void {
     if (!audio.paused) {
-      emitEvent({
-        type: "progress",
-        positionMs: audio.currentTime * SECOND_MS,
-        durationMs: audio.duration * SECOND_MS,
-      });
+      emitEvent({ type: "progress", positionMs: audio.currentTime * SECOND_MS });
     }
   }
 

@@ -1,5 +1,5 @@
-import type { AppServices } from "@/lib/services/app-services";
 import { createWebSocketConnector } from "@/lib/services/call-connection";
+import type { PlatformServices } from "@/lib/services/platform-services";
 
 import { createBrowserCallAudio } from "./browser-call-audio";
 import { createBrowserMediaAudio } from "./browser-media-audio";
@@ -7,7 +7,7 @@ import { createBrowserMediaFiles } from "./browser-media-files";
 import { createBrowserPushNotifications } from "./browser-push-notifications";
 import { createBrowserTokenStore } from "./browser-token-store";
 
-export function createBrowserServices(apiUrl: string): Omit<AppServices, "billing"> {
+export function createBrowserServices(apiUrl: string): Omit<PlatformServices, "billing"> {
   return {
     apiUrl,
     callAudio: createBrowserCallAudio(),

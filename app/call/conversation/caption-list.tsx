@@ -6,7 +6,7 @@ import { useLayoutSize } from "@/hooks/use-layout-size";
 import type { StoredCaption } from "@/shared/api/calls";
 
 import { useCallState } from "../call-context";
-import { IsCompactContext } from "./call-layout";
+import { IsCompactContext } from "../call-layout";
 import { type CaptionSize, LearnerCaption, TutorCaption } from "./captions";
 
 /** Splits `lines` before each learner line, so that an exchange is one of those and the tutor's reply. */
@@ -37,7 +37,7 @@ const Exchange = memo(
   (previous, next) => previous.size === next.size && shallow(previous.lines, next.lines),
 );
 
-/** As tall as the latest exchange, where there is room. Earlier exchanges are reached by scrolling up. */
+/** As tall as the latest exchange, if that fits. Earlier exchanges are reached by scrolling up. */
 export function CaptionList(): ReactElement {
   const isCompact = useContext(IsCompactContext);
   const exchanges = groupIntoExchanges(useCallState((state) => state.lines));

@@ -7,11 +7,11 @@ import { FadeIn } from "@/components/fade-in";
 import type { Hint } from "@/shared/call-protocol";
 
 import { useCallController, useCallState } from "../call-context";
-import { IsCompactContext } from "./call-layout";
+import { IsCompactContext } from "../call-layout";
+import { selectLastTutorLine, selectOpenCall, selectVisibleBoardEntry } from "../state/selectors";
 import { CaptionList } from "./caption-list";
 import { type CaptionSize, TutorCaption } from "./captions";
 import { Whiteboard } from "./whiteboard";
-import { selectLastTutorLine, selectOpenCall, selectVisibleBoardEntry } from "../state/selectors";
 
 function LatestSentence({ size }: { size: CaptionSize }): ReactElement | undefined {
   const line = useCallState(selectLastTutorLine);
@@ -74,7 +74,7 @@ export function Conversation(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // When both overflow, the sentence gives up more height than the card.
+  // When both overflow, the sentence shrinks more than the card.
   latestSentence: { flexGrow: 0, flexShrink: 20, minHeight: 44, marginHorizontal: 4 },
   hintCard: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import { type ColorToken, DARK_COLORS, PALETTE, RADII } from "@/constants/theme"
 import { applyOpacity } from "@/lib/colors";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { IsCompactContext, PINNED_MAX_FONT_SCALE } from "./call-layout";
+import { IsCompactContext, PINNED_MAX_FONT_SCALE } from "../call-layout";
 import { selectIsConversing } from "../state/selectors";
 
 const APPEARANCES = {

@@ -7,7 +7,7 @@ import { RADII, type Tone, TONES } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { applyOpacity } from "@/lib/colors";
 
-import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 
 type PillProps = {
   tone: Tone;

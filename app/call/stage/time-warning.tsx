@@ -10,7 +10,7 @@ import { useTheme } from "@/hooks/use-theme";
 import type { Call } from "@/shared/api/calls";
 import { getCallLimitSec } from "@/shared/call-limits";
 
-import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 import { useElapsedSec } from "../use-elapsed-sec";
 
 const INITIAL_TITLE = "2 minutes left";

@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
 import { useTint } from "@/hooks/use-theme";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 import { selectIsConversing } from "../state/selectors";
 
 type TurnButtonProps = {
@@ -60,7 +60,7 @@ export function TurnControls(): ReactElement {
     }
   }
 
-  /** The keyboard leaves no room for a card. */
+  /** A card does not fit above the keyboard. */
   function startTyping(): void {
     toggleTyping();
     store.dispatch({ type: "card_closed" });

@@ -6,14 +6,14 @@ import { useTheme } from "@/hooks/use-theme";
 import { formatDuration } from "@/lib/format";
 
 import { useCallState } from "../call-context";
-import { HeaderChip, StatusChip } from "./call-header";
-import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 import { useElapsedSec } from "../use-elapsed-sec";
+import { HeaderChip, StatusChip } from "./call-header";
 
 export function CallTimer(): ReactElement {
   const { colors } = useTheme();
   const isRinging = useCallState((state) => state.startedAtMs === null);
-  const isTimeRunningOut = useCallState((state) => state.isTimeRunningOut);
+  const isNearTimeLimit = useCallState((state) => state.isNearTimeLimit);
   const time = formatDuration(useElapsedSec()).padStart("00:00".length, "0");
 
   if (isRinging) {
@@ -27,7 +27,7 @@ export function CallTimer(): ReactElement {
       </AppText>
       <AppText
         variant="rowLabel"
-        color={isTimeRunningOut ? "textWarning" : "textPrimary"}
+        color={isNearTimeLimit ? "textWarning" : "textPrimary"}
         maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
         style={styles.time}
       >

@@ -22,7 +22,7 @@ const BANNER_BY_NOTICE: Record<CallNotice, Omit<BannerProps, "tone">> = {
 export function CallBanner(): ReactElement | null {
   const { tutor } = useLearner();
   const notice = useCallState((state) => state.notice);
-  const hasRoomForTip = useCallState((state) => state.openCard === null && !state.isTyping);
+  const canShowTip = useCallState((state) => state.openCard === null && !state.isTyping);
   const hasTakenTurn = useCallState((state) => state.lines.some((line) => line.speaker === "user"));
   const [hasSeenTip, setHasSeenTip] = useStoredValue(HAS_SEEN_TURN_TIP);
 
@@ -35,7 +35,7 @@ export function CallBanner(): ReactElement | null {
   if (notice) {
     return <Banner tone="warning" {...BANNER_BY_NOTICE[notice]} />;
   }
-  if (hasSeenTip !== false || !hasRoomForTip) {
+  if (hasSeenTip !== false || !canShowTip) {
     return null;
   }
   return (

@@ -11,16 +11,16 @@ import { useLayoutSize } from "@/hooks/use-layout-size";
 import { FREE_CALL_LIMIT_SEC } from "@/shared/call-limits";
 import { MINUTE_MS } from "@/shared/durations";
 
-import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { CallBanner } from "./call-banner";
-import { CallControls } from "./call-controls";
+import { useCallController, useCallSetting, useCallState } from "./call-context";
 import { IsCompactContext, MIN_REGULAR_HEIGHT } from "./call-layout";
-import { CallStage } from "./call-stage";
-import { Conversation } from "./conversation";
-import { StatusPill } from "./status-pill";
-import { TextTurnField } from "./text-turn-field";
-import { TurnControls } from "./turn-controls";
-import { selectHasTutorSpoken, selectIsLive } from "../state/selectors";
+import { CallControls } from "./controls/call-controls";
+import { StatusPill } from "./controls/status-pill";
+import { TextTurnField } from "./controls/text-turn-field";
+import { TurnControls } from "./controls/turn-controls";
+import { CallBanner } from "./conversation/call-banner";
+import { Conversation } from "./conversation/conversation";
+import { CallStage } from "./stage/call-stage";
+import { selectHasTutorSpoken, selectIsLive } from "./state/selectors";
 
 const FREE_CALL_CONFIRMATION = {
   title: "End your free call?",

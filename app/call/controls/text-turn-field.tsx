@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { AppTextInput } from "@/components/app-text-input";
+import { InputPill } from "@/components/chat/input-pill";
 import { IconButton } from "@/components/icon-button";
-import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
-import { useTheme, useTint } from "@/hooks/use-theme";
+import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { messageTextSchema } from "@/shared/api/fields";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
@@ -13,8 +13,6 @@ import { selectIsConversing } from "../state/selectors";
 
 /** The draft is in the call's store, so closing the field or losing the connection keeps it. */
 export function TextTurnField(): ReactElement {
-  const { colors } = useTheme();
-  const tint = useTint("brand");
   const { sendText, store } = useCallController();
   const draft = useCallState((state) => state.draft);
   const isConnected = useCallState(selectIsConversing);
@@ -37,7 +35,7 @@ export function TextTurnField(): ReactElement {
           {warning}
         </AppText>
       )}
-      <View style={[styles.pill, { backgroundColor: colors.cardBackground, borderColor: tint.border }]}>
+      <InputPill>
         <IconButton icon="keyboard-hide" label="Back to speaking" tone="neutral" onPress={toggleTyping} />
         <AppTextInput
           aria-label="Your reply"
@@ -53,20 +51,12 @@ export function TextTurnField(): ReactElement {
           style={styles.input}
         />
         <IconButton icon="arrow-upward" label="Send" variant="gradient" isDisabled={!canSend} onPress={sendDraft} />
-      </View>
+      </InputPill>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  pill: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-    padding: 4,
-    borderRadius: RADII.composer,
-    borderWidth: 1,
-  },
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
 });

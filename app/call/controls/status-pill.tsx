@@ -11,9 +11,9 @@ import { useLearner } from "@/hooks/use-learner";
 import { useTheme, useTint } from "@/hooks/use-theme";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { PINNED_MAX_FONT_SCALE } from "./call-layout";
-import { Pill } from "./pill";
+import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 import { selectActivity } from "../state/selectors";
+import { Pill } from "./pill";
 
 function DoneButton(): ReactElement {
   const { finishTurn } = useCallController();

@@ -10,7 +10,7 @@ import { useLearner } from "@/hooks/use-learner";
 import { useTheme } from "@/hooks/use-theme";
 import { applyOpacity } from "@/lib/colors";
 
-import { PINNED_MAX_FONT_SCALE } from "./call-layout";
+import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 
 export function HeaderChip(viewProps: Omit<ViewProps, "style">): ReactElement {
   const { colors } = useTheme();

@@ -7,7 +7,7 @@ import type { LayoutSize } from "@/hooks/use-layout-size";
 export const ROOM_Y = { boardTop: 100, boardBottom: 234, shoulders: 410 };
 
 const MIN_TUTOR_SCALE = 0.6;
-const MAX_HEADROOM = 10;
+const MAX_TOP_MARGIN = 10;
 
 export type RoomFraming = {
   /** Points on screen for each unit of the art. */
@@ -27,10 +27,10 @@ export function calculateRoomFraming(stage: LayoutSize, headerHeight: number, is
   }
   const availableHeight = stage.height - headerHeight;
   const tutorHeight = (ROOM_Y.shoulders - ROOM_Y.boardBottom) * scale;
-  const headroom = clamp(availableHeight - tutorHeight, 0, MAX_HEADROOM);
+  const topMargin = clamp(availableHeight - tutorHeight, 0, MAX_TOP_MARGIN);
   return {
     scale,
-    offsetY: Math.round(headerHeight + headroom - ROOM_Y.boardBottom * scale),
+    offsetY: Math.round(headerHeight + topMargin - ROOM_Y.boardBottom * scale),
     isBoardVisible: false,
     tutorScale: clamp(availableHeight / tutorHeight, MIN_TUTOR_SCALE, 1),
   };

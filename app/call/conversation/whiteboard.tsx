@@ -12,9 +12,9 @@ import { animateTo } from "@/lib/motion";
 import type { BoardEntry } from "@/shared/api/calls";
 
 import { useCallState } from "../call-context";
-import { type BoardSegment, splitBoardEntry } from "./board-emphasis";
-import { IsCompactContext } from "./call-layout";
+import { IsCompactContext } from "../call-layout";
 import { selectBoardStep } from "../state/selectors";
+import { type BoardSegment, splitBoardEntry } from "./board-emphasis";
 
 const FOCUS_COLOR = "#C2410C";
 

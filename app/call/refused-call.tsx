@@ -11,11 +11,12 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLearner } from "@/hooks/use-learner";
 import { useTheme } from "@/hooks/use-theme";
+import { hasFreeCall } from "@/shared/api/entitlement";
 
-import { CallHeader, StatusChip } from "./call-header";
 import { describeRefusal } from "./describe-refusal";
-import { Scrim } from "./scrim";
-import type { CallRefusal } from "../state/call-state";
+import { CallHeader, StatusChip } from "./stage/call-header";
+import { Scrim } from "./stage/scrim";
+import type { CallRefusal } from "./state/call-state";
 
 export function RefusedCall({ refusal, onRetry }: { refusal: CallRefusal; onRetry(): void }): ReactElement {
   const navigation = useAppNavigation();
@@ -43,7 +44,7 @@ export function RefusedCall({ refusal, onRetry }: { refusal: CallRefusal; onRetr
             {description}
           </AppText>
         )}
-        {!entitlement.active && !entitlement.freeCallUsed && (
+        {hasFreeCall(entitlement) && (
           <View style={styles.freeCallNote}>
             <Icon name="check-circle" size={18} color="textSuccess" />
             <AppText weight="medium" color="textSuccess" style={styles.freeCallText}>

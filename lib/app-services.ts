@@ -4,34 +4,34 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import { type ApiClient, createApiClient } from "./api/api-client";
 import { type AudioFocus, createAudioFocus } from "./audio-focus";
 import { createQueryClient } from "./query-client";
-import type { AppServices } from "./services/app-services";
+import type { PlatformServices } from "./services/platform-services";
 import { createSession, type Session } from "./session";
 
 /** The entry point's services, and the objects built on them that live as long as the app. */
-export type AppRuntime = AppServices & {
+export type AppServices = PlatformServices & {
   api: ApiClient;
   session: Session;
   queryClient: QueryClient;
   audioFocus: AudioFocus;
 };
 
-export function createAppRuntime(services: AppServices): AppRuntime {
+export function createAppServices(platformServices: PlatformServices): AppServices {
   const queryClient = createQueryClient();
   const session = createSession({
-    tokenStore: services.tokenStore,
+    tokenStore: platformServices.tokenStore,
     async clearLocalData() {
       queryClient.clear();
       // `AsyncStorage.clear()` rejects on iOS when nothing has been stored yet.
       await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
-      await services.mediaFiles.deleteAllFiles();
+      await platformServices.mediaFiles.deleteAllFiles();
     },
     reloadServerData: () => queryClient.invalidateQueries(),
   });
   const api = createApiClient({
-    apiUrl: services.apiUrl,
+    apiUrl: platformServices.apiUrl,
     getToken: () => session.store.getState().token,
     onUnauthorized: session.expireSession,
     onUnreachable: () => onlineManager.setOnline(false),
   });
-  return { ...services, api, session, queryClient, audioFocus: createAudioFocus() };
+  return { ...platformServices, api, session, queryClient, audioFocus: createAudioFocus() };
 }

@@ -24,7 +24,7 @@ export function CallStage(): ReactElement {
   const { store } = useCallController();
   const openCard = useCallState((state) => state.openCard);
   const hasBoardEntry = useCallState((state) => selectVisibleBoardEntry(state) !== undefined);
-  const isTimeRunningOut = useCallState((state) => state.isTimeRunningOut);
+  const isNearTimeLimit = useCallState((state) => state.isNearTimeLimit);
   const call = useCallState(selectOpenCall);
   const [stageSize, handleStageLayout] = useLayoutSize();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
@@ -49,7 +49,7 @@ export function CallStage(): ReactElement {
           )}
           <CallTimer />
         </CallHeader>
-        {call && isTimeRunningOut && <TimeWarning call={call} />}
+        {call && isNearTimeLimit && <TimeWarning call={call} />}
       </View>
     </View>
   );
