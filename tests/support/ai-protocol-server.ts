@@ -32,8 +32,7 @@ const handleError: ErrorRequestHandler = (_error, _request, response, _next) => 
   }
 };
 
-export async function startAiProtocolServer(): Promise<AiProtocolServer> {
-  const fakeAi = createFakeAi();
+export async function startAiProtocolServer(fakeAi = createFakeAi()): Promise<AiProtocolServer> {
   const realtime = createRealtimeEndpoint(fakeAi.speechSynthesizer);
   const httpRequests: AiProtocolServer["httpRequests"] = [];
   const queuedResponses: ((response: Response) => void)[] = [];
