@@ -14,6 +14,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    clearMocks: true,
     roots: ["<rootDir>/tests/app"],
     testMatch: ["**/*.test.ts?(x)"],
     resolver: "react-native-worklets/jest/resolver.js",
@@ -25,4 +26,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 60_000 };
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  // The default is one less than the core count, which on two cores runs the files in sequence.
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

@@ -6,6 +6,7 @@ import { createLearner, createSubscriber } from "@/tests/support/test-users";
 
 import { expect, test } from "./support/fixtures";
 import { completeSignIn } from "./support/sign-in";
+import { pressButton } from "./support/user-actions";
 
 const EMAIL = "maya@example.com";
 
@@ -14,7 +15,7 @@ test("acceptance 2: Call now opens the paywall once the free call is used", asyn
   await insertFinishedCall(server, learner.id);
   await openApp(learner);
 
-  await page.getByRole("button", { name: "Call now" }).click();
+  await pressButton(page, "Call now");
 
   await expect(page.getByRole("heading", { name: "Keep talking with Camille" })).toBeVisible();
   await expect(page.getByRole("radio")).toHaveText([/Weekly/, /Yearly/]);
@@ -45,8 +46,8 @@ test("a guest signs in, starts a trial and continues to the call", async ({ page
   const learner = await createLearner(server, { freeCallUsed: true });
   await openApp(learner);
 
-  await page.getByRole("button", { name: "Call now" }).click();
-  await page.getByRole("button", { name: "Start free trial" }).click();
+  await pressButton(page, "Call now");
+  await pressButton(page, "Start free trial");
   await completeSignIn(page, server, EMAIL);
 
   await expect.poll(() => findOpenCall(server.db, learner.id)).toMatchObject({ state: "active", isFreeCall: false });

@@ -3,8 +3,9 @@ import type { WebSocketRoute } from "@playwright/test";
 import { MINUTE_MS, SECOND_MS } from "@/shared/durations";
 import { createLearner, createSubscriber } from "@/tests/support/test-users";
 
-import { sendTextTurn, tapButton, waitForLearnerTurn } from "./support/call-actions";
+import { sendTextTurn, waitForLearnerTurn } from "./support/call-actions";
 import { expect, test } from "./support/fixtures";
+import { pressButton } from "./support/user-actions";
 
 test("acceptance 3: a subscriber is warned at minute 18, and the call ends by minute 20", async ({
   page,
@@ -13,7 +14,7 @@ test("acceptance 3: a subscriber is warned at minute 18, and the call ends by mi
 }) => {
   const subscriber = await createSubscriber(server);
   await openApp(subscriber);
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await expect(page.getByRole("timer")).toBeVisible();
 
   await server.clock.advanceTime(18 * MINUTE_MS);
@@ -28,7 +29,7 @@ test("acceptance 3: a subscriber is warned at minute 18, and the call ends by mi
 
 test("acceptance 6: asking how to say something writes it on the whiteboard", async ({ page, server, openApp }) => {
   await openApp(await createLearner(server));
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
 
   await sendTextTurn(page, "How do I say I'm tired?");
 
@@ -39,14 +40,14 @@ test("acceptance 6: asking how to say something writes it on the whiteboard", as
 
 test("acceptance 10: the second call opens with the sister named in the first", async ({ page, server, openApp }) => {
   await openApp(await createSubscriber(server));
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await sendTextTurn(page, "Ma sœur s’appelle Chloé.");
   await expect(page.getByText("Chloé, quel joli prénom !")).toBeVisible();
-  await tapButton(page, "End");
-  await tapButton(page, "Continue");
+  await pressButton(page, "End");
+  await pressButton(page, "Continue");
   await server.runPendingJobs();
 
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
 
   await expect(page.getByText("Comment va ta sœur Chloé ?")).toBeVisible();
 });
@@ -54,11 +55,11 @@ test("acceptance 10: the second call opens with the sister named in the first", 
 test("Retry connects after the tutor could not pick up", async ({ page, server, openApp }) => {
   server.aiControls.failingStage = "speech";
   await openApp(await createLearner(server));
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await expect(page.getByText("The tutor can’t pick up right now")).toBeVisible();
 
   server.aiControls.failingStage = null;
-  await tapButton(page, "Retry");
+  await pressButton(page, "Retry");
 
   await expect(page.getByText("Bonjour Maya, moi c’est Camille !")).toBeVisible();
 });
@@ -70,7 +71,7 @@ test("a dropped socket reconnects with no caption lost or doubled", async ({ pag
     socket.connectToServer();
   });
   await openApp(await createLearner(server));
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await expect(page.getByText("Comment ça va aujourd’hui ?")).toBeVisible();
 
   await sockets[0]?.close();
@@ -90,7 +91,7 @@ test("a call without a network is cut short, and its summary completes when onli
 }) => {
   const learner = await createLearner(server);
   await openApp(learner);
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await waitForLearnerTurn(page);
 
   await context.setOffline(true);

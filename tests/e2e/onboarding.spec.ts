@@ -3,8 +3,9 @@ import { createGuest, createSubscriber } from "@/tests/support/test-users";
 
 import { completeOnboarding, typeAnswer } from "./support/complete-onboarding";
 import { expect, test } from "./support/fixtures";
+import { pressButton } from "./support/user-actions";
 
-test("a newcomer reaches the tutor's room, and Home after a restart", async ({ page, openApp }) => {
+test("a new user reaches the tutor's room, and Home after a restart", async ({ page, openApp }) => {
   await openApp();
 
   await completeOnboarding(page);
@@ -28,8 +29,8 @@ test("answers survive a restart", async ({ page, server, openApp }) => {
 test("a spoken name is accepted", async ({ page, server, openApp }) => {
   await openApp(await createGuest(server));
 
-  await page.getByRole("button", { name: "Record your voice" }).click();
-  await page.getByRole("button", { name: "Send recording" }).click();
+  await pressButton(page, "Record your voice");
+  await pressButton(page, "Send recording");
 
   await expect(page.getByText("Lovely to meet you, Maya!")).toBeVisible();
 });
@@ -43,7 +44,7 @@ test("a new tutor's room shows the last board entry", async ({ page, server, ope
   await page.getByRole("tab", { name: "You" }).click();
   await page.getByText("Tutor", { exact: true }).click();
   await page.getByRole("radio", { name: "Awa" }).click();
-  await page.getByRole("button", { name: "Switch to Awa" }).click();
+  await pressButton(page, "Switch to Awa");
   await page.getByRole("tab", { name: "Home" }).click();
   await page.getByRole("button", { name: "Awa’s room" }).click();
 

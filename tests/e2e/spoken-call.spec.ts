@@ -1,22 +1,23 @@
 import { createLearner } from "@/tests/support/test-users";
 
-import { holdToPractice, tapButton } from "./support/call-actions";
+import { holdToPractice } from "./support/call-actions";
 import { completeOnboarding } from "./support/complete-onboarding";
 import { expect, test } from "./support/fixtures";
+import { pressButton } from "./support/user-actions";
 
 test.use({ microphoneInput: "speech" });
 
 test("acceptance 1: a fresh install holds a call, and Home then shows its summary", async ({ page, openApp }) => {
   await openApp();
   await completeOnboarding(page);
-  await tapButton(page, "Back");
+  await pressButton(page, "Back");
 
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await expect(page.getByText("Tant mieux !")).toBeVisible({ timeout: 40_000 });
-  await tapButton(page, "End");
-  await tapButton(page, "End call");
-  await tapButton(page, "Continue");
-  await tapButton(page, "Close");
+  await pressButton(page, "End");
+  await pressButton(page, "End call");
+  await pressButton(page, "Continue");
+  await pressButton(page, "Close");
 
   await expect(page.getByText("Last call’s highlights")).toBeVisible();
   await expect(page.getByRole("img", { name: /^0(\.5)? of 5 stars$/ })).toBeVisible();
@@ -28,9 +29,9 @@ test("acceptance 4: each caption shows French with English beneath", async ({ pa
   }
   await openApp(await createLearner(server));
 
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await expect(page.getByText("Qu’as-tu fait ce matin ?")).toBeVisible({ timeout: 40_000 });
-  await tapButton(page, "Pause");
+  await pressButton(page, "Pause");
 
   expect(await getTop("How are you today?")).toBeGreaterThan(await getTop("Comment ça va aujourd’hui ?"));
   expect(await getTop("I’m fine, thanks.")).toBeGreaterThan(await getTop("Ça va bien, merci."));
@@ -39,10 +40,10 @@ test("acceptance 4: each caption shows French with English beneath", async ({ pa
 
 test("acceptance 5: holding to practice plays the attempt back and scores it", async ({ page, server, openApp }) => {
   await openApp(await createLearner(server));
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await page.getByRole("switch", { name: "Mute" }).click();
 
-  await tapButton(page, "Say it like this");
+  await pressButton(page, "Say it like this");
   await holdToPractice(page);
 
   await expect(page.getByRole("button", { name: /^Playing/ })).toBeVisible();

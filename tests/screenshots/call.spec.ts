@@ -3,8 +3,9 @@ import type { Page } from "@playwright/test";
 import type { ScriptedTurn } from "@/dev/app/fake-call-script";
 import { createFakeCallSession, type FakeCallSession } from "@/dev/app/fake-call-session";
 import type { ErrorResponse } from "@/shared/api/errors";
-import { holdToPractice, tapButton, waitForLearnerTurn } from "@/tests/e2e/support/call-actions";
+import { holdToPractice, waitForLearnerTurn } from "@/tests/e2e/support/call-actions";
 import { expect, test } from "@/tests/e2e/support/fixtures";
+import { pressButton } from "@/tests/e2e/support/user-actions";
 import { createLearner, createSubscriber } from "@/tests/support/test-users";
 
 import { captureScreen } from "./capture-screen";
@@ -41,14 +42,14 @@ async function startScriptedCall(
     socket.onMessage((frame) => typeof frame === "string" && connection.sendEvent(JSON.parse(frame)));
   });
   await openApp();
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   return session;
 }
 
 /** A hint that has been seen does not open by itself during a capture. */
 async function dismissHint(page: Page): Promise<void> {
-  await tapButton(page, "Say it like this");
-  await tapButton(page, "Say it like this");
+  await pressButton(page, "Say it like this");
+  await pressButton(page, "Say it like this");
 }
 
 test("ringing", async ({ page, server, openApp }) => {
@@ -61,12 +62,12 @@ test("turns, hint, practice and whiteboard", async ({ page, server, openApp }) =
   test.slow();
   const session = await startScriptedCall(page, async () => openApp(await createSubscriber(server)));
   session.elapsedMs = 252_000;
-  await tapButton(page, "Done");
+  await pressButton(page, "Done");
   await expect(page.getByText("What did you do?")).toBeVisible();
   await dismissHint(page);
   await captureScreen(page, "call-listening");
 
-  await tapButton(page, "Say it like this");
+  await pressButton(page, "Say it like this");
   await captureScreen(page, "call-hint");
 
   server.transcriber.queueTranscripts("On s’est promis au bord de la rivière.");
@@ -74,22 +75,22 @@ test("turns, hint, practice and whiteboard", async ({ page, server, openApp }) =
   await expect(page.getByRole("button", { name: "Replay" })).toBeVisible();
   await captureScreen(page, "call-score");
 
-  await tapButton(page, "Continue");
+  await pressButton(page, "Continue");
   session.lastSentenceDurationSec = 90;
   session.elapsedMs = 1_080_000;
-  await tapButton(page, "Done");
-  await tapButton(page, "Hide whiteboard");
+  await pressButton(page, "Done");
+  await pressButton(page, "Hide whiteboard");
   await expect(page.getByText("did you sleep well?")).toBeVisible();
   await captureScreen(page, "call-speaking");
 
   session.sendEvent({ type: "warning" });
-  await tapButton(page, "Show whiteboard");
+  await pressButton(page, "Show whiteboard");
   await captureScreen(page, "call-whiteboard");
 });
 
 test("practice held", async ({ page, server, openApp }) => {
   await startScriptedCall(page, async () => openApp(await createLearner(server, { tutorPersonaId: "awa" })));
-  await tapButton(page, "Say it like this");
+  await pressButton(page, "Say it like this");
   await page.getByRole("button", { name: "Hold to practice" }).hover();
   await page.mouse.down();
   await expect(page.getByText("Release to finish")).toBeVisible();
@@ -103,31 +104,31 @@ test("controls and faults", async ({ page, server, openApp }) => {
   );
   await waitForLearnerTurn(page);
   await dismissHint(page);
-  await tapButton(page, "Got it");
-  await tapButton(page, "End");
+  await pressButton(page, "Got it");
+  await pressButton(page, "End");
   await captureScreen(page, "call-end-confirmation");
-  await tapButton(page, "Keep talking");
+  await pressButton(page, "Keep talking");
 
-  await tapButton(page, "Type");
+  await pressButton(page, "Type");
   await page.getByLabel("Your reply").fill("Oui, je suis allée au marché");
   await captureScreen(page, "call-typing");
-  await tapButton(page, "Back to speaking");
+  await pressButton(page, "Back to speaking");
 
   await page.getByRole("switch", { name: "Mute" }).click();
   session.sendEvent({ type: "error", code: "turn_failed" });
   await captureScreen(page, "call-muted-turn-failed");
 
-  await tapButton(page, "Pause");
+  await pressButton(page, "Pause");
   await page.getByRole("switch", { name: "Slower" }).click();
   await captureScreen(page, "call-paused");
-  await tapButton(page, "Resume");
+  await pressButton(page, "Resume");
 
   await expect(page.getByText("You’re muted")).toBeVisible();
-  await tapButton(page, "Say it like this");
+  await pressButton(page, "Say it like this");
   session.sendEvent({ type: "turn_state", state: "thinking" });
   await captureScreen(page, "call-thinking-not-heard");
 
-  await tapButton(page, "Say it like this");
+  await pressButton(page, "Say it like this");
   session.sendEvent({ type: "turn_state", state: "listening" });
   session.sendEvent({ type: "voice_activity", isSpeaking: true });
   await captureScreen(page, "call-muted-after-speech");
@@ -146,9 +147,9 @@ test("very long text", async ({ page, server, openApp }) => {
   await waitForLearnerTurn(page);
   await dismissHint(page);
   await captureScreen(page, "call-long-captions");
-  await tapButton(page, "Say it like this");
+  await pressButton(page, "Say it like this");
   await captureScreen(page, "call-long-hint");
-  await tapButton(page, "Done");
+  await pressButton(page, "Done");
   await expect(page.getByRole("region", { name: "Whiteboard" })).toBeVisible();
   await captureScreen(page, "call-long-whiteboard");
 });
@@ -156,7 +157,7 @@ test("very long text", async ({ page, server, openApp }) => {
 test("the tutor cannot pick up", async ({ page, server, openApp }) => {
   server.aiControls.failingStage = "chat";
   await openApp(await createLearner(server));
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await expect(page.getByText("Not connected")).toBeVisible();
   await captureScreen(page, "call-unavailable");
 });
@@ -164,7 +165,7 @@ test("the tutor cannot pick up", async ({ page, server, openApp }) => {
 test("offline", async ({ page, server, openApp }) => {
   await page.route("**/calls", (route) => (route.request().method() === "POST" ? route.abort() : route.fallback()));
   await openApp(await createLearner(server));
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await expect(page.getByText("Not connected")).toBeVisible();
   await captureScreen(page, "call-offline");
 });
@@ -184,7 +185,7 @@ for (const [name, error] of Object.entries(ERROR_BY_SCREENSHOT)) {
       route.request().method() === "POST" ? route.fulfill({ status: 429, json: { error } }) : route.fallback(),
     );
     await openApp(await createLearner(server));
-    await tapButton(page, "Call now");
+    await pressButton(page, "Call now");
     await expect(page.getByText("Not connected")).toBeVisible();
     await captureScreen(page, name);
   });

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openYouRow } from "@/tests/e2e/support/open-you-row";
+import { openYouRow } from "@/tests/e2e/support/user-actions";
 
 import { captureScreen } from "./capture-screen";
 import { failRequests, holdRequests } from "./intercept-requests";

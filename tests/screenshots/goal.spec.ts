@@ -1,8 +1,8 @@
 import { GENERAL_MILESTONES } from "@/server/goals/general-milestones";
 import { addGoalPoints } from "@/server/goals/queries";
 import { test } from "@/tests/e2e/support/fixtures";
-import { openYouRow } from "@/tests/e2e/support/open-you-row";
-import { deferOutput } from "@/tests/support/test-learning";
+import { openYouRow } from "@/tests/e2e/support/user-actions";
+import { deferOutput } from "@/tests/support/defer-output";
 import { createSubscriber } from "@/tests/support/test-users";
 
 import { captureScreen } from "./capture-screen";

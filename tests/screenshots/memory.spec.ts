@@ -2,7 +2,7 @@ import { saveMemoryItems } from "@/server/memory/save-memory-items";
 import type { MemoryKind } from "@/shared/api/memory";
 import { DAY_MS } from "@/shared/durations";
 import { test } from "@/tests/e2e/support/fixtures";
-import { openYouRow } from "@/tests/e2e/support/open-you-row";
+import { openYouRow } from "@/tests/e2e/support/user-actions";
 import { insertFinishedCall } from "@/tests/support/test-calls";
 import { createSubscriber } from "@/tests/support/test-users";
 

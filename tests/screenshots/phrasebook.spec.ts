@@ -4,7 +4,7 @@ import { phrases } from "@/server/db/schema/phrases";
 import { type NewPhrase, savePhrases } from "@/server/phrasebook/save-phrases";
 import { DAY_MS } from "@/shared/durations";
 import { test } from "@/tests/e2e/support/fixtures";
-import { openYouRow } from "@/tests/e2e/support/open-you-row";
+import { openYouRow } from "@/tests/e2e/support/user-actions";
 import { createSubscriber } from "@/tests/support/test-users";
 
 import { captureQueryStates } from "./capture-query-states";

@@ -4,7 +4,7 @@ import { saveMedia } from "@/server/media/queries";
 import { encodeWav, WAV_CONTENT_TYPE } from "@/shared/audio/wav";
 import { SECOND_MS } from "@/shared/durations";
 import { test as baseTest, expect } from "@/tests/e2e/support/fixtures";
-import { openYouRow } from "@/tests/e2e/support/open-you-row";
+import { openYouRow } from "@/tests/e2e/support/user-actions";
 import { insertFinishedCall, type TestLine } from "@/tests/support/test-calls";
 import { createSubscriber } from "@/tests/support/test-users";
 

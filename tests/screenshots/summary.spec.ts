@@ -3,8 +3,9 @@ import type { Page } from "@playwright/test";
 import { goals } from "@/server/db/schema/goals";
 import type { CallDetails } from "@/shared/api/calls";
 import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
-import { tapButton, waitForLearnerTurn } from "@/tests/e2e/support/call-actions";
+import { waitForLearnerTurn } from "@/tests/e2e/support/call-actions";
 import { expect, test } from "@/tests/e2e/support/fixtures";
+import { pressButton } from "@/tests/e2e/support/user-actions";
 import { createSubscriber } from "@/tests/support/test-users";
 
 import { captureScreen } from "./capture-screen";
@@ -12,9 +13,9 @@ import { captureScreen } from "./capture-screen";
 /** Starts a call and ends it, with `details` as the server's answer. */
 async function finishCall(page: Page, details: CallDetails): Promise<void> {
   await page.route(new RegExp(`/calls/(${CALL_ID}|.+/end)$`), (route) => route.fulfill({ json: details }));
-  await tapButton(page, "Call now");
+  await pressButton(page, "Call now");
   await waitForLearnerTurn(page);
-  await tapButton(page, "End");
+  await pressButton(page, "End");
   await expect(page.getByText("You’re one call closer.")).toBeVisible();
 }
 

@@ -1,4 +1,4 @@
-import { splitBoardEntry } from "@/app/call/components/board-emphasis";
+import { splitBoardEntry } from "@/app/call/conversation/board-emphasis";
 
 function bracketFocus(phrase: string, note: string | null): string {
   const segments = splitBoardEntry({ phrase, note }).phrase;
@@ -24,7 +24,7 @@ describe("splitBoardEntry", () => {
     expect(bracketFocus("La grande plage", note)).toBe("La grande plage");
   });
 
-  it("tells the focus from the note's other French", () => {
+  it("distinguishes the focus from the note's other French", () => {
     const { note } = splitBoardEntry({ phrase: "J’ai faim.", note: "Say “j’ai”, not “je suis”." });
 
     expect(note).toEqual([

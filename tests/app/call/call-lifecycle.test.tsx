@@ -8,11 +8,11 @@ import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
 import { advanceTime, setAppState } from "@/tests/app/support/device-state";
 import { createErrorResponse } from "@/tests/app/support/fake-api";
 import { renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton, pressControl } from "@/tests/app/support/user-actions";
 
 import {
   END_ROUTE,
   getSentEvents,
-  pressControl,
   receiveEvent,
   receiveSpeechSegment,
   renderCall,
@@ -24,7 +24,7 @@ function PendingEndSender({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
-async function dropNetwork(session: FakeCallSession): Promise<void> {
+async function disconnectNetwork(session: FakeCallSession): Promise<void> {
   session.isUnreachable = true;
   await act(async () => session.closeSocket());
 }
@@ -95,7 +95,7 @@ describe("ending", () => {
   it("opens the summary on End", async () => {
     const { navigation } = await renderCall();
 
-    await pressControl("End");
+    await pressButton("End");
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: "Summary",
@@ -106,16 +106,16 @@ describe("ending", () => {
   it("reports a hang-up with the sentence that was playing", async () => {
     const { api } = await renderCall();
 
-    await pressControl("End");
+    await pressButton("End");
 
     expect(api.getRequests(END_ROUTE)).toMatchObject([{ body: { reason: "user_request", lastPlayedSeq: 1 } }]);
   });
 
   it("reports a hang-up while reconnecting as a network loss", async () => {
     const { api, session } = await renderCall({ wrapper: PendingEndSender });
-    await dropNetwork(session);
+    await disconnectNetwork(session);
 
-    await pressControl("End");
+    await pressButton("End");
 
     await waitFor(() => expect(api.getRequests(END_ROUTE)).toMatchObject([{ body: { reason: "network_loss" } }]));
   });
@@ -131,7 +131,7 @@ describe("ending", () => {
   it("asks before ending the free call in its first minute", async () => {
     await renderCall({ isFreeCall: true });
 
-    await pressControl("End");
+    await pressButton("End");
 
     expect(screen.getByText("End your free call?")).toBeOnTheScreen();
   });
@@ -140,7 +140,7 @@ describe("ending", () => {
     const { navigation, session } = await renderCall({ isFreeCall: true });
     await receiveEvent(session, { type: "heartbeat", elapsedMs: 60_000 });
 
-    await pressControl("End");
+    await pressButton("End");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Summary");
   });
@@ -156,17 +156,17 @@ describe("ending", () => {
   it("goes back when the learner hangs up before the tutor speaks", async () => {
     const { navigation } = await renderCall({ session: createFakeCallSession([]), isFreeCall: true });
 
-    await pressControl("End");
+    await pressButton("End");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Tabs");
   });
 
   it("ends a call that is created after the learner has hung up", async () => {
-    const createCallSlowly = (): Promise<object> =>
+    const createDelayedResponse = (): Promise<object> =>
       new Promise((resolve) => setTimeout(resolve, 1_000, buildCallDetails()));
-    const { api } = await renderCall({ wrapper: PendingEndSender, routes: { "POST /calls": createCallSlowly } });
+    const { api } = await renderCall({ wrapper: PendingEndSender, routes: { "POST /calls": createDelayedResponse } });
 
-    await pressControl("End");
+    await pressButton("End");
 
     await waitFor(() => expect(api.getRequests(END_ROUTE)).toHaveLength(1));
   });
@@ -241,7 +241,7 @@ describe("faults", () => {
 
   it("stays muted on the new socket", async () => {
     const { session } = await renderLearnerTurn();
-    await pressControl("Mute", "switch");
+    await pressControl("switch", "Mute");
 
     await reconnectSocket(session);
 
@@ -250,12 +250,12 @@ describe("faults", () => {
 
   it("returns a text that the server never confirmed to the field", async () => {
     const { session } = await renderLearnerTurn();
-    await pressControl("Type");
+    await pressButton("Type");
     fireEvent.changeText(screen.getByLabelText("Your reply"), "Très bien");
     session.isUnreachable = true;
-    await pressControl("Send");
+    await pressButton("Send");
 
-    await dropNetwork(session);
+    await disconnectNetwork(session);
 
     expect(screen.getByLabelText("Your reply")).toHaveDisplayValue("Très bien");
   });
@@ -263,7 +263,7 @@ describe("faults", () => {
   it("shows the cut-short summary after 10 s without a network", async () => {
     const { api, session } = await renderCall({ screens: { Summary: SummaryScreen } });
     await api.setOffline(true);
-    await dropNetwork(session);
+    await disconnectNetwork(session);
 
     await advanceTime(10_000);
 
@@ -272,7 +272,7 @@ describe("faults", () => {
 
   it("reports a network loss to the server after a restart", async () => {
     const { session } = await renderCall();
-    await dropNetwork(session);
+    await disconnectNetwork(session);
     await advanceTime(10_000);
     screen.unmount();
 

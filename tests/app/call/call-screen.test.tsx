@@ -4,14 +4,14 @@ import { Profiler, type ReactElement, type ReactNode } from "react";
 import type { ScriptedTurn } from "@/dev/app/fake-call-script";
 import { createFakeCallSession } from "@/dev/app/fake-call-session";
 import type { PracticeResult } from "@/shared/api/practice";
-import { CALL_ID, RECORDING_KEY } from "@/tests/app/support/build-call";
-import { advanceTime } from "@/tests/app/support/device-state";
-import { createErrorResponse } from "@/tests/app/support/fake-api";
+import { CALL_ID } from "@/tests/app/support/build-call";
+import { advanceTime, flushUpdates } from "@/tests/app/support/device-state";
+import { createErrorResponse, MEDIA_KEY } from "@/tests/app/support/fake-api";
 import { FAKE_SOUND_DURATION_MS } from "@/tests/app/support/fake-call-audio";
+import { pressButton, pressControl } from "@/tests/app/support/user-actions";
 
 import {
   getSentEvents,
-  pressControl,
   receiveEvent,
   receiveSpeechSegment,
   renderCall,
@@ -37,7 +37,7 @@ describe("captions", () => {
   it("shows a fix inside the learner's line", async () => {
     await renderLearnerTurn();
 
-    await pressControl("Done");
+    await pressButton("Done");
 
     expect(screen.getByText("Hier, j’ai allé je suis allée chez ma sœur.")).toBeOnTheScreen();
   });
@@ -82,12 +82,12 @@ describe("whiteboard", () => {
 
   it("reopens after being hidden", async () => {
     await renderLearnerTurn();
-    await pressControl("Done");
+    await pressButton("Done");
     await advanceTime(TURN_DURATION_MS);
-    await pressControl("Done");
+    await pressButton("Done");
 
-    await pressControl("Hide whiteboard");
-    await pressControl("Show whiteboard");
+    await pressButton("Hide whiteboard");
+    await pressButton("Show whiteboard");
 
     expect(screen.getByText("Je suis fatiguée.")).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe("turn-taking", () => {
   it("drops the unplayed question when the tutor is interrupted", async () => {
     const { session } = await renderCall();
 
-    await pressControl(/Tap to speak/);
+    await pressButton(/Tap to speak/);
     await advanceTime(TURN_DURATION_MS);
 
     expect(getSentEvents(session, "interrupt")).toEqual([{ type: "interrupt", lastPlayedSeq: 1 }]);
@@ -116,7 +116,7 @@ describe("turn-taking", () => {
   it("drops a reply that was in transit during an interruption", async () => {
     const { session } = await renderCall();
     session.isUnreachable = true;
-    await pressControl(/Tap to speak/);
+    await pressButton(/Tap to speak/);
 
     await act(async () => session.sendNextTurn());
 
@@ -127,8 +127,7 @@ describe("turn-taking", () => {
     await renderLearnerTurn();
     expect(screen.getByText("You and Camille take turns")).toBeOnTheScreen();
 
-    await pressControl("Done");
-    await advanceTime(10);
+    await pressButton("Done");
 
     expect(screen.queryByText("You and Camille take turns")).toBeNull();
   });
@@ -145,7 +144,7 @@ describe("turn-taking", () => {
     const { session } = await renderLearnerTurn();
     session.isUnreachable = true;
 
-    await pressControl("Done");
+    await pressButton("Done");
 
     expect(screen.getByText(/We can’t hear you/)).toBeOnTheScreen();
   });
@@ -153,9 +152,9 @@ describe("turn-taking", () => {
   it("offers Done to a learner who mutes after speaking", async () => {
     const { session } = await renderLearnerTurn();
     await receiveSpeechSegment(session);
-    await pressControl("Mute", "switch");
+    await pressControl("switch", "Mute");
 
-    await pressControl("Done");
+    await pressButton("Done");
 
     expect(getSentEvents(session, "finish_turn")).toHaveLength(1);
   });
@@ -200,7 +199,7 @@ describe("time limit", () => {
     expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
-  it("does not set the timer back for a delayed heartbeat", async () => {
+  it("does not decrease the timer for a delayed heartbeat", async () => {
     const { session } = await renderLearnerTurn();
 
     await receiveEvent(session, { type: "heartbeat", elapsedMs: 500 });
@@ -214,7 +213,7 @@ describe("controls", () => {
   it("closes the microphone and pauses the server's timers on Mute", async () => {
     const { session, services } = await renderLearnerTurn();
 
-    await pressControl("Mute", "switch");
+    await pressControl("switch", "Mute");
 
     expect(services.callAudio.activity).toBe("idle");
     expect(session.clientEvents.at(-1)).toEqual({ type: "pause" });
@@ -223,17 +222,17 @@ describe("controls", () => {
   it("switches to the earpiece", async () => {
     const { services } = await renderCall();
 
-    await pressControl("Speaker", "switch");
+    await pressControl("switch", "Speaker");
 
     expect(services.callAudio.isSpeakerOn).toBe(false);
   });
 
   it("holds the tutor's sentence from Pause to Resume", async () => {
     const { session } = await renderCall();
-    await pressControl("Pause");
+    await pressButton("Pause");
     await advanceTime(TURN_DURATION_MS);
 
-    await pressControl("Resume");
+    await pressButton("Resume");
     await advanceTime(FAKE_SOUND_DURATION_MS);
 
     expect(getSentEvents(session, "playback_finished")).toEqual([{ type: "playback_finished", seq: 1 }]);
@@ -243,7 +242,7 @@ describe("controls", () => {
     const { services } = await renderLearnerTurn();
     const turnSounds = services.callAudio.playedSounds.splice(0).slice(-2);
 
-    await pressControl("Repeat");
+    await pressButton("Repeat");
     await advanceTime(TURN_DURATION_MS);
 
     expect(services.callAudio.playedSounds).toEqual(turnSounds);
@@ -252,7 +251,7 @@ describe("controls", () => {
   it("replays the last turn more slowly on Slower", async () => {
     const { api } = await renderLearnerTurn();
 
-    await pressControl("Slower", "switch");
+    await pressControl("switch", "Slower");
 
     expect(api.getRequests("POST /speech")).toMatchObject([
       { body: { text: "Salut Maya !", isSlower: true } },
@@ -267,43 +266,43 @@ describe("controls", () => {
     ];
     const { api } = await renderLearnerTurn({ session: createFakeCallSession([{ sentences, hint: YES_HINT }]) });
 
-    await pressControl("Slower", "switch");
+    await pressControl("switch", "Slower");
 
     expect(api.getRequests("POST /speech")).toMatchObject([{ body: { text: "Ça va ?" } }]);
   });
 
-  it("keeps the tutor slow after Slower", async () => {
+  it("sends the speed to the server on Slower", async () => {
     const { session } = await renderLearnerTurn();
 
-    await pressControl("Slower", "switch");
+    await pressControl("switch", "Slower");
 
     expect(getSentEvents(session, "set_speed")).toEqual([{ type: "set_speed", isSlower: true }]);
   });
 
   it("sends typed text as a turn", async () => {
     const { session } = await renderCall();
-    await pressControl("Type");
+    await pressButton("Type");
 
     fireEvent.changeText(screen.getByLabelText("Your reply"), "  Très bien ");
-    await pressControl("Send");
+    await pressButton("Send");
 
     expect(getSentEvents(session, "text_turn")).toEqual([{ type: "text_turn", text: "Très bien" }]);
   });
 
   it("keeps a draft when the field is closed", async () => {
     await renderCall();
-    await pressControl("Type");
+    await pressButton("Type");
     fireEvent.changeText(screen.getByLabelText("Your reply"), "Je suis");
 
-    await pressControl("Back to speaking");
-    await pressControl("Type");
+    await pressButton("Back to speaking");
+    await pressButton("Type");
 
     expect(screen.getByLabelText("Your reply")).toHaveDisplayValue("Je suis");
   });
 
   it("names the limit for a text of 2,001 characters", async () => {
     await renderCall();
-    await pressControl("Type");
+    await pressButton("Type");
 
     fireEvent.changeText(screen.getByLabelText("Your reply"), "a".repeat(2_001));
 
@@ -325,7 +324,7 @@ describe("Say it like this", () => {
   it("tells the server that it has opened", async () => {
     const { session } = await renderLearnerTurn();
 
-    await pressControl("Say it like this");
+    await pressButton("Say it like this");
 
     expect(getSentEvents(session, "hint_opened")).toHaveLength(1);
   });
@@ -343,7 +342,7 @@ describe("Say it like this", () => {
   it("opens for a new hint that arrives after the 6 s", async () => {
     const { session } = await renderLearnerTurn();
     await advanceTime(6_000);
-    await pressControl("Close");
+    await pressButton("Close");
 
     await receiveEvent(session, { type: "hint", fr: "Je suis allée au marché.", en: "I went to the market." });
 
@@ -361,7 +360,7 @@ describe("Say it like this", () => {
 
   it("does not open while muted", async () => {
     await renderLearnerTurn();
-    await pressControl("Mute", "switch");
+    await pressControl("switch", "Mute");
 
     await advanceTime(7_000);
 
@@ -370,22 +369,22 @@ describe("Say it like this", () => {
 });
 
 describe("practice with a screen reader", () => {
-  const NEAR_MISS: PracticeResult = {
+  const PARTIAL_MATCH_RESULT: PracticeResult = {
     score: 82,
     hasSpeech: true,
     wordResults: HINT.split(" ").map((word) => ({ word, isMatch: word !== "bien." })),
   };
 
   async function recordAttempt(durationMs: number): Promise<void> {
-    await pressControl("Say it like this");
+    await pressButton("Say it like this");
     fireEvent(screen.getByLabelText("Hold to practice"), "accessibilityAction");
     await advanceTime(durationMs);
     fireEvent(screen.getByLabelText("Release to finish"), "accessibilityAction");
-    await advanceTime(10);
+    await flushUpdates();
   }
 
   it("shows the score and the missed word", async () => {
-    await renderLearnerTurn({ routes: { "POST /practice-attempts": NEAR_MISS } });
+    await renderLearnerTurn({ routes: { "POST /practice-attempts": PARTIAL_MATCH_RESULT } });
 
     await recordAttempt(1_000);
 
@@ -394,18 +393,20 @@ describe("practice with a screen reader", () => {
   });
 
   it("uploads the attempt instead of sending it to the tutor", async () => {
-    const { api, session } = await renderLearnerTurn({ routes: { "POST /practice-attempts": NEAR_MISS } });
+    const { api, session } = await renderLearnerTurn({ routes: { "POST /practice-attempts": PARTIAL_MATCH_RESULT } });
 
     await recordAttempt(1_000);
 
     expect(session.audioFrameCount).toBe(0);
     expect(api.getRequests("POST /practice-attempts")).toMatchObject([
-      { body: { callId: CALL_ID, targetPhrase: HINT, audioKey: RECORDING_KEY } },
+      { body: { callId: CALL_ID, targetPhrase: HINT, audioKey: MEDIA_KEY } },
     ]);
   });
 
   it("says that a silent attempt was not heard", async () => {
-    await renderLearnerTurn({ routes: { "POST /practice-attempts": { ...NEAR_MISS, score: 0, hasSpeech: false } } });
+    await renderLearnerTurn({
+      routes: { "POST /practice-attempts": { ...PARTIAL_MATCH_RESULT, score: 0, hasSpeech: false } },
+    });
 
     await recordAttempt(1_000);
 
@@ -455,7 +456,7 @@ describe("rendering", () => {
 
   it("renders only the timer when a second passes", async () => {
     await renderLearnerTurn();
-    await advanceTime(10);
+    await flushUpdates();
     const previousProps = new Set(screen.getAllByText(/./).map((text) => text.props));
 
     await advanceTime(1_000);

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 
 import { CallScreen } from "@/app/call/call-screen";
 import { createFakeCallSession, type FakeCallSession } from "@/dev/app/fake-call-session";
 import type { ClientEvent, ServerEvent } from "@/shared/call-protocol";
-import { buildCallDetails, CALL_ID, RECORDING_KEY } from "@/tests/app/support/build-call";
+import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
 import { advanceTime } from "@/tests/app/support/device-state";
 import { FAKE_SOUND_DURATION_MS } from "@/tests/app/support/fake-call-audio";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
@@ -30,7 +30,6 @@ export async function renderCall({
     routes: {
       "POST /calls": { call: buildCallDetails({ call: { state: "active", isFreeCall } }).call },
       [END_ROUTE]: buildCallDetails(),
-      "POST /media": { mediaKey: RECORDING_KEY },
       ...routes,
     },
   });
@@ -43,11 +42,6 @@ export async function renderLearnerTurn(options?: CallOptions): Promise<Rendered
   const rendered = await renderCall(options);
   await advanceTime(TURN_DURATION_MS);
   return rendered;
-}
-
-export async function pressControl(name: string | RegExp, role: "button" | "switch" = "button"): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
 }
 
 export async function receiveEvent(session: FakeCallSession, event: ServerEvent): Promise<void> {

@@ -6,16 +6,12 @@ import { buildAccount } from "@/tests/app/support/build-account";
 import { advanceTime } from "@/tests/app/support/device-state";
 import { createErrorResponse, type FakeRoutes } from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 const REASON_LABEL = "Why do you want to speak French?";
 
 function renderGoal(goal: Partial<Goal> = {}, routes?: FakeRoutes): Promise<RenderedScreen> {
   return renderScreen("Goal", GoalScreen, { account: buildAccount({ goal }), routes });
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(10);
 }
 
 async function typeReason(reason: string): Promise<void> {
@@ -42,7 +38,7 @@ describe("GoalScreen", () => {
     expect(screen.queryByText("Camille is writing your milestones")).toBeNull();
   });
 
-  it("saves a reworded reason without its stray whitespace", async () => {
+  it("saves a reworded reason with normalized whitespace", async () => {
     const { api } = await renderGoal({}, { "PATCH /me": buildAccount({ goal: { reason: "Live in Nice" } }) });
 
     await typeReason("  Live in\nNice ");
@@ -84,7 +80,7 @@ describe("GoalScreen", () => {
     expect(screen.getByLabelText(REASON_LABEL)).toHaveDisplayValue("Live in Nice");
   });
 
-  it("celebrates five stars", async () => {
+  it("shows the completion heading at five stars", async () => {
     await renderGoal({ points: 404, stars: 5 });
 
     expect(screen.getByText("Bravo, Maya !")).toBeOnTheScreen();

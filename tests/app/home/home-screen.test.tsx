@@ -3,10 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { HomeScreen } from "@/app/home/home-screen";
 import { buildAccount, buildSubscriberAccount } from "@/tests/app/support/build-account";
 import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
-import { advanceTime, setAppState } from "@/tests/app/support/device-state";
+import { flushUpdates, setAppState } from "@/tests/app/support/device-state";
 import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
-import { pressButton } from "@/tests/app/support/press-button";
 import { renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 describe("Home", () => {
   it("offers the free call before the first call", async () => {
@@ -86,7 +86,7 @@ describe("Call now", () => {
     await setAppState("background");
     mediaAudio.permission = "granted";
     await setAppState("active");
-    await advanceTime(10);
+    await flushUpdates();
 
     expect(screen.queryByText("Microphone is off")).toBeNull();
   });

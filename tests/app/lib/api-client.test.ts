@@ -3,7 +3,7 @@ import { z } from "zod";
 import { type ApiClient, createApiClient } from "@/lib/api/api-client";
 import { describeError } from "@/lib/api/describe-error";
 import { NetworkError, ServerError } from "@/lib/api/request-errors";
-import { API_URL, createErrorResponse, installFakeApi, withholdResponse } from "@/tests/app/support/fake-api";
+import { API_URL, createErrorResponse, createPendingResponse, installFakeApi } from "@/tests/app/support/fake-api";
 
 const onUnauthorized = jest.fn();
 const onUnreachable = jest.fn();
@@ -11,8 +11,6 @@ const onUnreachable = jest.fn();
 function createClient(): ApiClient {
   return createApiClient({ apiUrl: API_URL, getToken: () => "test-token", onUnauthorized, onUnreachable });
 }
-
-afterEach(() => jest.clearAllMocks());
 
 describe("createApiClient", () => {
   it("sends the token as a bearer header", async () => {
@@ -24,7 +22,7 @@ describe("createApiClient", () => {
   });
 
   it("reports the server as unreachable after 10 s without headers", async () => {
-    installFakeApi({ "GET /me": withholdResponse });
+    installFakeApi({ "GET /me": createPendingResponse });
     const result = createClient()
       .sendRequest("GET", "/me")
       .catch((error: unknown) => error);
@@ -47,7 +45,7 @@ describe("createApiClient", () => {
   });
 
   it("gives a large upload more than 10 s", async () => {
-    installFakeApi({ "POST /media": withholdResponse });
+    installFakeApi({ "POST /media": createPendingResponse });
     createClient()
       .uploadMedia(new Blob([new Uint8Array(500_000)]))
       .catch(jest.fn());
@@ -58,7 +56,7 @@ describe("createApiClient", () => {
   });
 
   it("does not report a request that its caller aborted", async () => {
-    installFakeApi({ "GET /me": withholdResponse });
+    installFakeApi({ "GET /me": createPendingResponse });
     const controller = new AbortController();
     const result = createClient().sendRequest("GET", "/me", { signal: controller.signal });
 

@@ -28,8 +28,6 @@ jest.mock("expo-audio", () => ({
 
 const SOURCE = { uri: "file:///cache/speech.wav" };
 
-afterEach(() => jest.clearAllMocks());
-
 describe("a media player", () => {
   it("keeps the audio session active", () => {
     createExpoMediaAudio().createPlayer(SOURCE);
@@ -45,7 +43,7 @@ describe("a media player", () => {
     expect(mockPlayer.play).toHaveBeenCalledTimes(1);
   });
 
-  it("obeys the silent switch on request, until it is released", () => {
+  it("applies playsInSilentMode=false until it is released", () => {
     const player = createExpoMediaAudio().createPlayer(SOURCE, { playsInSilentMode: false });
 
     player.play();

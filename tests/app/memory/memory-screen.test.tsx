@@ -3,11 +3,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { describeSource } from "@/app/memory/describe-source";
 import { MemoryScreen } from "@/app/memory/memory-screen";
 import type { MemoryItem } from "@/shared/api/memory";
-import { advanceTime } from "@/tests/app/support/device-state";
 import { createErrorResponse } from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
-const SISTER: MemoryItem = {
+const PERSON_ITEM: MemoryItem = {
   id: "33333333-3333-4333-8333-333333333333",
   kind: "person",
   topicKey: "sister-lea",
@@ -15,29 +15,28 @@ const SISTER: MemoryItem = {
   sourceCallId: "44444444-4444-4444-8444-444444444444",
   updatedAt: "2027-01-11T12:00:00.000Z",
 };
-const FILMS: MemoryItem = {
-  ...SISTER,
+const PREFERENCE_ITEM: MemoryItem = {
+  ...PERSON_ITEM,
   id: "55555555-5555-4555-8555-555555555555",
   kind: "preference",
   text: "You like films",
 };
-const DELETE_ROUTE = `DELETE /memory-items/${SISTER.id}`;
+const DELETE_ROUTE = `DELETE /memory-items/${PERSON_ITEM.id}`;
 const DELETE_LABEL = "Delete “Your sister Léa is thirty”";
 
 function renderMemory(memoryItems: MemoryItem[]): Promise<RenderedScreen> {
   return renderScreen("Memory", MemoryScreen, { routes: { "GET /memory-items": { memoryItems } } });
 }
 
-async function deleteSisterItem(): Promise<void> {
+async function deletePersonItem(): Promise<void> {
   fireEvent.press(await screen.findByLabelText(DELETE_LABEL));
-  fireEvent.press(screen.getByRole("button", { name: "Delete note" }));
-  await advanceTime(10);
+  await pressButton("Delete note");
 }
 
 describe("MemoryScreen", () => {
   it("has a section for each kind with items, people first", async () => {
-    await renderMemory([FILMS, SISTER]);
-    await screen.findByText(SISTER.text);
+    await renderMemory([PREFERENCE_ITEM, PERSON_ITEM]);
+    await screen.findByText(PERSON_ITEM.text);
 
     const headings = screen.getAllByRole("heading").map((heading) => heading.props.children);
 
@@ -54,28 +53,28 @@ describe("MemoryScreen", () => {
     [204, new Response(null, { status: 204 })],
     [404, createErrorResponse(404, "not_found")],
   ])("removes an item whose deletion is answered with %i", async (_status, response) => {
-    const { api } = await renderMemory([FILMS, SISTER]);
-    await screen.findByText(SISTER.text);
-    Object.assign(api.routes, { [DELETE_ROUTE]: response, "GET /memory-items": { memoryItems: [FILMS] } });
+    const { api } = await renderMemory([PREFERENCE_ITEM, PERSON_ITEM]);
+    await screen.findByText(PERSON_ITEM.text);
+    Object.assign(api.routes, { [DELETE_ROUTE]: response, "GET /memory-items": { memoryItems: [PREFERENCE_ITEM] } });
 
-    await deleteSisterItem();
+    await deletePersonItem();
 
     expect(api.getRequests(DELETE_ROUTE)).toHaveLength(1);
-    expect(screen.queryByText(SISTER.text)).toBeNull();
+    expect(screen.queryByText(PERSON_ITEM.text)).toBeNull();
   });
 
   it("reports a failed deletion", async () => {
-    const { api } = await renderMemory([SISTER]);
+    const { api } = await renderMemory([PERSON_ITEM]);
     api.routes[DELETE_ROUTE] = createErrorResponse(500, "internal_error");
 
-    await deleteSisterItem();
+    await deletePersonItem();
 
     expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
   });
 
   it("disables deletion offline", async () => {
-    const { api } = await renderMemory([SISTER]);
-    await screen.findByText(SISTER.text);
+    const { api } = await renderMemory([PERSON_ITEM]);
+    await screen.findByText(PERSON_ITEM.text);
 
     await api.setOffline(true);
 
@@ -85,11 +84,11 @@ describe("MemoryScreen", () => {
   it("loads again after an error", async () => {
     const { api } = await renderScreen("Memory", MemoryScreen);
     const retryButton = await screen.findByRole("button", { name: "Try again" });
-    api.routes["GET /memory-items"] = { memoryItems: [SISTER] };
+    api.routes["GET /memory-items"] = { memoryItems: [PERSON_ITEM] };
 
     fireEvent.press(retryButton);
 
-    expect(await screen.findByText(SISTER.text)).toBeOnTheScreen();
+    expect(await screen.findByText(PERSON_ITEM.text)).toBeOnTheScreen();
   });
 });
 
@@ -100,6 +99,6 @@ describe("describeSource", () => {
     [{ updatedAt: "2027-01-06T12:00:00Z" }, "From your call on January 6"],
     [{ updatedAt: "2027-01-11T12:00:00Z", sourceCallId: null }, "From Monday’s messages"],
   ])("describes %j as %j on Wednesday, January 13", (overrides, expectedText) => {
-    expect(describeSource({ ...SISTER, ...overrides }, new Date("2027-01-13T09:00:00Z"))).toBe(expectedText);
+    expect(describeSource({ ...PERSON_ITEM, ...overrides }, new Date("2027-01-13T09:00:00Z"))).toBe(expectedText);
   });
 });

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+import type { OutboxEntry } from "@/app/messages/outbox/outbox-entry";
 import type { Message, ReplyEvent, SendMessageRequest } from "@/shared/api/messages";
 import type { FakeRequest, FakeRoutes } from "@/tests/app/support/fake-api";
-
-export const MEDIA_KEY = "33333333-3333-4333-8333-333333333333";
 
 export function buildMessage(seq: number, overrides: Partial<Message> = {}): Message {
   return {
@@ -21,6 +20,11 @@ export function buildMessage(seq: number, overrides: Partial<Message> = {}): Mes
     createdAt: "2027-01-13T08:32:00.000Z",
     ...overrides,
   };
+}
+
+/** An outbox entry that failed three days before the tests' clock. */
+export function buildFailedEntry(text: string): OutboxEntry {
+  return { id: randomUUID(), text, media: null, mediaKey: null, failure: {}, createdAt: "2027-01-10T12:00:00Z" };
 }
 
 export function encodeEvent(event: ReplyEvent): Uint8Array<ArrayBuffer> {

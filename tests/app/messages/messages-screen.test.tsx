@@ -4,19 +4,21 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
 
+import { writeOutboxEntries } from "@/app/messages/outbox/outbox-storage";
 import { useUnreadCount } from "@/app/messages/use-unread-count";
 import { AppText } from "@/components/app-text";
 import type { MediaFiles } from "@/lib/services/media-files";
 import type { Message } from "@/shared/api/messages";
 import { buildAccount, buildSubscriberAccount } from "@/tests/app/support/build-account";
-import { advanceTime, setAppState } from "@/tests/app/support/device-state";
-import { createErrorResponse } from "@/tests/app/support/fake-api";
+import { advanceTime, flushUpdates, reopenApp, setAppState } from "@/tests/app/support/device-state";
+import { createErrorResponse, createPendingResponse, MEDIA_KEY } from "@/tests/app/support/fake-api";
 import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
 import { createFakeMediaFiles } from "@/tests/app/support/fake-services";
 import { renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
-import { buildMessage, createFakeMessageServer, encodeEvent, MEDIA_KEY } from "./fake-message-server";
-import { pressButton, type RenderedMessages, renderMessages, sendText, SETTLE_MS, typeText } from "./render-messages";
+import { buildFailedEntry, buildMessage, createFakeMessageServer, encodeEvent } from "./fake-message-server";
+import { type RenderedMessages, renderMessages, sendText, typeText } from "./render-messages";
 
 const QUESTION = buildMessage(1, { sender: "tutor", text: "Tu as cuisiné ?", translation: "Did you cook?" });
 const UNANSWERED_MESSAGE = buildMessage(1, { isAwaitingReply: true });
@@ -70,7 +72,7 @@ async function attachPhoto(source: "Camera" | "Library" = "Library"): Promise<vo
 
 async function recordVoice(durationMs: number): Promise<void> {
   await pressButton("Record your voice");
-  await advanceTime(durationMs - SETTLE_MS);
+  await advanceTime(durationMs);
 }
 
 describe("the thread", () => {
@@ -104,15 +106,7 @@ describe("the thread", () => {
   });
 
   it("shows no earlier day under today's messages for an old failed message", async () => {
-    const entry = {
-      id: "failed",
-      text: "Salut",
-      media: null,
-      mediaKey: null,
-      failure: {},
-      createdAt: "2027-01-10T12:00:00Z",
-    };
-    await AsyncStorage.setItem("message-outbox", JSON.stringify([entry]));
+    await writeOutboxEntries([buildFailedEntry("Salut")]);
 
     await renderMessages({ messages: buildMessagesAt(["2027-01-13T08:00:00Z"]) });
 
@@ -166,7 +160,7 @@ describe("a reply", () => {
     return renderMessages({ messages: [UNANSWERED_MESSAGE], routes: { [REPLY_ROUTE]: () => responses.shift() ?? {} } });
   }
 
-  it("shows typing dots until it has text", async () => {
+  it("shows the typing indicator until it has text", async () => {
     await renderWithReplies(createStreamResponse([], { staysOpen: true }));
 
     expect(screen.getByLabelText("Camille is typing")).toBeOnTheScreen();
@@ -250,7 +244,7 @@ describe("the outbox", () => {
   });
 
   it("shows Offline and keeps sending when the server takes over 10 s", async () => {
-    await renderMessages({ routes: { "POST /messages": () => new Promise(() => {}) } });
+    await renderMessages({ routes: { "POST /messages": createPendingResponse } });
     await sendText("Salut");
 
     await advanceTime(10_000);
@@ -320,7 +314,7 @@ describe("without a plan", () => {
     });
     app.api.routes["GET /me"] = LAPSED_ACCOUNT;
     await sendText("Salut");
-    await advanceTime(SETTLE_MS);
+    await flushUpdates();
     return app;
   }
 
@@ -345,8 +339,7 @@ describe("without a plan", () => {
     app.api.routes["GET /me"] = buildSubscriberAccount();
     app.api.routes["POST /messages"] = (request) => app.server.storeMessage(request, app.api.routes);
 
-    await setAppState("background");
-    await setAppState("active");
+    await reopenApp();
     await screen.findByText("Réponse à Salut", { includeHiddenElements: true });
 
     expect(listSentTexts(app)).toEqual(["Salut"]);
@@ -521,7 +514,7 @@ describe("a voice note", () => {
   });
 
   it("stops at 60 s and is kept", async () => {
-    await renderMessages({ routes: { "POST /media": () => new Promise(() => {}) } });
+    await renderMessages({ routes: { "POST /media": createPendingResponse } });
     await recordVoice(1_000);
     jest.setSystemTime(Date.now() + 58_000);
     await advanceTime(3_000);
@@ -597,7 +590,7 @@ describe("useUnreadCount", () => {
 
   async function renderUnreadCount(messages: Message[]): Promise<void> {
     await renderScreen("Tabs", UnreadCount, { routes: { "GET /messages": createFakeMessageServer(messages).getPage } });
-    await advanceTime(SETTLE_MS);
+    await flushUpdates();
   }
 
   it("counts the tutor's messages after the learner's last one", async () => {

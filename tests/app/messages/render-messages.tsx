@@ -3,13 +3,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { MessagesProvider } from "@/app/messages/messages-provider";
 import { MessagesScreen } from "@/app/messages/messages-screen";
 import type { Message } from "@/shared/api/messages";
-import { advanceTime } from "@/tests/app/support/device-state";
+import { advanceTime, flushUpdates } from "@/tests/app/support/device-state";
 import { type AppOptions, type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
-import { createFakeMessageServer, type FakeMessageServer, MEDIA_KEY } from "./fake-message-server";
-
-/** Long enough for a chain of requests and renders, and shorter than every retry delay. */
-export const SETTLE_MS = 100;
+import { createFakeMessageServer, type FakeMessageServer } from "./fake-message-server";
 
 export type RenderedMessages = RenderedScreen & { server: FakeMessageServer };
 
@@ -25,18 +23,12 @@ export async function renderMessages({
     routes: {
       "GET /messages": server.getPage,
       "POST /messages": async (request) => server.storeMessage(request, (await rendering).api.routes),
-      "POST /media": { mediaKey: MEDIA_KEY },
       ...routes,
     },
   });
   const rendered = await rendering;
-  await advanceTime(SETTLE_MS);
+  await flushUpdates();
   return { ...rendered, server };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(SETTLE_MS);
 }
 
 export async function typeText(text: string): Promise<void> {

@@ -8,10 +8,10 @@ import { IS_REVEAL_PENDING } from "@/app/tutor/reveal-state";
 import type { TokenStore } from "@/lib/services/token-store";
 import { buildAccount, buildNewGuestAccount } from "@/tests/app/support/build-account";
 import { advanceTime, setAppState } from "@/tests/app/support/device-state";
-import { createErrorResponse, withholdResponse } from "@/tests/app/support/fake-api";
+import { createErrorResponse, createPendingResponse } from "@/tests/app/support/fake-api";
 import { createFakeTokenStore } from "@/tests/app/support/fake-services";
-import { pressButton } from "@/tests/app/support/press-button";
 import { type AppFakes, type AppOptions, createAppFakes } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 const HOME_TEXT = "Your first call is on us.";
 const FIRST_QUESTION = "What should your tutor call you?";
@@ -143,7 +143,7 @@ describe("an unreadable token", () => {
 
 describe("the Offline banner", () => {
   it("appears when the server has not answered for 10 s", async () => {
-    await launchApp({ routes: { "GET /schedule": withholdResponse } });
+    await launchApp({ routes: { "GET /schedule": createPendingResponse } });
     await screen.findByText(HOME_TEXT);
 
     await advanceTime(10_000);
@@ -163,7 +163,7 @@ describe("the Offline banner", () => {
   });
 
   it("does not return when a probe from before the reconnection times out", async () => {
-    const { api } = await launchApp({ routes: { "GET /health": withholdResponse } });
+    const { api } = await launchApp({ routes: { "GET /health": createPendingResponse } });
     await screen.findByText(HOME_TEXT);
     await api.setOffline(true);
     await api.setOffline(false);
@@ -176,15 +176,16 @@ describe("the Offline banner", () => {
 });
 
 describe("a render error", () => {
+  function throwRenderError(): never {
+    throw new Error("Test failure while Home formats the date");
+  }
+
   it("shows a screen from which the app restarts", async () => {
-    const calendars = getCalendars();
     jest.spyOn(console, "error").mockImplementationOnce(() => {});
-    jest.mocked(getCalendars).mockImplementation(() => {
-      throw new Error("Test failure while Home formats the date");
+    await jest.mocked(getCalendars).withImplementation(throwRenderError, async () => {
+      await launchApp({ account: buildAccount({ goal: { points: 10 } }) });
+      await screen.findByText("Something went wrong");
     });
-    await launchApp({ account: buildAccount({ goal: { points: 10 } }) });
-    await screen.findByText("Something went wrong");
-    jest.mocked(getCalendars).mockReturnValue(calendars);
 
     await pressButton("Restart");
 

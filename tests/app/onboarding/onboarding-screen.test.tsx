@@ -7,11 +7,11 @@ import { OnboardingScreen } from "@/app/onboarding/onboarding-screen";
 import { IS_REVEAL_PENDING } from "@/app/tutor/reveal-state";
 import type { OnboardingProfile, QuestionId } from "@/shared/api/onboarding";
 import { buildAccount, buildNewGuestAccount } from "@/tests/app/support/build-account";
-import { advanceTime } from "@/tests/app/support/device-state";
-import { createErrorResponse, type FakeRoutes } from "@/tests/app/support/fake-api";
+import { advanceTime, flushUpdates } from "@/tests/app/support/device-state";
+import { createErrorResponse, type FakeRoutes, MEDIA_KEY } from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton, pressControl } from "@/tests/app/support/user-actions";
 
-const MEDIA_KEY = "55555555-5555-4555-8555-555555555555";
 const PROFILE: OnboardingProfile = {
   displayName: "Maya",
   reason: "Move to Canada",
@@ -25,19 +25,13 @@ const FAILING_AI_ROUTES = {
   "POST /speech": createErrorResponse(503, "ai_unavailable"),
 };
 
-/** An effect of one render can start a request whose result needs another. */
-async function flushUpdates(): Promise<void> {
-  await advanceTime(10);
-  await advanceTime(10);
-}
-
 async function renderOnboarding(routes: FakeRoutes = {}): Promise<RenderedScreen> {
-  const renderedScreen = await renderScreen("Onboarding", OnboardingScreen, {
+  const rendered = await renderScreen("Onboarding", OnboardingScreen, {
     account: buildNewGuestAccount(),
-    routes: { "POST /onboarding": buildAccount(), "POST /media": { mediaKey: MEDIA_KEY }, ...routes },
+    routes: { "POST /onboarding": buildAccount(), ...routes },
   });
   await flushUpdates();
-  return renderedScreen;
+  return rendered;
 }
 
 /** The earlier questions have the answers in `PROFILE`. With null, all six do. */
@@ -46,11 +40,6 @@ async function renderQuestion(questionId: QuestionId | null, routes?: FakeRoutes
   const answers = Object.fromEntries(answeredIds.map((id) => [id, PROFILE[id]]));
   await AsyncStorage.setItem(ONBOARDING_DRAFT.key, JSON.stringify({ answers, questionId, acknowledgement: null }));
   return renderOnboarding(routes);
-}
-
-async function pressControl(role: "button" | "checkbox", name: string): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }
 
 async function confirmInterests(): Promise<void> {
@@ -65,13 +54,13 @@ async function chooseOption(name: string): Promise<void> {
 
 async function typeAnswer(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText("Your answer"), text);
-  await pressControl("button", "Send");
+  await pressButton("Send");
 }
 
 async function speakAnswer(): Promise<void> {
-  await pressControl("button", "Record your voice");
+  await pressButton("Record your voice");
   await advanceTime(600);
-  await pressControl("button", "Send recording");
+  await pressButton("Send recording");
 }
 
 describe("tapped answers", () => {
@@ -85,7 +74,7 @@ describe("tapped answers", () => {
     await confirmInterests();
     await chooseOption("Steady");
     await chooseOption("Feminine");
-    await pressControl("button", "Meet my tutor");
+    await pressButton("Meet my tutor");
 
     expect(api.getRequests("POST /onboarding")).toMatchObject([{ body: PROFILE }]);
     expect(api.getRequests("POST /onboarding/answers")).toEqual([]);
@@ -110,7 +99,7 @@ describe("tapped answers", () => {
     expect(screen.getByRole("radio", { name: "Masculine" })).not.toBeChecked();
   });
 
-  it("prefers a tap to the answer that the model is still reading", async () => {
+  it("overrides a pending interpretation with a tap", async () => {
     const lateAnswer = { text: "Quite a lot", value: { level: "B2" }, reply: "Impressive!" };
     await renderQuestion("level", {
       "POST /onboarding/answers": () => new Promise<object>((resolve) => setTimeout(resolve, 600, lateAnswer)),
@@ -165,7 +154,7 @@ describe("typed answers", () => {
     expect(screen.getByLabelText(`Change answer: ${expectedAnswer}`)).toBeOnTheScreen();
   });
 
-  it("keeps text that the failed model could not read", async () => {
+  it("keeps the text when its interpretation fails", async () => {
     await renderQuestion("level", FAILING_AI_ROUTES);
 
     await typeAnswer("A little");
@@ -199,7 +188,7 @@ describe("spoken answers", () => {
     expect(screen.getByLabelText("Change answer: Sam")).toBeOnTheScreen();
   });
 
-  it("offers typing when a spoken name cannot be read", async () => {
+  it("offers typing when a spoken name cannot be interpreted", async () => {
     await renderOnboarding(FAILING_AI_ROUTES);
 
     await speakAnswer();
@@ -223,7 +212,7 @@ describe("the host's voice", () => {
   it("stops when muted and stays silent", async () => {
     const { services } = await renderOnboarding();
 
-    await pressControl("button", "Mute Inès");
+    await pressButton("Mute Inès");
     await typeAnswer("Maya");
 
     expect(services.mediaAudio.players).toMatchObject([{ state: "released" }]);
@@ -234,9 +223,9 @@ describe("going back", () => {
   it("changes one answer without repeating the later questions", async () => {
     const { api } = await renderQuestion(null);
 
-    await pressControl("button", "Change answer: Simple conversations");
+    await pressButton("Change answer: Simple conversations");
     await chooseOption("I get by");
-    await pressControl("button", "Meet my tutor");
+    await pressButton("Meet my tutor");
 
     expect(api.getRequests("POST /onboarding")).toMatchObject([{ body: { ...PROFILE, level: "B1" } }]);
   });
@@ -245,7 +234,7 @@ describe("going back", () => {
     await renderQuestion("level");
     fireEvent.changeText(screen.getByLabelText("Your answer"), "Two years at");
 
-    await pressControl("button", "Back");
+    await pressButton("Back");
     await chooseOption("Move to Canada");
 
     expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("Two years at");
@@ -254,7 +243,7 @@ describe("going back", () => {
   it("puts the earlier name in the field", async () => {
     await renderQuestion("reason");
 
-    await pressControl("button", "Back");
+    await pressButton("Back");
 
     expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("Maya");
   });
@@ -263,7 +252,7 @@ describe("going back", () => {
     await renderQuestion("reason", FAILING_AI_ROUTES);
     await typeAnswer("Read Camus");
 
-    await pressControl("button", "Back");
+    await pressButton("Back");
 
     expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("Read Camus");
   });
@@ -282,7 +271,7 @@ describe("going back", () => {
   it("leads from the first question to Welcome", async () => {
     const { navigation } = await renderOnboarding();
 
-    await pressControl("button", "Back");
+    await pressButton("Back");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Welcome");
   });
@@ -292,7 +281,7 @@ describe("completion", () => {
   it("marks the reveal as pending even if the response is lost", async () => {
     await renderQuestion(null, { "POST /onboarding": () => Promise.reject(new TypeError("Network request failed")) });
 
-    await pressControl("button", "Meet my tutor");
+    await pressButton("Meet my tutor");
 
     expect(await AsyncStorage.getItem(IS_REVEAL_PENDING.key)).toBe("true");
   });
@@ -300,7 +289,7 @@ describe("completion", () => {
   it("reports a failed save and allows a retry", async () => {
     await renderQuestion(null, { "POST /onboarding": createErrorResponse(503, "server_busy") });
 
-    await pressControl("button", "Meet my tutor");
+    await pressButton("Meet my tutor");
 
     expect(screen.getByText(/very busy right now/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Meet my tutor" })).toBeEnabled();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { PaywallScreen } from "@/app/paywall/paywall-screen";
 import { useEntitlementSync } from "@/app/paywall/use-entitlement-sync";
@@ -10,13 +10,14 @@ import { type Billing, createUnavailableBilling } from "@/lib/services/billing";
 import type { Account } from "@/shared/api/account";
 import { enterCode, submitEmail } from "@/tests/app/sign-in/sign-in-steps";
 import { buildAccount, buildSubscriberAccount } from "@/tests/app/support/build-account";
-import { advanceTime } from "@/tests/app/support/device-state";
-import { createErrorResponse, type FakeApi } from "@/tests/app/support/fake-api";
+import { advanceTime, flushUpdates } from "@/tests/app/support/device-state";
+import { createErrorResponse, createPendingResponse, type FakeApi } from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressText } from "@/tests/app/support/user-actions";
 
 const GUEST = buildAccount({ entitlement: { freeCallUsed: true } });
 const SUBSCRIBER = buildSubscriberAccount();
-const BUYER = { ...SUBSCRIBER, entitlement: GUEST.entitlement };
+const USER_WITHOUT_PLAN = { ...SUBSCRIBER, entitlement: GUEST.entitlement };
 
 function createBilling(scenario: BillingScenario): Billing {
   return createFakeBilling(async () => scenario);
@@ -24,7 +25,7 @@ function createBilling(scenario: BillingScenario): Billing {
 
 async function renderPaywall(
   billing: Billing,
-  { account = BUYER, params = {} }: { account?: Account; params?: StackParams["Paywall"] } = {},
+  { account = USER_WITHOUT_PLAN, params = {} }: { account?: Account; params?: StackParams["Paywall"] } = {},
 ): Promise<RenderedScreen> {
   const options = { account, params, services: { billing }, screens: { SignIn: SignInScreen } };
   const rendered = await renderScreen("Paywall", PaywallScreen, {
@@ -35,13 +36,8 @@ async function renderPaywall(
     rendered.api.routes["GET /me"] = SUBSCRIBER;
     return { entitlement: SUBSCRIBER.entitlement };
   };
-  await advanceTime(10);
+  await flushUpdates();
   return rendered;
-}
-
-async function pressText(text: string): Promise<void> {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(10);
 }
 
 async function signInAs(api: FakeApi, account: Account): Promise<void> {
@@ -50,7 +46,7 @@ async function signInAs(api: FakeApi, account: Account): Promise<void> {
   api.routes["POST /auth/verify"] = { token: "new-token", user: account.user };
   api.routes["GET /me"] = account;
   await enterCode();
-  await advanceTime(10);
+  await flushUpdates();
 }
 
 describe("with a learner who is eligible for a trial", () => {
@@ -110,7 +106,7 @@ describe("with a guest", () => {
     const { api } = await renderPaywall(createBilling("trial_eligible"), { account: GUEST });
     await pressText("Start free trial");
 
-    await signInAs(api, BUYER);
+    await signInAs(api, USER_WITHOUT_PLAN);
 
     expect(api.getRequests("POST /purchases")).toMatchObject([{ token: "new-token" }]);
   });
@@ -132,10 +128,10 @@ describe("with a cached plan that has expired on the server", () => {
       account: SUBSCRIBER,
       screens: { Paywall: PaywallScreen },
     });
-    api.routes["GET /me"] = () => new Promise(() => {});
+    api.routes["GET /me"] = createPendingResponse;
 
     act(() => navigation.navigate("Paywall", { nextAction: "call" }));
-    await advanceTime(10);
+    await flushUpdates();
 
     expect(screen.getByText("Keep talking with Camille")).toBeOnTheScreen();
   });
@@ -144,7 +140,12 @@ describe("with a cached plan that has expired on the server", () => {
     const billing = { ...createBilling("active"), getEntitlement: async () => ({ receipt: "renewal" }) };
     const routes = { "POST /purchases": { entitlement: SUBSCRIBER.entitlement } };
 
-    await renderScreen("Paywall", PaywallScreen, { account: BUYER, params: {}, services: { billing }, routes });
+    await renderScreen("Paywall", PaywallScreen, {
+      account: USER_WITHOUT_PLAN,
+      params: {},
+      services: { billing },
+      routes,
+    });
 
     expect(await screen.findByText("You’re all set")).toBeOnTheScreen();
   });
@@ -245,13 +246,13 @@ describe("useEntitlementSync", () => {
   }
 
   it.each([
-    ["a signed-in user", 1, BUYER],
+    ["a signed-in user", 1, USER_WITHOUT_PLAN],
     ["a guest", 0, GUEST],
   ])("sends the store's subscription of %s in %i request(s)", async (_name, expectedCount, account) => {
     const billing = { ...createUnavailableBilling(), getEntitlement: async () => ({ receipt: "renewal" }) };
 
     const { api } = await renderScreen("Tabs", SyncingScreen, { account, services: { billing } });
-    await advanceTime(10);
+    await flushUpdates();
 
     expect(api.getRequests("POST /purchases")).toHaveLength(expectedCount);
   });

@@ -2,11 +2,17 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { PhrasebookScreen } from "@/app/phrasebook/phrasebook-screen";
 import type { Phrase, PhrasePage } from "@/shared/api/phrases";
-import { advanceTime } from "@/tests/app/support/device-state";
-import { createErrorResponse, type FakeRequest, type FakeRoutes } from "@/tests/app/support/fake-api";
+import { flushUpdates } from "@/tests/app/support/device-state";
+import {
+  createErrorResponse,
+  createPendingResponse,
+  type FakeRequest,
+  type FakeRoutes,
+} from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton, pressText } from "@/tests/app/support/user-actions";
 
-const TIRED: Phrase = {
+const FIRST_PHRASE: Phrase = {
   id: "33333333-3333-4333-8333-333333333333",
   phrase: "Je suis fatiguée.",
   gloss: "I’m tired.",
@@ -17,8 +23,8 @@ const TIRED: Phrase = {
   dueAt: "2027-01-16T12:00:00.000Z",
   createdAt: "2027-01-11T12:00:00.000Z",
 };
-const DELICIOUS: Phrase = {
-  ...TIRED,
+const SECOND_PHRASE: Phrase = {
+  ...FIRST_PHRASE,
   id: "44444444-4444-4444-8444-444444444444",
   phrase: "C’était délicieux.",
   gloss: "That was delicious.",
@@ -29,20 +35,15 @@ function buildPage(phrases: Phrase[], overrides: Partial<PhrasePage> = {}): Phra
 }
 
 async function renderPhrasebook(reply: FakeRoutes[string]): Promise<RenderedScreen> {
-  const renderedScreen = await renderScreen("Phrasebook", PhrasebookScreen, { routes: { "GET /phrases": reply } });
-  await advanceTime(100);
-  return renderedScreen;
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(10);
+  const rendered = await renderScreen("Phrasebook", PhrasebookScreen, { routes: { "GET /phrases": reply } });
+  await flushUpdates();
+  return rendered;
 }
 
 async function typeSearch(search: string): Promise<void> {
   await pressButton("Search");
   fireEvent.changeText(screen.getByLabelText("Search phrases"), search);
-  await advanceTime(100);
+  await flushUpdates();
 }
 
 async function deletePhrase({ phrase }: Phrase): Promise<void> {
@@ -53,10 +54,10 @@ async function deletePhrase({ phrase }: Phrase): Promise<void> {
 
 describe("PhrasebookScreen", () => {
   it("shows a due phrase only under the next call", async () => {
-    await renderPhrasebook(buildPage([TIRED, DELICIOUS], { duePhrases: [TIRED] }));
+    await renderPhrasebook(buildPage([FIRST_PHRASE, SECOND_PHRASE], { duePhrases: [FIRST_PHRASE] }));
 
     expect(screen.getByText("Coming up in your next call")).toBeOnTheScreen();
-    expect(screen.getAllByText(TIRED.phrase)).toHaveLength(1);
+    expect(screen.getAllByText(FIRST_PHRASE.phrase)).toHaveLength(1);
   });
 
   it("offers a call when there are no phrases", async () => {
@@ -67,16 +68,16 @@ describe("PhrasebookScreen", () => {
 
   it("loads the next page at the end of the list", async () => {
     await renderPhrasebook(({ query }: FakeRequest) =>
-      query.get("cursor") === "7" ? buildPage([DELICIOUS]) : buildPage([TIRED], { nextCursor: "7" }),
+      query.get("cursor") === "7" ? buildPage([SECOND_PHRASE]) : buildPage([FIRST_PHRASE], { nextCursor: "7" }),
     );
 
-    fireEvent(screen.getByText(TIRED.phrase), "endReached");
+    fireEvent(screen.getByText(FIRST_PHRASE.phrase), "endReached");
 
-    expect(await screen.findByText(DELICIOUS.phrase)).toBeOnTheScreen();
+    expect(await screen.findByText(SECOND_PHRASE.phrase)).toBeOnTheScreen();
   });
 
   it("plays a phrase in the tutor's voice", async () => {
-    const { api } = await renderPhrasebook(buildPage([TIRED]));
+    const { api } = await renderPhrasebook(buildPage([FIRST_PHRASE]));
 
     await pressButton("Listen to Je suis fatiguée.");
 
@@ -85,26 +86,26 @@ describe("PhrasebookScreen", () => {
 
   it("finds a phrase that is not loaded through the server", async () => {
     await renderPhrasebook(({ query }: FakeRequest) =>
-      buildPage(query.get("search") === "deli" ? [DELICIOUS] : [TIRED]),
+      buildPage(query.get("search") === "deli" ? [SECOND_PHRASE] : [FIRST_PHRASE]),
     );
 
     await typeSearch(" deli ");
 
-    expect(screen.getByText(DELICIOUS.phrase)).toBeOnTheScreen();
+    expect(screen.getByText(SECOND_PHRASE.phrase)).toBeOnTheScreen();
   });
 
   it("searches the cached phrases offline", async () => {
-    const { api } = await renderPhrasebook(buildPage([TIRED, DELICIOUS]));
+    const { api } = await renderPhrasebook(buildPage([FIRST_PHRASE, SECOND_PHRASE]));
     await api.setOffline(true);
 
     await typeSearch("C'ETAIT");
 
-    expect(screen.getByText(DELICIOUS.phrase)).toBeOnTheScreen();
-    expect(screen.queryByText(TIRED.phrase)).toBeNull();
+    expect(screen.getByText(SECOND_PHRASE.phrase)).toBeOnTheScreen();
+    expect(screen.queryByText(FIRST_PHRASE.phrase)).toBeNull();
   });
 
   it("says when a search has no matches", async () => {
-    await renderPhrasebook(({ query }: FakeRequest) => buildPage(query.get("search") ? [] : [TIRED]));
+    await renderPhrasebook(({ query }: FakeRequest) => buildPage(query.get("search") ? [] : [FIRST_PHRASE]));
 
     await typeSearch("fromage");
 
@@ -112,30 +113,29 @@ describe("PhrasebookScreen", () => {
   });
 
   it("opens a phrase with its source and next review", async () => {
-    await renderPhrasebook(buildPage([TIRED]));
+    await renderPhrasebook(buildPage([FIRST_PHRASE]));
 
-    fireEvent.press(screen.getByText(TIRED.phrase));
-    await advanceTime(10);
+    await pressText(FIRST_PHRASE.phrase);
 
     expect(screen.getByText("You said “J’ai fatigué.”")).toBeOnTheScreen();
     expect(screen.getByText("In a call from Jan 16")).toBeOnTheScreen();
   });
 
   it("removes a deleted phrase before the list has reloaded", async () => {
-    const { api } = await renderPhrasebook(buildPage([TIRED, DELICIOUS]));
-    api.routes[`DELETE /phrases/${TIRED.id}`] = new Response(null, { status: 204 });
-    api.routes["GET /phrases"] = () => new Promise(() => {});
+    const { api } = await renderPhrasebook(buildPage([FIRST_PHRASE, SECOND_PHRASE]));
+    api.routes[`DELETE /phrases/${FIRST_PHRASE.id}`] = new Response(null, { status: 204 });
+    api.routes["GET /phrases"] = createPendingResponse;
 
-    await deletePhrase(TIRED);
+    await deletePhrase(FIRST_PHRASE);
 
-    expect(screen.queryByText(TIRED.phrase)).toBeNull();
+    expect(screen.queryByText(FIRST_PHRASE.phrase)).toBeNull();
   });
 
   it("reports a failed deletion", async () => {
-    const { api } = await renderPhrasebook(buildPage([TIRED]));
-    api.routes[`DELETE /phrases/${TIRED.id}`] = createErrorResponse(500, "internal_error");
+    const { api } = await renderPhrasebook(buildPage([FIRST_PHRASE]));
+    api.routes[`DELETE /phrases/${FIRST_PHRASE.id}`] = createErrorResponse(500, "internal_error");
 
-    await deletePhrase(TIRED);
+    await deletePhrase(FIRST_PHRASE);
 
     expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
   });

@@ -3,18 +3,14 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { estimateSpeechLevels } from "@/app/recordings/estimate-speech-levels";
 import { RecordingScreen } from "@/app/recordings/recording-screen";
 import { RecordingsScreen } from "@/app/recordings/recordings-screen";
-import { buildCallDetails, CALL_ID, RECORDING_KEY } from "@/tests/app/support/build-call";
-import { advanceTime } from "@/tests/app/support/device-state";
-import { API_URL, createErrorResponse } from "@/tests/app/support/fake-api";
+import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
+import { API_URL, createErrorResponse, MEDIA_KEY } from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 const EMPTY_PAGE = { calls: [], nextCursor: null };
 
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
-async function openRecording(): Promise<RenderedScreen> {
+async function renderRecording(): Promise<RenderedScreen> {
   const details = { ...buildCallDetails(), recordingDurationMs: 200_000 };
   const routes = { "GET /calls": { calls: [details.call], nextCursor: null }, [`GET /calls/${CALL_ID}`]: details };
   const rendered = await renderScreen("Recordings", RecordingsScreen, {
@@ -36,16 +32,16 @@ describe("Recordings", () => {
 
 describe("Recording", () => {
   it("streams the audio with the learner's token", async () => {
-    const { services } = await openRecording();
+    const { services } = await renderRecording();
 
-    pressButton("Play");
+    await pressButton("Play");
 
-    const source = { uri: `${API_URL}/media/${RECORDING_KEY}`, headers: { Authorization: "Bearer test-token" } };
+    const source = { uri: `${API_URL}/media/${MEDIA_KEY}`, headers: { Authorization: "Bearer test-token" } };
     expect(services.mediaAudio.players).toMatchObject([{ source, state: "playing" }]);
   });
 
   it("seeks to a line when it is tapped", async () => {
-    const { services } = await openRecording();
+    const { services } = await renderRecording();
 
     fireEvent.press(screen.getByText("I went to the market."));
 
@@ -53,13 +49,13 @@ describe("Recording", () => {
   });
 
   it("shows the length of the audio, not of the call, before playback", async () => {
-    await openRecording();
+    await renderRecording();
 
     expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "0:00 of 3:20" });
   });
 
   it("skips forward with a screen reader's increment action", async () => {
-    const { services } = await openRecording();
+    const { services } = await renderRecording();
 
     fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
 
@@ -67,49 +63,51 @@ describe("Recording", () => {
   });
 
   it("changes the speed during playback", async () => {
-    const { services } = await openRecording();
-    pressButton("Play");
+    const { services } = await renderRecording();
+    await pressButton("Play");
 
-    pressButton("Speed 1×");
+    await pressButton("Speed 1×");
 
     expect(services.mediaAudio.players).toMatchObject([{ rate: 0.75 }]);
   });
 
   it("hides the English on request", async () => {
-    await openRecording();
+    await renderRecording();
 
-    pressButton("Hide English");
+    await pressButton("Hide English");
 
     expect(screen.queryByText("Tell me about your day.")).toBeNull();
   });
 
   it("reports a playback failure", async () => {
-    const { services } = await openRecording();
-    pressButton("Play");
+    const { services } = await renderRecording();
+    await pressButton("Play");
 
     act(() => services.mediaAudio.players[0]?.emitEvent({ type: "failed" }));
 
     expect(screen.getByText("This recording didn’t play")).toBeOnTheScreen();
   });
 
-  it("returns to a list without the call after deleting it", async () => {
-    const { api } = await openRecording();
-    api.routes[`DELETE /calls/${CALL_ID}`] = {};
+  it.each([
+    [204, new Response(null, { status: 204 })],
+    [404, createErrorResponse(404, "not_found")],
+  ])("returns to a list without the call when its deletion is answered with %i", async (_status, response) => {
+    const { api } = await renderRecording();
+    api.routes[`DELETE /calls/${CALL_ID}`] = response;
     api.routes["GET /calls"] = EMPTY_PAGE;
 
-    pressButton("Delete recording");
-    pressButton("Delete");
-    await advanceTime(10);
+    await pressButton("Delete recording");
+    await pressButton("Delete");
 
     expect(await screen.findByText("No recordings yet")).toBeOnTheScreen();
   });
 
   it("shows a failed deletion", async () => {
-    const { api } = await openRecording();
+    const { api } = await renderRecording();
     api.routes[`DELETE /calls/${CALL_ID}`] = createErrorResponse(500, "internal_error");
 
-    pressButton("Delete recording");
-    pressButton("Delete");
+    await pressButton("Delete recording");
+    await pressButton("Delete");
 
     expect(await screen.findByText("Something went wrong. Try again.")).toBeOnTheScreen();
   });

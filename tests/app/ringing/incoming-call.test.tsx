@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { getCalendars } from "expo-localization";
 import type { ReactElement, ReactNode } from "react";
 import { Vibration } from "react-native";
@@ -9,11 +9,12 @@ import type { CallAlertEvent } from "@/lib/services/push-notifications";
 import type { CallState } from "@/shared/api/calls";
 import type { Ring, RingingStatus } from "@/shared/api/ringing";
 import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
-import { advanceTime, setAppState } from "@/tests/app/support/device-state";
+import { advanceTime, flushUpdates, reopenApp, setAppState } from "@/tests/app/support/device-state";
 import { createErrorResponse } from "@/tests/app/support/fake-api";
 import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
 import { createFakePushNotifications } from "@/tests/app/support/fake-push-notifications";
 import { type AppOptions, type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 const RING_ROUTE = `GET /calls/${CALL_ID}/ring`;
 const DECLINE_ROUTE = `POST /calls/${CALL_ID}/decline`;
@@ -36,13 +37,6 @@ function WithRingListener({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** Each response renders only after its `act` scope, and opening a ring takes a chain of them. */
-async function flushRequests(): Promise<void> {
-  for (let index = 0; index < 3; index += 1) {
-    await advanceTime(10);
-  }
-}
-
 async function renderApp({ routes, services }: AppOptions = {}): Promise<RenderedScreen> {
   const app = await renderScreen("Tabs", () => null, {
     wrapper: WithRingListener,
@@ -50,7 +44,7 @@ async function renderApp({ routes, services }: AppOptions = {}): Promise<Rendere
     routes: { "GET /calls/ringing": IDLE_STATUS, [RING_ROUTE]: buildRing("ringing"), [SNOOZE_ROUTE]: {}, ...routes },
     services,
   });
-  await flushRequests();
+  await flushUpdates();
   return app;
 }
 
@@ -68,24 +62,13 @@ function launchFromAlert(action: CallAlertEvent["action"], state: CallState): Pr
   });
 }
 
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushRequests();
-}
-
-async function reopenApp(): Promise<void> {
-  await setAppState("background");
-  await setAppState("active");
-  await flushRequests();
-}
-
 describe("the ring opens", () => {
   it("when a push arrives in the foreground", async () => {
     const { api, services } = await renderApp();
     api.routes["GET /calls/ringing"] = RINGING_STATUS;
 
     act(() => services.pushNotifications.emitEvent({ callId: CALL_ID, action: "receive" }));
-    await flushRequests();
+    await flushUpdates();
 
     expect(screen.getByText("Your French tutor is calling from Paris")).toBeOnTheScreen();
   });
@@ -111,12 +94,17 @@ describe("the ring opens", () => {
 });
 
 describe("a ringing call", () => {
-  it("loops the ringtone and vibrates", async () => {
-    const vibrate = jest.spyOn(Vibration, "vibrate").mockClear();
-
+  it("loops the ringtone", async () => {
     const { services } = await renderRingingApp();
 
     expect(services.mediaAudio.players).toMatchObject([{ state: "playing", isLooping: true }]);
+  });
+
+  it("vibrates", async () => {
+    const vibrate = jest.spyOn(Vibration, "vibrate");
+
+    await renderRingingApp();
+
     expect(vibrate).toHaveBeenCalledWith([0, 1_000, 1_000], true);
   });
 

@@ -6,6 +6,7 @@ import { buildSubscriberAccount } from "@/tests/app/support/build-account";
 import { advanceTime } from "@/tests/app/support/device-state";
 import { createErrorResponse } from "@/tests/app/support/fake-api";
 import { type AppOptions, type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressText } from "@/tests/app/support/user-actions";
 
 import { enterCode, submitEmail } from "./sign-in-steps";
 
@@ -81,13 +82,21 @@ describe("the code step", () => {
     expect(api.getRequests("POST /auth/verify")).toEqual([]);
   });
 
-  it("stores the new token and goes back", async () => {
-    const { navigation, services } = await renderSignIn();
+  it("stores the new token", async () => {
+    const { services } = await renderSignIn();
     await submitEmail();
 
     await enterCode();
 
     expect(await services.tokenStore.readToken()).toBe("new-token");
+  });
+
+  it("goes back after sign-in", async () => {
+    const { navigation } = await renderSignIn();
+    await submitEmail();
+
+    await enterCode();
+
     expect(navigation.getCurrentRoute()?.name).toBe("Tabs");
   });
 
@@ -123,8 +132,7 @@ describe("the code step", () => {
     await submitEmail();
     await advanceTime(60_000);
 
-    fireEvent.press(screen.getByText("Resend code"));
-    await advanceTime(10);
+    await pressText("Resend code");
 
     expect(api.getRequests("POST /auth/code")).toHaveLength(2);
     expect(screen.getByText("Resend code in 1:00")).toBeOnTheScreen();
@@ -177,8 +185,7 @@ describe("after a 401", () => {
     const { services } = await renderExpiredSession(ACCOUNT.user.id);
 
     fireEvent.press(screen.getByText("Start over"));
-    fireEvent.press(screen.getByText("Clear and start over"));
-    await advanceTime(10);
+    await pressText("Clear and start over");
 
     expect([await services.tokenStore.readToken(), await AsyncStorage.getItem("local-data")]).toEqual([null, null]);
   });

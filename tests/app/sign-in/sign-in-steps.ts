@@ -1,14 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime } from "@/tests/app/support/device-state";
+import { flushUpdates } from "@/tests/app/support/device-state";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 export async function submitEmail(email = "maya@example.com"): Promise<void> {
   fireEvent.changeText(screen.getByLabelText("Email"), email);
-  fireEvent.press(screen.getByRole("button", { name: "Send code" }));
-  await advanceTime(10);
+  await pressButton("Send code");
 }
 
 export async function enterCode(code = "482193"): Promise<void> {
   fireEvent.changeText(screen.getByLabelText("Code"), code);
-  await advanceTime(10);
+  await flushUpdates();
 }

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { SummaryScreen } from "@/app/summary/summary-screen";
 import type { CallDetails } from "@/shared/api/calls";
 import { buildAccount, buildSubscriberAccount } from "@/tests/app/support/build-account";
 import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 const CALL_ROUTE = `GET /calls/${CALL_ID}`;
 
@@ -78,7 +79,7 @@ describe("Summary after a call", () => {
   it("continues to Home for a subscriber", async () => {
     const { navigation } = await renderSummary(buildCallDetails());
 
-    fireEvent.press(screen.getByRole("button", { name: "Continue" }));
+    await pressButton("Continue");
 
     expect(navigation.getCurrentRoute()).toMatchObject({ name: "Tabs", params: { screen: "Home" } });
   });
@@ -86,7 +87,7 @@ describe("Summary after a call", () => {
   it("continues to the paywall after the free call", async () => {
     const { navigation } = await renderSummary(buildCallDetails({ call: { isFreeCall: true } }), buildAccount());
 
-    fireEvent.press(screen.getByRole("button", { name: "Continue" }));
+    await pressButton("Continue");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Paywall");
   });

@@ -4,6 +4,7 @@ import { act } from "@testing-library/react-native";
 import type { ErrorCode, ReachedLimit } from "@/shared/api/errors";
 
 export const API_URL = "http://api.test";
+export const MEDIA_KEY = "44444444-4444-4444-8444-444444444444";
 
 export type FakeRequest = { route: string; body: unknown; query: URLSearchParams; token: string | undefined };
 
@@ -25,8 +26,8 @@ export function createErrorResponse(status: number, code: ErrorCode, limit?: Rea
   return Response.json({ error: { code, message: `Test error with code=${code}`, limit } }, { status });
 }
 
-/** A route that never answers. */
-export function withholdResponse(): Promise<Response> {
+/** The handler of a route that never responds. */
+export function createPendingResponse(): Promise<Response> {
   return new Promise(() => {});
 }
 

@@ -1,6 +1,6 @@
 import type { AudioSource, MediaAudio, PermissionStatus, PlayerEvent } from "@/lib/services/media-audio";
 
-export type FakePlayer = {
+type FakePlayer = {
   source: AudioSource;
   isLooping: boolean;
   state: "paused" | "playing" | "released";

@@ -1,6 +1,6 @@
-import type { AppServices } from "@/lib/services/app-services";
 import { createUnavailableBilling } from "@/lib/services/billing";
 import type { MediaFiles } from "@/lib/services/media-files";
+import type { PlatformServices } from "@/lib/services/platform-services";
 import type { TokenStore } from "@/lib/services/token-store";
 
 import { API_URL } from "./fake-api";
@@ -8,7 +8,7 @@ import { createFakeCallAudio, type FakeCallAudio } from "./fake-call-audio";
 import { createFakeMediaAudio, type FakeMediaAudio } from "./fake-media-audio";
 import { createFakePushNotifications, type FakePushNotifications } from "./fake-push-notifications";
 
-export type FakeServices = AppServices & {
+export type FakeServices = PlatformServices & {
   callAudio: FakeCallAudio;
   mediaAudio: FakeMediaAudio;
   pushNotifications: FakePushNotifications;
@@ -36,7 +36,7 @@ export function createFakeMediaFiles(): MediaFiles {
       status: "picked" as const,
       photo: { uri: "file:///cache/picked.heic", mimeType: "image/heic" },
     })),
-    recoverPickedPhoto: jest.fn(async () => ({ status: "canceled" as const })),
+    recoverPickedPhoto: jest.fn(async () => ({ status: "cancelled" as const })),
     downscalePhoto: jest.fn(async (_uri, format) => ({
       uri: `file:///cache/photo.${format}`,
       widthPx: 1_600,

@@ -17,7 +17,7 @@ import { encodeWav } from "@/shared/audio/wav";
 
 import { buildAccount } from "./build-account";
 import { advanceTime } from "./device-state";
-import { type FakeApi, type FakeRoutes, installFakeApi } from "./fake-api";
+import { type FakeApi, type FakeRoutes, installFakeApi, MEDIA_KEY } from "./fake-api";
 import { createFakeServices, type FakeServices } from "./fake-services";
 
 const ROUTE_NAMES: (keyof StackParams)[] = [
@@ -63,6 +63,7 @@ export type RenderedScreen = AppFakes & { navigation: NavigationContainerRefWith
 export function createAppFakes({ account = buildAccount(), routes, services, isOffline }: AppOptions): AppFakes {
   const defaultRoutes: FakeRoutes = {
     "GET /health": { status: "ok" },
+    "POST /media": { mediaKey: MEDIA_KEY },
     "POST /speech": () => new Response(encodeWav({ samples: new Int16Array(1_600), sampleRate: 16_000 })),
     ...(account && { "GET /me": account }),
   };
@@ -108,7 +109,7 @@ export async function renderScreen<RouteName extends keyof StackParams>(
   const routes = [...(routeName === "Tabs" ? [] : [{ name: "Tabs" }]), { name: routeName, params }];
 
   render(
-    <AppProviders services={fakes.services}>
+    <AppProviders platformServices={fakes.services}>
       <LearnerProvider cachedAccount={account}>
         <NavigationContainer ref={navigation} initialState={{ routes }}>
           <Wrapper>

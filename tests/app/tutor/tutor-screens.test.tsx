@@ -11,19 +11,19 @@ import { buildAccount } from "@/tests/app/support/build-account";
 import { advanceTime } from "@/tests/app/support/device-state";
 import { createErrorResponse } from "@/tests/app/support/fake-api";
 import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
-import { pressButton } from "@/tests/app/support/press-button";
 import { type AppOptions, type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 const SPIN_DURATION_MS = 2_500;
 
-async function renderLandedReveal(options?: AppOptions): Promise<RenderedScreen> {
-  const renderedScreen = await renderScreen("TutorReveal", TutorRevealScreen, options);
+async function renderFinishedReveal(options?: AppOptions): Promise<RenderedScreen> {
+  const rendered = await renderScreen("TutorReveal", TutorRevealScreen, options);
   await advanceTime(SPIN_DURATION_MS);
-  return renderedScreen;
+  return rendered;
 }
 
 function renderPermissionPrompt(promptAnswer: "granted" | "denied"): Promise<RenderedScreen> {
-  return renderLandedReveal({
+  return renderFinishedReveal({
     services: { mediaAudio: createFakeMediaAudio({ permission: "undetermined", promptAnswer }) },
   });
 }
@@ -46,8 +46,8 @@ describe("TutorRevealScreen", () => {
     expect(screen.queryByText("Camille")).not.toBeOnTheScreen();
   });
 
-  it("lands on the tutor's city", async () => {
-    await renderLandedReveal({ account: buildAccount({ tutorId: "awa" }) });
+  it("stops on the tutor's city", async () => {
+    await renderFinishedReveal({ account: buildAccount({ tutorId: "awa" }) });
 
     fireEvent(screen.getByLabelText("A globe showing Dakar"), "layout", {
       nativeEvent: { layout: { width: 358, height: 330 } },
@@ -57,7 +57,7 @@ describe("TutorRevealScreen", () => {
   });
 
   it("says why the tutor was chosen", async () => {
-    await renderLandedReveal({ account: buildAccount({ tutorId: "bernard" }) });
+    await renderFinishedReveal({ account: buildAccount({ tutorId: "bernard" }) });
 
     expect(screen.getByText("Why he’s your match")).toBeOnTheScreen();
     expect(screen.getByText("Loves food, like you")).toBeOnTheScreen();
@@ -74,7 +74,7 @@ describe("TutorRevealScreen", () => {
 
   it("is no longer pending after the learner enters the room", async () => {
     await AsyncStorage.setItem(IS_REVEAL_PENDING.key, "true");
-    await renderLandedReveal();
+    await renderFinishedReveal();
 
     await pressButton("Enter room");
 
@@ -107,7 +107,7 @@ describe("ChangeTutorScreen", () => {
     expect(screen.getByRole("button", { name: "Camille is your tutor" })).toBeDisabled();
   });
 
-  it("lands on the last tutor selected during a turn", async () => {
+  it("stops on the last tutor selected during a turn", async () => {
     await renderScreen("ChangeTutor", ChangeTutorScreen);
     fireEvent.press(screen.getByRole("radio", { name: "Maude, Montréal" }));
     await advanceTime(100);

@@ -3,8 +3,8 @@ import { openURL } from "expo-linking";
 
 import { WelcomeScreen } from "@/app/welcome/welcome-screen";
 import { buildNewGuestAccount } from "@/tests/app/support/build-account";
-import { pressButton } from "@/tests/app/support/press-button";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressButton } from "@/tests/app/support/user-actions";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 

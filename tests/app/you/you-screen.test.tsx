@@ -1,19 +1,21 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
-import type { ReactElement } from "react";
 
-import type { OutboxEntry } from "@/app/messages/outbox/outbox-entry";
-import { UnsentMessagesContext } from "@/app/messages/use-unsent-messages";
+import { MessagesProvider } from "@/app/messages/messages-provider";
+import { writeOutboxEntries } from "@/app/messages/outbox/outbox-storage";
 import { YouScreen } from "@/app/you/you-screen";
+import { buildFailedEntry } from "@/tests/app/messages/fake-message-server";
 import { buildAccount, buildSubscriberAccount } from "@/tests/app/support/build-account";
-import { advanceTime } from "@/tests/app/support/device-state";
+import { flushUpdates } from "@/tests/app/support/device-state";
 import { createErrorResponse } from "@/tests/app/support/fake-api";
 import { type AppOptions, type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressControl, pressText } from "@/tests/app/support/user-actions";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 
-async function renderYou({ routes, ...options }: AppOptions = {}, component = YouScreen): Promise<RenderedScreen> {
-  const rendered = await renderScreen("Tabs", component, {
+async function renderYou({ routes, ...options }: AppOptions = {}): Promise<RenderedScreen> {
+  const rendered = await renderScreen("Tabs", YouScreen, {
+    wrapper: MessagesProvider,
     account: buildSubscriberAccount(),
     ...options,
     routes: {
@@ -24,14 +26,8 @@ async function renderYou({ routes, ...options }: AppOptions = {}, component = Yo
       ...routes,
     },
   });
-  await advanceTime(10);
+  await flushUpdates();
   return rendered;
-}
-
-/** Presses the last match, which is the one in the open sheet. */
-async function pressText(text: string): Promise<void> {
-  fireEvent.press(screen.getAllByText(text).at(-1)!);
-  await advanceTime(10);
 }
 
 describe("the profile", () => {
@@ -74,8 +70,7 @@ describe("the profile", () => {
   it("saves Wait until I tap Done", async () => {
     const { api } = await renderYou();
 
-    fireEvent.press(screen.getByRole("switch", { name: "Wait until I tap Done" }));
-    await advanceTime(10);
+    await pressControl("switch", "Wait until I tap Done");
 
     expect(api.getRequests("PATCH /me")).toMatchObject([{ body: { waitsForDone: true } }]);
   });
@@ -138,14 +133,8 @@ describe("the profile", () => {
 
 describe("signing out", () => {
   it("names the unsent messages first", async () => {
-    const entries = [{ text: "On part samedi" }] as OutboxEntry[];
-    await renderYou({}, function ScreenWithOutbox(): ReactElement {
-      return (
-        <UnsentMessagesContext value={entries}>
-          <YouScreen />
-        </UnsentMessagesContext>
-      );
-    });
+    await writeOutboxEntries([buildFailedEntry("On part samedi")]);
+    await renderYou();
 
     await pressText("Sign out");
 

@@ -31,7 +31,7 @@ function createNativeObject(objectName: string, methodNames: string[]): object {
 }
 
 /** Returns the native calls since the previous use, including those of the next `durationMs`. */
-async function takeCalls(durationMs = 0): Promise<string[]> {
+async function drainNativeCalls(durationMs = 0): Promise<string[]> {
   await jest.advanceTimersByTimeAsync(durationMs);
   return mockCalls.splice(0);
 }
@@ -68,12 +68,12 @@ describe("playback", () => {
     const callAudio = createExpoCallAudio();
     const capture = new AbortController();
     void callAudio.captureAudio(jest.fn(), capture.signal);
-    await takeCalls();
+    await drainNativeCalls();
 
     void callAudio.playSound(WAV, createSignal());
     capture.abort();
 
-    expect(await takeCalls()).toEqual([
+    expect(await drainNativeCalls()).toEqual([
       "stream.stop",
       "stream.release",
       "mode.speaker",
@@ -86,11 +86,11 @@ describe("playback", () => {
     const callAudio = createExpoCallAudio();
     void callAudio.playSound(WAV, createSignal());
     void callAudio.playSound(WAV, createSignal());
-    await takeCalls();
+    await drainNativeCalls();
 
     finishSound();
 
-    expect(await takeCalls()).toEqual(["player.pause", "file.delete", "player.replace", "player.play"]);
+    expect(await drainNativeCalls()).toEqual(["player.pause", "file.delete", "player.replace", "player.play"]);
     expect(jest.mocked(createAudioPlayer).mock.calls).toEqual([[null, { keepAudioSessionActive: true }]]);
   });
 
@@ -100,13 +100,13 @@ describe("playback", () => {
     void callAudio.playSound(WAV, createSignal());
     void callAudio.captureAudio(jest.fn(), capture.signal);
     void callAudio.playSound(WAV, createSignal());
-    await takeCalls();
+    await drainNativeCalls();
     finishSound();
-    await takeCalls(250);
+    await drainNativeCalls(250);
 
     capture.abort();
 
-    expect(await takeCalls()).toContain("mode.speaker");
+    expect(await drainNativeCalls()).toContain("mode.speaker");
   });
 
   it("resets the mode before it selects the earpiece", async () => {
@@ -115,17 +115,17 @@ describe("playback", () => {
 
     void callAudio.playSound(WAV, createSignal());
 
-    expect(await takeCalls()).toEqual(["mode.speaker", "mode.earpiece", "player.replace", "player.play"]);
+    expect(await drainNativeCalls()).toEqual(["mode.speaker", "mode.earpiece", "player.replace", "player.play"]);
   });
 
   it("moves a playing sound to the earpiece at once", async () => {
     const callAudio = createExpoCallAudio();
     void callAudio.playSound(WAV, createSignal());
-    await takeCalls();
+    await drainNativeCalls();
 
     callAudio.setSpeakerOn(false);
 
-    expect(await takeCalls()).toEqual(["mode.speaker", "mode.earpiece"]);
+    expect(await drainNativeCalls()).toEqual(["mode.speaker", "mode.earpiece"]);
   });
 
   it("does not play a sound that is aborted during the mode change", async () => {
@@ -134,24 +134,24 @@ describe("playback", () => {
 
     await createExpoCallAudio().playSound(WAV, playback.signal);
 
-    expect(await takeCalls()).toEqual([]);
+    expect(await drainNativeCalls()).toEqual([]);
   });
 
   it("releases an aborted player, so that the foreground cannot resume it", async () => {
     const playback = new AbortController();
     void createExpoCallAudio().playSound(WAV, playback.signal);
-    await takeCalls();
+    await drainNativeCalls();
 
     playback.abort();
 
-    expect(await takeCalls()).toEqual(["player.pause", "player.remove", "player.release", "file.delete"]);
+    expect(await drainNativeCalls()).toEqual(["player.pause", "player.remove", "player.release", "file.delete"]);
   });
 
   it("rejects when the player makes no progress for 3 s", async () => {
     const onError = jest.fn();
     createExpoCallAudio().playSound(WAV, createSignal()).catch(onError);
 
-    await takeCalls(3_000);
+    await drainNativeCalls(3_000);
 
     expect(onError).toHaveBeenCalledTimes(1);
   });
@@ -162,28 +162,28 @@ describe("capture", () => {
     const callAudio = createExpoCallAudio();
     void callAudio.playSound(WAV, createSignal());
     void callAudio.captureAudio(jest.fn(), createSignal());
-    await takeCalls();
+    await drainNativeCalls();
 
     finishSound();
 
-    expect(await takeCalls(249)).not.toContain("stream.start");
-    expect(await takeCalls(1)).toEqual(["stream.start"]);
+    expect(await drainNativeCalls(249)).not.toContain("stream.start");
+    expect(await drainNativeCalls(1)).toEqual(["stream.start"]);
   });
 
-  it("leaves the audio mode alone when Speaker changes", async () => {
+  it("does not change the audio mode when Speaker changes", async () => {
     const callAudio = createExpoCallAudio();
     void callAudio.captureAudio(jest.fn(), createSignal());
-    await takeCalls();
+    await drainNativeCalls();
 
     callAudio.setSpeakerOn(false);
 
-    expect(await takeCalls()).toEqual([]);
+    expect(await drainNativeCalls()).toEqual([]);
   });
 
   it.each([48_000, 44_100])("resamples 100 ms at %d Hz to 1,600 samples", async (sampleRate) => {
     const onFrame = jest.fn();
     void createExpoCallAudio().captureAudio(onFrame, createSignal());
-    await takeCalls();
+    await drainNativeCalls();
 
     emitBuffer(Array(sampleRate / 10).fill(500), sampleRate);
 
@@ -192,19 +192,19 @@ describe("capture", () => {
 
   it("restarts a stream after 1.5 s without a buffer", async () => {
     void createExpoCallAudio().captureAudio(jest.fn(), createSignal());
-    await takeCalls(1_000);
+    await drainNativeCalls(1_000);
 
     emitBuffer([0]);
 
-    expect(await takeCalls(1_499)).toEqual([]);
-    expect(await takeCalls(1)).toEqual(["stream.stop", "stream.start"]);
+    expect(await drainNativeCalls(1_499)).toEqual([]);
+    expect(await drainNativeCalls(1)).toEqual(["stream.stop", "stream.start"]);
   });
 
-  it("rejects when the restarted stream stays silent", async () => {
+  it("rejects when the restarted stream emits no buffer", async () => {
     const onError = jest.fn();
     createExpoCallAudio().captureAudio(jest.fn(), createSignal()).catch(onError);
 
-    await takeCalls(3_000);
+    await drainNativeCalls(3_000);
 
     expect(onError).toHaveBeenCalledTimes(1);
   });
