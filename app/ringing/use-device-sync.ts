@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { useNotificationPermission } from "@/app/schedule/use-notification-permission";
 import { SCHEDULE_QUERY_KEY } from "@/app/schedule/use-schedule";
-import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { ACCOUNT_QUERY_KEY } from "@/hooks/account-queries";
 import { useAppStateChange } from "@/hooks/use-app-state-change";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useLearner } from "@/hooks/use-learner";
