@@ -36,7 +36,7 @@ function TimezoneRow({ canTestRing }: { canTestRing: boolean }): ReactElement {
     <View style={styles.timezone}>
       <Icon name="public" size={17} color="textSecondary" />
       <AppText variant="caption" color="textSecondary" style={styles.timezoneText}>
-        Time zone: {formatTimezone(getDeviceTimezone())}, from your phone
+        Your phone’s time zone: {formatTimezone(getDeviceTimezone())}
       </AppText>
       {canTestRing && <TestRingLink />}
     </View>

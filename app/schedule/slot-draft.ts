@@ -69,7 +69,7 @@ export function findDraftError(slots: Slot[], draft: SlotDraft): DraftError | nu
   const cause = `You already have one on ${formatWeekday(closeSlot.weekday)} at ${formatLocalTime(closeSlot.localTime)}.`;
   const suggestedTime = suggestLocalTime(slots, draft);
   return {
-    title: `Calls must be at least ${MIN_SLOT_SPACING_MINUTES} minutes apart.`,
+    title: `Keep calls at least ${MIN_SLOT_SPACING_MINUTES} minutes apart.`,
     description: suggestedTime ? `${cause} Try ${formatLocalTime(suggestedTime)}.` : cause,
   };
 }

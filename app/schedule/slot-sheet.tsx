@@ -61,6 +61,13 @@ export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): Rea
     });
   }
 
+  // The sheet stays open during a save, so that it can show a failure.
+  function handleClose(): void {
+    if (!save.isPending) {
+      onClose();
+    }
+  }
+
   const canSave = draft.weekdays.length > 0 && !draftError;
   const footer = (
     <>
@@ -70,7 +77,7 @@ export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): Rea
   );
 
   return (
-    <Sheet title={draft.editedSlot ? "Edit call time" : "Add a call time"} onClose={onClose} footer={footer}>
+    <Sheet title={draft.editedSlot ? "Edit call time" : "Add a call time"} onClose={handleClose} footer={footer}>
       <AppText variant="sectionLabel" color="textSecondary" style={styles.label}>
         Days
       </AppText>

@@ -17,9 +17,9 @@ export function TestRingLink(): ReactElement {
     if (testRing.isPending) {
       return;
     }
-    await requestPermission();
+    const instruction = (await requestPermission()) ? "Try locking your phone." : "Keep the app open.";
     testRing.mutate(undefined, {
-      onSuccess: () => showToast(`Ringing in ${TEST_RING_DELAY_SEC} seconds. Try locking your phone.`),
+      onSuccess: () => showToast(`Ringing in ${TEST_RING_DELAY_SEC} seconds. ${instruction}`),
       onError: (error) => showToast(describeError(error)),
     });
   }

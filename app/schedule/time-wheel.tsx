@@ -11,7 +11,8 @@ import type { TimeOfDay } from "@/shared/schedule-rules";
 
 import { formatTwoDigits, HOURS_PER_PERIOD } from "./format-schedule";
 import { MINUTE_STEP, SELECTABLE_HOURS, SELECTABLE_MINUTES } from "./slot-draft";
-import { Wheel, WHEEL_ROW_HEIGHT } from "./wheel";
+import { Wheel } from "./wheel";
+import { WHEEL_ROW_HEIGHT } from "./wheel-row";
 
 const DAY_HOUR_LABELS = SELECTABLE_HOURS.map(formatTwoDigits);
 const PERIOD_HOUR_LABELS = SELECTABLE_HOURS.slice(0, HOURS_PER_PERIOD).map((hour) => String(hour || HOURS_PER_PERIOD));

@@ -8,8 +8,8 @@ const QUERY_KEY = ["notification-permission"];
 type NotificationPermission = {
   /** Undefined until it has been read. */
   status: PermissionStatus | undefined;
-  /** Shows the system's prompt if it can still be shown. */
-  requestPermission(): Promise<void>;
+  /** Shows the system's prompt if it can still be shown, and resolves with whether notifications are on. */
+  requestPermission(): Promise<boolean>;
 };
 
 /** The status is read again on each foreground, so a change in the system settings applies at once. */
@@ -22,10 +22,13 @@ export function useNotificationPermission(): NotificationPermission {
     staleTime: 0,
   });
 
-  async function requestPermission(): Promise<void> {
-    if (status === "undetermined") {
-      queryClient.setQueryData(QUERY_KEY, await pushNotifications.requestPermission());
+  async function requestPermission(): Promise<boolean> {
+    if (status !== "undetermined") {
+      return status === "granted";
     }
+    const newStatus = await pushNotifications.requestPermission();
+    queryClient.setQueryData(QUERY_KEY, newStatus);
+    return newStatus === "granted";
   }
 
   return { status, requestPermission };

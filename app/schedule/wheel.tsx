@@ -1,23 +1,16 @@
-import { type ReactElement, useRef } from "react";
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { type ReactElement, useCallback, useRef } from "react";
+import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/app-text";
-import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { playHaptic } from "@/lib/haptics";
 
-export const WHEEL_ROW_HEIGHT = MIN_TOUCH_SIZE;
+import { WHEEL_ROW_HEIGHT, WheelRow } from "./wheel-row";
+
 /** The rows that show above the selected one, and below it. */
 const ADJACENT_ROW_COUNT = 2;
-/** A looping wheel repeats its labels, and starts in the middle copy. */
+/** A looping wheel repeats its labels, and returns to the middle copy whenever it stops. */
 const LOOP_COPY_COUNT = 3;
-const MAX_LABEL_SCALE = 1.3;
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 type WheelProps = {
   /** The accessible name. */
@@ -35,26 +28,32 @@ export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false
   const centeredIndexRef = useRef(selectedIndex);
   const copyCount = isLooping ? LOOP_COPY_COUNT : 1;
   const rowCount = labels.length * copyCount;
+  const middleCopyRowIndex = Math.floor(copyCount / 2) * labels.length;
   // The indexes before 0 and after the last row are blank rows, which let each end reach the centre.
   const rowIndexes = Array.from(
     { length: rowCount + 2 * ADJACENT_ROW_COUNT },
     (_, index) => index - ADJACENT_ROW_COUNT,
   );
+  // Android truncates `snapToInterval` to whole pixels, and that error grows with each row.
+  const snapOffsets = Array.from({ length: rowCount }, (_, rowIndex) => rowIndex * WHEEL_ROW_HEIGHT);
 
-  function scrollToRow(rowIndex: number, { animated }: { animated: boolean }): void {
-    scrollRef.current?.scrollTo({ y: clampRowIndex(rowIndex) * WHEEL_ROW_HEIGHT, animated });
-  }
+  const scrollToRow = useCallback((rowIndex: number, options = { animated: true }) => {
+    scrollRef.current?.scrollTo({ y: rowIndex * WHEEL_ROW_HEIGHT, ...options });
+  }, []);
 
   function clampRowIndex(rowIndex: number): number {
     return Math.min(rowCount - 1, Math.max(0, rowIndex));
   }
 
-  function centerLabel(index: number): void {
-    scrollToRow(Math.floor(copyCount / 2) * labels.length + index, { animated: false });
+  function getCenteredRowIndex({ nativeEvent }: ScrollEvent): number {
+    return clampRowIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT));
   }
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const index = clampRowIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT)) % labels.length;
+  function centerLabel(index: number): void {
+    scrollToRow(middleCopyRowIndex + index, { animated: false });
+  }
+
+  function selectLabel(index: number): void {
     if (index !== centeredIndexRef.current) {
       centeredIndexRef.current = index;
       playHaptic("selection");
@@ -62,16 +61,25 @@ export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false
     }
   }
 
+  function handleScrollEnd(event: ScrollEvent): void {
+    const rowIndex = getCenteredRowIndex(event);
+    const index = rowIndex % labels.length;
+    if (rowIndex !== middleCopyRowIndex + index) {
+      centerLabel(index);
+    }
+  }
+
   function moveSelection(step: number): void {
     const index = (selectedIndex + step + labels.length) % labels.length;
-    onChange(index);
+    selectLabel(index);
     centerLabel(index);
   }
 
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not give the view iOS's adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={name}
       aria-valuemin={0}
       aria-valuemax={labels.length - 1}
@@ -83,21 +91,25 @@ export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false
     >
       <ScrollView
         ref={scrollRef}
+        importantForAccessibility="no-hide-descendants"
         nestedScrollEnabled
         pagingEnabled
-        snapToInterval={WHEEL_ROW_HEIGHT}
+        snapToOffsets={snapOffsets}
         decelerationRate="fast"
+        scrollsToTop={false}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={handleScroll}
+        onScroll={(event) => selectLabel(getCenteredRowIndex(event) % labels.length)}
+        onMomentumScrollEnd={handleScrollEnd}
         onContentSizeChange={() => centerLabel(selectedIndex)}
       >
         {rowIndexes.map((rowIndex) => (
           <WheelRow
             key={rowIndex}
+            rowIndex={clampRowIndex(rowIndex)}
             label={rowIndex === clampRowIndex(rowIndex) ? labels[rowIndex % labels.length] : undefined}
             isSelected={rowIndex % labels.length === selectedIndex}
-            onPress={() => scrollToRow(rowIndex, { animated: true })}
+            onPress={scrollToRow}
           />
         ))}
       </ScrollView>
@@ -105,24 +117,6 @@ export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false
   );
 }
 
-type WheelRowProps = { label: string | undefined; isSelected: boolean; onPress(): void };
-
-function WheelRow({ label, isSelected, onPress }: WheelRowProps): ReactElement {
-  return (
-    <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.row}>
-      <AppText
-        variant={isSelected ? "heading" : "navigationTitle"}
-        weight={isSelected ? "extraBold" : "medium"}
-        color={isSelected ? "textPrimary" : "textSecondary"}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      >
-        {label}
-      </AppText>
-    </Pressable>
-  );
-}
-
 const styles = StyleSheet.create({
   wheel: { width: 64, height: (2 * ADJACENT_ROW_COUNT + 1) * WHEEL_ROW_HEIGHT },
-  row: { height: WHEEL_ROW_HEIGHT, alignItems: "center", justifyContent: "center" },
 });

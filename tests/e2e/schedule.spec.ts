@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import { calls } from "@/server/db/schema/calls";
-import { advanceToTime, saveSlots } from "@/tests/support/test-rings";
+import { advanceToTime } from "@/tests/support/test-jobs";
+import { saveSlots } from "@/tests/support/test-rings";
 import { createSubscriber } from "@/tests/support/test-users";
 
 import { expect, test } from "./support/fixtures";
-import { openSchedule } from "./support/open-schedule";
+import { openSchedule, pressButton } from "./support/user-actions";
 
 const WHEEL_ROW_HEIGHT = 44;
 
@@ -24,15 +25,15 @@ test("acceptance 7: 09:00 and 09:30 on one day are refused with a spacing error"
   await scrollWheel(page, "Hour", 3, "9");
   await scrollWheel(page, "Minute", -6, "00");
   await scrollWheel(page, "AM or PM", -1, "AM");
-  await page.getByRole("button", { name: "Save" }).click();
+  await pressButton(page, "Save");
   await expect(page.getByRole("switch", { name: "Monday at 9:00 AM" })).toBeChecked();
 
-  await page.getByRole("button", { name: "Add a call time" }).click();
+  await pressButton(page, "Add a call time");
   await page.getByRole("checkbox", { name: "Monday" }).click();
   await scrollWheel(page, "Hour", 3, "9");
   await page.getByRole("slider", { name: "AM or PM" }).getByText("AM").click();
 
-  await expect(page.getByText("Calls must be at least 60 minutes apart.")).toBeVisible();
+  await expect(page.getByText("Keep calls at least 60 minutes apart.")).toBeVisible();
   await expect(page.getByRole("button", { name: "Save" })).toBeDisabled();
 });
 
@@ -53,7 +54,7 @@ test("a ring that arrives over an open sheet can be accepted", async ({ server, 
   const subscriber = await createSubscriber(server);
   await Promise.all([page.waitForResponse("**/push-token"), openApp(subscriber)]);
   await openSchedule(page);
-  await page.getByRole("button", { name: "Add a call time" }).click();
+  await pressButton(page, "Add a call time");
 
   await server.api.post("/dev/ring").send({ userId: subscriber.id });
   await page.getByRole("button", { name: "Accept" }).click();

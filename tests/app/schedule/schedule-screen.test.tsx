@@ -1,14 +1,22 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { getCalendars } from "expo-localization";
+import { ScrollView } from "react-native";
 
 import { formatNextCall } from "@/app/schedule/format-schedule";
 import { ScheduleScreen } from "@/app/schedule/schedule-screen";
+import { WHEEL_ROW_HEIGHT } from "@/app/schedule/wheel-row";
 import { scheduleRequestSchema, type Slot } from "@/shared/api/schedule";
 import { buildAccount } from "@/tests/app/support/build-account";
-import { advanceTime } from "@/tests/app/support/device-state";
-import { createErrorResponse, type FakeApi, type FakeRoutes } from "@/tests/app/support/fake-api";
+import { flushUpdates } from "@/tests/app/support/device-state";
+import {
+  createErrorResponse,
+  createPendingResponse,
+  type FakeApi,
+  type FakeRoutes,
+} from "@/tests/app/support/fake-api";
 import { createFakePushNotifications } from "@/tests/app/support/fake-push-notifications";
 import { type AppOptions, type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
+import { pressText } from "@/tests/app/support/user-actions";
 
 const MONDAY_SLOT: Slot = { weekday: 1, localTime: "09:00", enabled: true };
 const FAILING_SAVE = { "PUT /schedule": createErrorResponse(500, "internal_error") };
@@ -37,18 +45,13 @@ async function renderSchedule(slots: Slot[], { routes, ...options }: AppOptions 
     ...options,
     routes: { ...createScheduleRoutes(slots), ...routes },
   });
-  await advanceTime(10);
+  await flushUpdates();
   return app;
 }
 
 async function pressLabel(label: string): Promise<void> {
   fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(10);
-}
-
-async function pressText(text: string): Promise<void> {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(10);
+  await flushUpdates();
 }
 
 function incrementWheel(name: string): void {
@@ -137,6 +140,16 @@ describe("the slot sheet", () => {
     expect(screen.getByLabelText("Tuesday")).toBeChecked();
   });
 
+  it("stays open during a save", async () => {
+    await renderSchedule([], { routes: { "PUT /schedule": createPendingResponse } });
+    await pressLabel("Tuesday, no call yet");
+    await pressLabel("Save");
+
+    await pressLabel("Close");
+
+    expect(screen.getByLabelText("Tuesday")).toBeChecked();
+  });
+
   it("asks for notifications only when the first slot is saved", async () => {
     const pushNotifications = createFakePushNotifications({ permission: "undetermined" });
     await renderSchedule([], { services: { pushNotifications } });
@@ -146,6 +159,30 @@ describe("the slot sheet", () => {
     await pressLabel("Save");
 
     expect(pushNotifications.permission).toBe("granted");
+  });
+});
+
+describe("the time wheel", () => {
+  async function openMinuteWheel(): Promise<ReturnType<typeof screen.getByLabelText>> {
+    await renderSchedule([MONDAY_SLOT]);
+    await pressLabel("Monday, call scheduled");
+    return screen.getByLabelText("Minute").findByType(ScrollView);
+  }
+
+  it("selects the row that is scrolled to its centre", async () => {
+    const scrollView = await openMinuteWheel();
+
+    fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 15 * WHEEL_ROW_HEIGHT } } });
+
+    expect(screen.getByRole("adjustable", { name: "Minute" })).toHaveAccessibilityValue({ text: "15" });
+  });
+
+  it("returns to the middle copy of its labels when it stops in another", async () => {
+    const scrollView = await openMinuteWheel();
+
+    fireEvent(scrollView, "momentumScrollEnd", { nativeEvent: { contentOffset: { y: 35 * WHEEL_ROW_HEIGHT } } });
+
+    expect(scrollView.instance.scrollTo).toHaveBeenLastCalledWith({ y: 23 * WHEEL_ROW_HEIGHT, animated: false });
   });
 });
 
@@ -175,7 +212,7 @@ describe("the schedule", () => {
     expect(getSavedSlots(api)).toEqual([MONDAY_SLOT]);
   });
 
-  it("takes no eighth slot", async () => {
+  it("disables adding an eighth slot", async () => {
     await renderSchedule(createDailySlots(7));
 
     expect(screen.getByLabelText("Add a call time")).toBeDisabled();
@@ -208,12 +245,16 @@ describe("the schedule", () => {
     expect(navigation.getCurrentRoute()?.name).toBe("Paywall");
   });
 
-  it("announces a test ring", async () => {
-    await renderSchedule([], { routes: { "POST /test-ring": {} } });
+  it.each([
+    ["granted", "Ringing in 5 seconds. Try locking your phone."],
+    ["denied", "Ringing in 5 seconds. Keep the app open."],
+  ] as const)("announces a test ring with notifications %s", async (permission, expectedText) => {
+    const pushNotifications = createFakePushNotifications({ permission });
+    await renderSchedule([], { routes: { "POST /test-ring": {} }, services: { pushNotifications } });
 
     await pressText("Test the ring");
 
-    expect(screen.getByText(/Ringing in 5 seconds/)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 
