@@ -12,6 +12,7 @@ import { DARK_COLORS, PALETTE } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLearner } from "@/hooks/use-learner";
 import { useServices } from "@/hooks/use-services";
+import { formatDate, formatTime } from "@/lib/format";
 import type { ScreenProps } from "@/lib/routes";
 import type { Tutor } from "@/shared/characters";
 import { canSnoozeRing } from "@/shared/ring-rules";
@@ -33,7 +34,9 @@ function describePhase(phase: RingPhase, tutor: Tutor): string {
   }[phase];
 }
 
-function CallerStatus({ phase, tutor }: { phase: RingPhase; tutor: Tutor }): ReactElement {
+type CallerStatusProps = { phase: RingPhase; tutor: Tutor; startedAt: string | undefined };
+
+function CallerStatus({ phase, tutor, startedAt }: CallerStatusProps): ReactElement {
   const description = describePhase(phase, tutor);
   const isMissed = phase === "missed";
   useAnnouncement(`${tutor.name}. ${description}`);
@@ -52,6 +55,11 @@ function CallerStatus({ phase, tutor }: { phase: RingPhase; tutor: Tutor }): Rea
         >
           {description}
         </AppText>
+        {isMissed && startedAt !== undefined && (
+          <AppText color="textSecondary" style={styles.lineText}>
+            {formatDate(startedAt, { weekday: "short" })}, {formatTime(startedAt)}
+          </AppText>
+        )}
       </View>
     </View>
   );
@@ -61,7 +69,8 @@ export function IncomingCallScreen({ route }: ScreenProps<"IncomingCall">): Reac
   const { callId, shouldAccept = false } = route.params;
   const { pushNotifications } = useServices();
   const { tutor } = useLearner();
-  const { phase, kind = "slot" } = useRingState(callId);
+  const { phase, ring } = useRingState(callId);
+  const kind = ring?.kind ?? "slot";
 
   // This screen takes over from the system's alert, whose sound would play over the ringtone.
   useEffect(() => {
@@ -79,7 +88,7 @@ export function IncomingCallScreen({ route }: ScreenProps<"IncomingCall">): Reac
       </View>
       <ScreenContent contentContainerStyle={styles.content}>
         <CallerPortrait tutorId={tutor.id} isRinging={phase === "ringing"} />
-        <CallerStatus phase={phase} tutor={tutor} />
+        <CallerStatus phase={phase} tutor={tutor} startedAt={ring?.call.startedAt} />
       </ScreenContent>
       <ScreenFooter style={styles.footer}>
         {phase === "ringing" && (

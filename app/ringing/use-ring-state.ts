@@ -2,14 +2,14 @@ import { useEffect, useState } from "react";
 
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { hasErrorCode } from "@/lib/api/request-errors";
-import type { Ring, RingKind } from "@/shared/api/ringing";
+import type { Ring } from "@/shared/api/ringing";
 
 import { useRing } from "./use-ring";
 
 /** `ended`: answered or declined elsewhere. `unreachable`: the server did not say whether the call still rings. */
 export type RingPhase = "checking" | "ringing" | "missed" | "ended" | "unreachable";
 
-type RingState = { phase: RingPhase; kind: RingKind | undefined };
+type RingState = { phase: RingPhase; ring: Ring | undefined };
 
 /** Stops the ring on time without the network too. A later answer from the server overrides it. */
 function useHasTimedOut(ring: Ring | undefined): boolean {
@@ -39,8 +39,5 @@ export function useRingState(callId: string): RingState {
   const { data: ring, error } = useRing(callId);
   const hasTimedOut = useHasTimedOut(ring);
   const isOffline = useIsOffline();
-  return {
-    phase: ring ? getKnownPhase(ring, hasTimedOut) : getFallbackPhase(error, isOffline),
-    kind: ring?.kind,
-  };
+  return { ring, phase: ring ? getKnownPhase(ring, hasTimedOut) : getFallbackPhase(error, isOffline) };
 }

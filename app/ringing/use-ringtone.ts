@@ -6,7 +6,7 @@ import { useAppStateChange } from "@/hooks/use-app-state-change";
 import { useServices } from "@/hooks/use-services";
 import { RING_VIBRATION_MS } from "@/lib/services/push-notifications";
 
-/** Loops the ringtone and vibrates while `isEnabled` and the app is in the foreground. */
+/** Loops the ringtone and vibrates while `isEnabled` and the app is in the foreground. Silent mode only vibrates. */
 export function useRingtone(isEnabled: boolean): void {
   const { audioFocus, mediaAudio } = useServices();
   const [isInForeground, setIsInForeground] = useState(AppState.currentState !== "background");
@@ -19,7 +19,7 @@ export function useRingtone(isEnabled: boolean): void {
     }
     // This stops any other sound. The ring itself is never interrupted, so it has nothing to stop.
     audioFocus.requestFocus(() => {});
-    const player = mediaAudio.createPlayer(ringtone, { isLooping: true });
+    const player = mediaAudio.createPlayer(ringtone, { isLooping: true, playsInSilentMode: false });
     player.play();
     Vibration.vibrate([0, RING_VIBRATION_MS, RING_VIBRATION_MS], true);
     return () => {

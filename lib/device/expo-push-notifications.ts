@@ -56,6 +56,16 @@ function convertPermission({
   return canAskAgain && !granted ? "undetermined" : "denied";
 }
 
+/** Android lets the learner turn off one channel while the app keeps its permission. */
+async function isRingChannelBlocked(): Promise<boolean> {
+  const channel = Platform.OS === "android" ? await Notifications.getNotificationChannelAsync(RING_CHANNEL_ID) : null;
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function getPermission(): Promise<PermissionStatus> {
+  return (await isRingChannelBlocked()) ? "denied" : convertPermission(await Notifications.getPermissionsAsync());
+}
+
 function reportAlert(
   listener: AlertListener,
   notification: Notifications.Notification,
@@ -98,7 +108,7 @@ export function createExpoPushNotifications(): PushNotifications {
   });
 
   return {
-    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    getPermission,
     async requestPermission() {
       await registerAlertTypes();
       return convertPermission(await Notifications.requestPermissionsAsync());

@@ -1,11 +1,11 @@
 import { BROWSER_NOTIFICATION_PERMISSION_KEY } from "@/dev/app/browser/browser-push-notifications";
 import { expect, test } from "@/tests/e2e/support/fixtures";
-import { openSchedule } from "@/tests/e2e/support/open-schedule";
+import { openSchedule } from "@/tests/e2e/support/user-actions";
 import { saveSlots, startRing } from "@/tests/support/test-rings";
 import { createLearner, createSubscriber } from "@/tests/support/test-users";
 
 import { captureScreen } from "./capture-screen";
-import { holdRequests } from "./intercept-requests";
+import { failRequests, holdRequests } from "./intercept-requests";
 
 const SLOTS = [
   { weekday: 1, localTime: "08:30" },
@@ -42,6 +42,14 @@ test("loading schedule", async ({ server, page, openApp }) => {
   await openApp(await createSubscriber(server));
   await openSchedule(page);
   await captureScreen(page, "schedule-loading");
+});
+
+test("schedule that fails to load", async ({ server, page, openApp }) => {
+  await failRequests(page, "**/schedule");
+  await openApp(await createSubscriber(server));
+  await openSchedule(page);
+  await expect(page.getByRole("button", { name: /Retry|Try again/ })).toBeVisible();
+  await captureScreen(page, "schedule-error");
 });
 
 test("full schedule with notifications off", async ({ server, page, openApp }) => {
@@ -89,4 +97,23 @@ test("incoming call, then missed", async ({ server, page, openApp }) => {
   await server.clock.advanceTime(45_000);
   await expect(page.getByRole("button", { name: "Call back" })).toBeVisible();
   await captureScreen(page, "incoming-call-missed");
+});
+
+test("incoming call that cannot be postponed", async ({ server, page, openApp }) => {
+  const subscriber = await createSubscriber(server, { tutorPersonaId: "thomas" });
+  await startRing(server, subscriber);
+  await failRequests(page, "**/snooze");
+  await openApp(subscriber);
+  await page.getByRole("button", { name: "Call me in 10 minutes" }).click();
+  await expect(page.getByText(/Something went wrong/)).toBeVisible();
+  await captureScreen(page, "incoming-call-snooze-error");
+});
+
+test("incoming call that fails to load", async ({ server, page, openApp }) => {
+  const subscriber = await createSubscriber(server, { tutorPersonaId: "awa" });
+  await startRing(server, subscriber);
+  await failRequests(page, "**/ring");
+  await openApp(subscriber);
+  await expect(page.getByRole("button", { name: "Call back" })).toBeVisible();
+  await captureScreen(page, "incoming-call-unreachable");
 });

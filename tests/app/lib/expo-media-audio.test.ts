@@ -23,7 +23,7 @@ jest.mock("expo-audio", () => ({
   ...jest.requireActual("expo-audio/build/RecordingConstants"),
   AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
   createAudioPlayer: jest.fn(() => mockPlayer),
-  setAudioModeAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
 }));
 
 const SOURCE = { uri: "file:///cache/speech.wav" };

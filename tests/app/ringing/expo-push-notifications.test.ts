@@ -5,7 +5,7 @@ import { createExpoPushNotifications } from "@/lib/device/expo-push-notification
 import { CALL_ID } from "@/tests/app/support/build-call";
 
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { MAX: "max", LOW: "low" },
+  AndroidImportance: { MAX: "max", LOW: "low", NONE: "none" },
   AndroidAudioUsage: { NOTIFICATION_RINGTONE: "ringtone" },
   AndroidAudioContentType: { SONIFICATION: "sonification" },
   AndroidNotificationVisibility: { PUBLIC: "public" },
@@ -15,7 +15,8 @@ jest.mock("expo-notifications", () => ({
   dismissAllNotificationsAsync: jest.fn(),
   getExpoPushTokenAsync: jest.fn(async () => ({ data: "ExponentPushToken[phone]" })),
   getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ status: "granted" })),
   setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -33,8 +34,6 @@ function addListener(): jest.Mock {
   createExpoPushNotifications().addAlertListener(listener);
   return listener;
 }
-
-beforeEach(() => jest.clearAllMocks());
 
 describe("registration", () => {
   it("returns the token with the platform", async () => {
@@ -95,6 +94,15 @@ describe("permission", () => {
 
     expect(await createExpoPushNotifications().getPermission()).toBe(expectedStatus);
   });
+
+  if (Platform.OS === "android") {
+    it("is denied while the ring channel is turned off", async () => {
+      const channel = { importance: Notifications.AndroidImportance.NONE };
+      expo.getNotificationChannelAsync.mockResolvedValueOnce(channel as Notifications.NotificationChannel);
+
+      expect(await createExpoPushNotifications().getPermission()).toBe("denied");
+    });
+  }
 });
 
 describe("alerts", () => {
