@@ -13,7 +13,10 @@ export type ChatRequest<Output = unknown> = {
   /** Strict mode requires every field, so use `nullable` instead of `optional`. */
   outputSchema: z.ZodType<Output>;
   messages: ChatMessage[];
+  /** The limit for the JSON. The adapter adds an allowance for reasoning. */
   maxOutputTokens: number;
+  /** Raises the configured timeout, which is chosen for a learner who is waiting. */
+  minTimeoutMs?: number;
   signal?: AbortSignal;
 };
 

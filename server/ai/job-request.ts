@@ -1,7 +1,9 @@
+import { MINUTE_MS } from "@/shared/durations";
+
 import type { ChatRequest } from "./chat-model";
 
-/** Far above the size of any output, because reasoning tokens count too and a truncated output is lost. */
-const MAX_OUTPUT_TOKENS = 4_000;
+/** Far above the size of any output, because a truncated output is lost. */
+const MAX_OUTPUT_TOKENS = 3_000;
 
 type JobRequestParts<Output> = Pick<ChatRequest<Output>, "outputName" | "outputSchema"> & {
   instructions: string;
@@ -17,6 +19,7 @@ export function buildJobRequest<Output>({
   return {
     ...outputFields,
     maxOutputTokens: MAX_OUTPUT_TOKENS,
+    minTimeoutMs: MINUTE_MS,
     messages: [
       { role: "system", text: instructions },
       { role: "user", text: JSON.stringify(input) },

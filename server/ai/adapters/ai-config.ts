@@ -14,7 +14,11 @@ export type StageConfig = {
   timeoutMs: number;
 };
 export type TranscriptionConfig = StageConfig & { languages: string[] };
-export type ChatConfig = StageConfig & { jsonMode: "json_schema" | "json_object"; reasoningEffort: string | undefined };
+export type ChatConfig = StageConfig & {
+  jsonMode: "json_schema" | "json_object";
+  reasoningEffort: string | undefined;
+  hasCacheBreakpoints: boolean;
+};
 export type SpeechConfig = StageConfig & { protocol: "realtime" | "http"; voices: Record<CharacterId, string> };
 export type AiConfig = { transcription: TranscriptionConfig; chat: ChatConfig; speech: SpeechConfig };
 
@@ -64,6 +68,7 @@ const aiEnvironmentSchema = z.object({
   AI_CHAT_TIMEOUT_MS: timeoutSchema.default(8_000),
   AI_CHAT_JSON_MODE: z.enum(["json_schema", "json_object"]).default("json_schema"),
   AI_CHAT_REASONING_EFFORT: z.enum(["none", "minimal", "low", "medium", "high", "xhigh", "max"]).optional(),
+  AI_CHAT_CACHE_BREAKPOINTS: z.stringbool().default(false),
 
   AI_SPEECH_BASE_URL: baseUrlSchema,
   AI_SPEECH_API_KEY: apiKeySchema,
@@ -100,6 +105,7 @@ export function loadAiConfig(environment: Environment): AiConfig {
       ...buildStageConfig(variables, "chat"),
       jsonMode: variables.AI_CHAT_JSON_MODE,
       reasoningEffort: variables.AI_CHAT_REASONING_EFFORT,
+      hasCacheBreakpoints: variables.AI_CHAT_CACHE_BREAKPOINTS,
     },
     speech: {
       ...buildStageConfig(variables, "speech"),

@@ -1,45 +1,15 @@
-import { diffArrays } from "diff";
 import pLimit from "p-limit";
 
 import { AiError } from "@/server/ai/ai-error";
 import type { SpeechSession, SpeechSynthesizer, SynthesisRequest } from "@/server/ai/speech-synthesizer";
 import type { Logger } from "@/server/logger";
-import type { PcmAudio } from "@/shared/audio/pcm";
-import { normalizeForSearch } from "@/shared/normalize-text";
 
 import type { SpeechConfig } from "./ai-config";
 import { openRealtimeConnection } from "./realtime-connection";
 import { type RealtimeSpeech, runRealtimeResponse } from "./realtime-response";
 import { type RequestDeadline, startRequestDeadline } from "./request-deadline";
 import { retryRequest } from "./retry-request";
-
-/** A correct reading can still be transcribed differently, such as "vingt" for "20". An answer shares fewer words. */
-const MIN_WORD_OVERLAP_AFTER_RETRY = 0.5;
-
-/** Returns the share of words that `text` and `transcript` have in common and in order, from 0 to 1. */
-function calculateWordOverlap(text: string, transcript: string): number {
-  const textWords = normalizeForSearch(text).split(" ");
-  const transcriptWords = normalizeForSearch(transcript).split(" ");
-  const commonWordCount = diffArrays(textWords, transcriptWords)
-    .filter(({ added, removed }) => !added && !removed)
-    .reduce((wordCount, { count }) => wordCount + count, 0);
-  return (2 * commonWordCount) / (textWords.length + transcriptWords.length);
-}
-
-/** The model can reword or answer `text` instead of reading it, so a reading that differs is requested once more. */
-async function requestVerbatimAudio(text: string, requestSpeech: () => Promise<RealtimeSpeech>): Promise<PcmAudio> {
-  const firstReading = await requestSpeech();
-  if (calculateWordOverlap(text, firstReading.transcript) === 1) {
-    return firstReading.audio;
-  }
-  const { audio, transcript } = await requestSpeech();
-  const wordOverlap = calculateWordOverlap(text, transcript);
-  if (wordOverlap < MIN_WORD_OVERLAP_AFTER_RETRY) {
-    const message = `The model did not read the text: wordOverlap=${wordOverlap.toFixed(2)}`;
-    throw new AiError("speech", message, { isRetryable: false });
-  }
-  return audio;
-}
+import { requestVerbatimAudio } from "./verbatim-audio";
 
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) =>
@@ -68,7 +38,7 @@ function openRealtimeSession(config: SpeechConfig, voice: string, logger: Logger
   return {
     synthesizeSpeech(request) {
       const deadline = startRequestDeadline(config, request.signal);
-      return requestVerbatimAudio(request.text, () =>
+      return requestVerbatimAudio(request, () =>
         retryRequest({ stage: config.stage, deadline, logger }, () =>
           Promise.race([enqueueResponse(runResponse, request, deadline), rejectOnAbort(deadline.signal)]),
         ),

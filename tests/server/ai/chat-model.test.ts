@@ -26,7 +26,7 @@ describe("the chat request", () => {
       model: "test-chat",
       stream: true,
       store: false,
-      max_completion_tokens: 100,
+      max_completion_tokens: 2_100,
       messages: [{ role: "user", content: "Bonjour" }],
       response_format: {
         type: "json_schema",
@@ -50,6 +50,29 @@ describe("the chat request", () => {
     await generateOutput(createAdapters({ AI_CHAT_REASONING_EFFORT: "none" }).chatModel, REQUEST);
 
     expect(aiServer.httpRequests[0]?.body.reasoning_effort).toBe("none");
+  });
+
+  it("has no token allowance for reasoning when the effort is none", async ({ aiServer, createAdapters }) => {
+    aiServer.chatModel.queueOutput("greeting", { text: "Salut" });
+
+    await generateOutput(createAdapters({ AI_CHAT_REASONING_EFFORT: "none" }).chatModel, REQUEST);
+
+    expect(aiServer.httpRequests[0]?.body.max_completion_tokens).toBe(100);
+  });
+
+  it("has cache breakpoints at the instructions and the last user message", async ({ aiServer, createAdapters }) => {
+    aiServer.chatModel.queueOutput("greeting", { text: "Salut" });
+    const messages = (["system", "user", "user", "system"] as const).map((role) => ({ role, text: "Text" }));
+
+    await generateOutput(createAdapters({ AI_CHAT_CACHE_BREAKPOINTS: "true" }).chatModel, { ...REQUEST, messages });
+
+    const breakpoint = { content: [{ type: "text", text: "Text", prompt_cache_breakpoint: { mode: "explicit" } }] };
+    expect(aiServer.httpRequests[0]?.body.messages).toMatchObject([
+      breakpoint,
+      { content: "Text" },
+      breakpoint,
+      { content: "Text" },
+    ]);
   });
 
   it("has the schema in a message in json_object mode", async ({ aiServer, createAdapters }) => {
@@ -88,8 +111,23 @@ describe("the chat stream", () => {
     expect(await generateOutput(createAdapters().chatModel, REQUEST)).toEqual({ text: "été" });
   });
 
+  it("removes a code fence, and keeps the backticks in a string", async ({ aiServer, createAdapters }) => {
+    const output = 'Sure:\n```json\n{"text": "a ``` b"}\n```\n';
+    aiServer.queueHttpResponse((response) => response.end([...output].map(formatContentEvent).join("") + DONE_EVENT));
+
+    expect(await generateOutput(createAdapters().chatModel, REQUEST)).toEqual({ text: "a ``` b" });
+  });
+
+  it("waits for a request's minTimeoutMs", async ({ aiServer, createAdapters }) => {
+    aiServer.aiControls.delays.firstTokenMs = 20;
+    aiServer.chatModel.queueOutput("greeting", { text: "Salut" });
+    const { chatModel } = createAdapters({ AI_CHAT_TIMEOUT_MS: "1" });
+
+    expect(await generateOutput(chatModel, { ...REQUEST, minTimeoutMs: 60_000 })).toEqual({ text: "Salut" });
+  });
+
   it("joins a character that is split between two packets", async ({ aiServer, createAdapters }) => {
-    const bytes = Buffer.from(formatContentEvent("caf") + formatContentEvent("é"));
+    const bytes = Buffer.from(formatContentEvent('{"text":"caf') + formatContentEvent("é"));
     const splitIndex = bytes.indexOf("é") + 1;
     let sendRemainder = (): void => {};
     aiServer.queueHttpResponse((response) => {
@@ -122,6 +160,7 @@ describe("the chat stream", () => {
   it.for([
     { fault: "an error inside a 200", body: formatChatEvent({ error: { type: "server_error", code: 502 } }) },
     { fault: "a malformed chunk", body: "data: {oops\n\n" },
+    { fault: "an output without JSON", body: formatContentEvent("Bonjour !") + DONE_EVENT },
     { fault: "an HTML page", body: "<html>Gateway</html>" },
   ])("retries $fault before any content", async ({ body }, { aiServer, createAdapters }) => {
     aiServer.queueHttpResponse((response) => response.end(body));

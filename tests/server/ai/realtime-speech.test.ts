@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { describe, expect } from "vitest";
 import { WebSocket } from "ws";
 
@@ -36,6 +37,12 @@ describe("a Realtime session", () => {
         response: { conversation: "none", input: [{ content: [{ text: "Tu as 20 ans ?" }] }] },
       },
     ]);
+  });
+
+  it("limits the response by the length of the text", async ({ aiServer, session }) => {
+    await session.synthesizeSpeech({ ...REQUEST, text: "Raconte-moi." });
+
+    expect(aiServer.realtime.events.at(-1)).toMatchObject({ response: { max_output_tokens: 472 } });
   });
 
   it("joins audio chunks of odd length", async ({ aiServer, session }) => {
@@ -82,6 +89,19 @@ describe("a reading that differs from the text", () => {
 
   it("is accepted when only case and punctuation differ", async ({ aiServer, session }) => {
     aiServer.realtime.queueResponse(respondWith(SAMPLES, "tu as 20 ans"));
+
+    expect((await session.synthesizeSpeech(REQUEST)).samples).toEqual(SAMPLES);
+  });
+
+  it("is accepted when a number is transcribed in words", async ({ aiServer, session }) => {
+    aiServer.realtime.queueResponse(respondWith(SAMPLES, "En mille neuf cent quatre-vingt-dix-huit ?"));
+
+    expect((await session.synthesizeSpeech({ ...REQUEST, text: "En 1998 ?" })).samples).toEqual(SAMPLES);
+  });
+
+  it("is used when the second reading differs more", async ({ aiServer, session }) => {
+    aiServer.realtime.queueResponse(respondWith(SAMPLES, "Et tu as 20 ans ?"));
+    aiServer.realtime.queueResponse(respondWith(new Int16Array(1), "Non, je suis une IA."));
 
     expect((await session.synthesizeSpeech(REQUEST)).samples).toEqual(SAMPLES);
   });
@@ -138,6 +158,17 @@ describe("a Realtime fault", () => {
     aiServer.realtime.queueResponse(respondWith(SAMPLES));
 
     expect((await session.synthesizeSpeech(REQUEST)).samples).toEqual(SAMPLES);
+  });
+
+  it("closes an idle socket that does not answer a ping", async ({ aiServer, createAdapters }) => {
+    createAdapters({ AI_SPEECH_TIMEOUT_MS: "1000" }).speechSynthesizer.openSession("camille");
+    await expect.poll(() => aiServer.realtime.sockets).toHaveLength(1);
+    const socket = aiServer.realtime.sockets[0]!;
+
+    socket.pong = () => {};
+
+    const [closeCode] = await once(socket, "close");
+    expect(closeCode).toBe(1006);
   });
 
   it.for(["failed", "incomplete"])("is retried after status %s", async (status, { aiServer, session }) => {

@@ -68,7 +68,7 @@ describe("transcribeSpeech", () => {
     "[Musique]",
     " … ",
     TRANSCRIPTION_PROMPTS.conversation,
-    "A learner speaks French, English or both.",
+    "Transcription mot à mot d'un élève anglophone.",
   ])("takes %j for silence", async (text) => {
     expect(await transcribeAs(text)).toBe("");
   });
