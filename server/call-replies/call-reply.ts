@@ -7,28 +7,37 @@ import { type Hint, hintSchema } from "@/shared/call-protocol";
 const languageSchema = z.enum(["fr", "en"]);
 type Language = z.infer<typeof languageSchema>;
 
-const spokenTextSchema = z.string().refine((text) => /[\p{L}\p{N}]/u.test(text) && !/[{}]/.test(text));
+const boardSchema = boardEntrySchema.omit({ seq: true });
 
 // `say` and `lang` are short because every token before the first spoken text delays the tutor's voice.
 export const outputSentenceSchema = z.object({
   lang: languageSchema,
-  text: spokenTextSchema,
+  text: z.string(),
   translation: z.string(),
-  board: boardEntrySchema.omit({ seq: true }).nullable(),
+  board: boardSchema.nullable(),
 });
 export type OutputSentence = z.infer<typeof outputSentenceSchema>;
 
+/** In `json_object` mode, models omit null fields. Only a complete output shows that a field is absent, not pending. */
+const finalSentenceSchema = outputSentenceSchema.extend({
+  board: boardSchema
+    .extend({ note: z.string().nullable().default(null) })
+    .nullable()
+    .default(null),
+});
+
 /** The JSON that the model writes for one turn. Models write the keys in the order of the schema. */
 export const callReplyOutputSchema = z.object({
-  say: z.array(outputSentenceSchema).min(1),
+  say: z.array(finalSentenceSchema).min(1),
   hint: hintSchema,
   learnerLine: z
     .object({
       language: languageSchema,
       translation: z.string(),
-      fix: fixSchema.extend({ gloss: z.string() }).nullable(),
+      fix: fixSchema.extend({ gloss: z.string() }).nullable().catch(null),
     })
-    .nullable(),
+    .nullable()
+    .catch(null),
 });
 export type CallReplyOutput = z.infer<typeof callReplyOutputSchema>;
 

@@ -1,3 +1,4 @@
+import { AiError } from "@/server/ai/ai-error";
 import type { ChatModel, ChatRequest } from "@/server/ai/chat-model";
 import { parseOutput } from "@/server/ai/generate-output";
 import { isValidFix } from "@/server/french/validate-fix";
@@ -16,7 +17,7 @@ import {
 } from "./call-reply";
 import { buildHistoryMessages } from "./history-messages";
 import { getPlanSubject } from "./plan-step";
-import { parseSentenceEvents } from "./sentence-parser";
+import { listSentenceEvents, parseSentenceEvents } from "./sentence-parser";
 
 const MAX_OUTPUT_TOKENS = 1_500;
 
@@ -77,6 +78,11 @@ export async function* streamCallReply(
       yield* newEvents;
     }
   }
-  const { hint, learnerLine } = parseOutput(callReplyOutputSchema, json);
+  const { say, hint, learnerLine } = parseOutput(callReplyOutputSchema, json);
+  const events = listSentenceEvents(say);
+  if (events.length === 0) {
+    throw new AiError("chat", `The output has no speakable text in sentenceCount=${say.length}`, { isRetryable: true });
+  }
+  yield* events.slice(yieldedEventCount);
   yield { type: "completed", hint, learnerLine: buildAnalysis(request.turn, learnerLine) };
 }

@@ -9,9 +9,9 @@ const GUIDANCE_BY_LEVEL: Record<Level, LevelGuidance> = {
   A0: {
     french: "set phrases in the present tense, one new phrase at a time, reused often",
     english:
-      "the learner has no French yet, so explain in one English sentence of up to 12 words, then give the French",
+      "the learner has no French yet, so start every turn, the greeting too, with one English sentence of up to 16 words that says what your French will mean or how to answer it, then give the French; use no grammar terms",
     questions: "answerable with oui, non, one word or the phrase that you just gave",
-    fixes: "only an error that hides the meaning",
+    fixes: "only an error in a phrase that you taught, or one that hides the meaning",
   },
   A1: {
     french: "the most common words, the present tense and the futur proche; no idioms",
@@ -23,19 +23,22 @@ const GUIDANCE_BY_LEVEL: Record<Level, LevelGuidance> = {
     french: "everyday words, the present, the passé composé, the futur proche and simple connectors",
     english: "only when the learner is stuck or asks for it",
     questions: "open but concrete: what, where, when, with whom, why",
-    fixes: "auxiliaries and past participles, articles, common prepositions and words borrowed from English",
+    fixes:
+      "an error in the present tense first; then auxiliaries and past participles, articles, common prepositions and words borrowed from English",
   },
   B1: {
     french: "natural speech, with the imparfait, the future, the conditional, object pronouns and common idioms",
     english: "only when the learner asks for it",
     questions: "invite a story, a plan, or an opinion with its reason",
-    fixes: "the choice of tense, pronouns, prepositions after verbs and false friends",
+    fixes:
+      "a basic error (verb form, auxiliary, gender) first; then the choice of tense, pronouns, prepositions after verbs and false friends",
   },
   B2: {
-    french: "what you would say to a friend, with the subjunctive, idioms, humour and changes of register",
+    french: "what you would say to a friend, with the subjunctive, idioms, humor and changes of register",
     english: "only when the learner asks for it",
     questions: "invite an argument, a comparison or a hypothesis; disagree now and then",
-    fixes: "mood, register, and wording that is correct but that no French speaker would choose",
+    fixes:
+      "a basic error (tense, gender, preposition) first; then mood, register and wording copied from English. If a line is correct but plain, give no fix, and offer the idiomatic phrase in your answer",
   },
 };
 

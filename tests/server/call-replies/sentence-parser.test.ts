@@ -46,7 +46,7 @@ describe("parseSentenceEvents", () => {
 
   it("never changes an event when more of the output arrives", () => {
     const text = fc
-      .string({ unit: fc.constantFrom("a", "é", " ", '"', "\\", "]", ",", "\n", "😀") })
+      .string({ unit: fc.constantFrom("a", "é", " ", '"', "\\", "]", ",", "\n", "\u000B", "😀") })
       .map((value) => `a${value}`);
     const board = fc.option(fc.record({ phrase: text, gloss: text, note: fc.option(text) }));
     const sentence = fc.record({ lang: fc.constantFrom("fr", "en"), text, translation: text, board });
