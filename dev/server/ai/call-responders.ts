@@ -3,7 +3,7 @@ import type { Hint } from "@/shared/call-protocol";
 import { normalizeForSearch } from "@/shared/normalize-text";
 
 import { applyGender } from "./apply-gender";
-import { findRuleReaction, isEnglish, isGoodbye } from "./call-reactions";
+import { chooseOffScriptReaction, findRuleReaction, isEnglish, isGoodbye } from "./call-reactions";
 import type { Reaction, ScriptLine, ScriptStep } from "./call-script";
 import { findCommonFix } from "./common-fixes";
 import { completeSentence } from "./complete-sentence";
@@ -40,9 +40,9 @@ function chooseReaction(request: TutorRequest): Reaction {
   if (isTurnKind(request, "silence")) {
     return { fr: "Prends ton temps.", en: "Take your time." };
   }
+  const text = getLearnerText(request);
   return (
-    findRuleReaction(getLearnerText(request), grammaticalGender) ??
-    findFollowedStep(request)?.reaction ?? { fr: "D’accord, je vois.", en: "All right, I see." }
+    findRuleReaction(text, grammaticalGender) ?? findFollowedStep(request)?.reaction ?? chooseOffScriptReaction(text)
   );
 }
 
@@ -52,7 +52,7 @@ function buildEnglishSentence(reaction: ScriptLine, question: ScriptLine): Outpu
   return {
     lang: "en",
     text: `${reaction.en} Here is “${meaning}” in French.`,
-    translation: `${reaction.fr} Écoute bien.`,
+    translation: `${reaction.fr} Et maintenant, en français.`,
     board: null,
   };
 }
@@ -92,7 +92,7 @@ function buildCallReply(request: TutorRequest): CallReplyOutput {
   if (isTurnKind(request, "unfinished")) {
     const hint = buildCompletion(request);
     const board = { phrase: hint.fr, gloss: hint.en, note: null };
-    const help = { fr: `On peut dire : ${hint.fr}`, en: `You can say: ${hint.en}`, board };
+    const help = { fr: `On peut dire : « ${hint.fr} »`, en: `You can say: “${hint.en}”`, board };
     return { say: buildSentences(request, help, { fr: "Tu essaies ?", en: "Will you try?" }), hint, learnerLine };
   }
   const { nextStep } = findScriptPosition(request);

@@ -9,16 +9,22 @@ export type CommonFix = Fix & { gloss: string; recast: { fr: string; en: string 
 /** In each text, `$1` is the first group of `pattern`. */
 const COMMON_ERRORS = [
   {
-    pattern: /j['’]ai allée?/i,
+    pattern: /j['’]ai all[ée]e?(?= au march[ée])/i,
+    better: "je suis allé(e)",
+    gloss: "I went",
+    recast: { fr: "Ah, tu es allé(e) au marché !", en: "Oh, you went to the market!" },
+  },
+  {
+    pattern: /j['’]ai all[ée]e?(?!\p{L})/iu,
     better: "je suis allé(e)",
     gloss: "I went",
     recast: { fr: "Ah, tu y es allé(e) !", en: "Oh, you went there!" },
   },
   {
-    pattern: /j['’]ai restée?/i,
+    pattern: /j['’]ai rest[ée]e?(?!\p{L})/iu,
     better: "je suis resté(e)",
     gloss: "I stayed",
-    recast: { fr: "Ah, tu es resté(e) là !", en: "Oh, you stayed there!" },
+    recast: { fr: "Ah, tu y es resté(e) !", en: "Oh, you stayed there!" },
   },
   {
     pattern: /je suis ([\p{L}\d-]+) ans/iu,
@@ -45,7 +51,7 @@ const COMMON_ERRORS = [
     recast: { fr: "Au $1, très bien !", en: "There, very good!" },
   },
   {
-    pattern: /beaucoup des/i,
+    pattern: /beaucoup des\b/i,
     better: "beaucoup de",
     gloss: "a lot of",
     recast: { fr: "Ça fait beaucoup de choses !", en: "That’s a lot of things!" },
@@ -55,9 +61,9 @@ const COMMON_ERRORS = [
 /** Returns the fix for the first of a few common errors that `text` contains. */
 export function findCommonFix(text: string, gender: GrammaticalGender): CommonFix | undefined {
   for (const { pattern, better, gloss, recast } of COMMON_ERRORS) {
-    const said = pattern.exec(text)?.[0];
+    const [said, firstGroup = ""] = pattern.exec(text) ?? [];
     if (said) {
-      const fillTemplate = (template: string): string => said.replace(pattern, applyGender(template, gender));
+      const fillTemplate = (template: string): string => applyGender(template, gender).replace("$1", firstGroup);
       return { said, better: fillTemplate(better), gloss, recast: { fr: fillTemplate(recast.fr), en: recast.en } };
     }
   }

@@ -7,7 +7,7 @@ import { messageResponders } from "./message-responders";
 import { onboardingResponders } from "./onboarding-responders";
 
 const CHARACTERS_PER_TOKEN = 4;
-const responders = { ...callResponders, ...learningResponders, ...messageResponders, ...onboardingResponders };
+export const RESPONDERS = { ...callResponders, ...learningResponders, ...messageResponders, ...onboardingResponders };
 
 /** An object is sent as JSON and a string as it is. A promise holds the reply until it settles. */
 type QueuedOutput = object | string | Promise<object | string>;
@@ -19,7 +19,7 @@ export type FakeChatModel = ChatModel & {
 };
 
 function computeScriptedOutput(request: ChatRequest): object {
-  const computeOutput = responders[request.outputName];
+  const computeOutput = RESPONDERS[request.outputName];
   if (!computeOutput) {
     throw new Error(`No fake responder for outputName=${request.outputName}`);
   }

@@ -48,7 +48,7 @@ function buildFollowUpStep(eventText: string): ScriptStep {
 function buildRehearsalStep(eventText: string): ScriptStep {
   const { fr, en } = EVENTS.find(({ pattern }) => pattern.test(eventText)) ?? GENERAL_EVENT;
   return {
-    question: { fr: `À ${fr}, que diras-tu ?`, en: `What will you say at ${en}?` },
+    question: { fr: `Que diras-tu pendant ${fr} ?`, en: `What will you say during ${en}?` },
     hint: { fr: "Bonjour, merci de me recevoir.", en: "Hello, thank you for having me." },
     reaction: { fr: "C’est un début parfait !", en: "That’s a perfect start!" },
     tip: "This plan is coming up, so your tutor rehearses it with you.",

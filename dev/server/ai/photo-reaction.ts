@@ -12,7 +12,7 @@ const COLORS: (ScriptLine & Rgb)[] = [
   { fr: "ce bleu", en: "blue", r: 70, g: 120, b: 210 },
   { fr: "ce rose", en: "pink", r: 240, g: 160, b: 175 },
   { fr: "ce marron", en: "brown", r: 120, g: 80, b: 45 },
-  { fr: "ce gris", en: "grey", r: 150, g: 150, b: 150 },
+  { fr: "ce gris", en: "gray", r: 150, g: 150, b: 150 },
   { fr: "ce blanc", en: "white", r: 245, g: 245, b: 245 },
   { fr: "ce noir", en: "black", r: 15, g: 15, b: 15 },
 ];

@@ -1,7 +1,7 @@
 import { INSTRUCTIONS_BY_TURN_KIND } from "@/server/call-replies/call-prompt";
 import type { CallTurn } from "@/server/call-replies/call-reply";
 
-import { isGoodbye } from "./call-reactions";
+import { isGoodbye, isRepeatRequest } from "./call-reactions";
 import { CALL_SCRIPT, GREETING_STEP, type ScriptStep } from "./call-script";
 import { buildMemorySteps, buildReviewSteps } from "./personal-steps";
 import type { TutorRequest } from "./read-tutor-request";
@@ -26,9 +26,13 @@ export function findScriptPosition(request: TutorRequest): ScriptPosition {
     .filter(({ role }) => role === "assistant")
     .map(({ text }) => steps.findLastIndex(({ question }) => text.includes(question.fr)));
   const answeredIndex = askedIndexes.findLast((index) => index >= 0) ?? -1;
+  const answeredStep = steps[answeredIndex];
 
   const learnerText = getLearnerText(request);
-  const isAnswered = learnerText !== "" && !isTurnKind(request, "unfinished") && !isGoodbye(learnerText);
+  // "Je ne comprends pas" is the expected answer when that phrase is due for review.
+  const needsRepeat = isRepeatRequest(learnerText) && !isRepeatRequest(answeredStep?.hint.fr ?? "");
+  const isAnswered =
+    learnerText !== "" && !isTurnKind(request, "unfinished") && !isGoodbye(learnerText) && !needsRepeat;
   const nextIndex = isAnswered ? answeredIndex + 1 : Math.max(0, answeredIndex);
-  return { answeredStep: steps[answeredIndex], nextStep: steps[nextIndex] ?? GREETING_STEP };
+  return { answeredStep, nextStep: steps[nextIndex] ?? GREETING_STEP };
 }

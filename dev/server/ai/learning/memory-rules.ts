@@ -59,7 +59,7 @@ const TASTES = {
   cheese: /\b(fromage|cheese)\b/,
   chocolate: /\bchocolate?\b/,
   football: /\b(foot|football)\b/,
-  travelling: /\b(voyager|travell?ing)\b/,
+  traveling: /\b(voyager|travell?ing)\b/,
 };
 
 /** In the order of `Temporal.PlainDate.dayOfWeek`. */

@@ -35,10 +35,10 @@ const MILESTONE_LISTS = [
   {
     reasonPattern: /\b(mov(e|ing)|liv(e|ing)|immigrat\w+|relocat\w+)\b/i,
     milestones: [
-      "Introduce yourself to a neighbour",
+      "Introduce yourself to a neighbor",
       "Shop at the local market",
       "Ask your way around town",
-      "View a flat and ask about the rent",
+      "View an apartment and ask about rent",
       "Open a bank account",
       "Book an appointment by phone",
       "Describe symptoms to a doctor",
@@ -81,7 +81,7 @@ const MILESTONE_LISTS = [
     reasonPattern: /\b(films?|movies?|books?|music|songs?|culture|subtitles)\b/i,
     milestones: [
       "Say what you like and dislike",
-      "Name your favourite film and song",
+      "Name your favorite film and song",
       "Describe a character",
       "Ask for a recommendation",
       "Retell a plot",
