@@ -1,5 +1,6 @@
 import { escapeIdentifier, type QueryResult } from "pg";
 
+import { ConfigurationError } from "@/server/config/parse-environment";
 import { connectClient } from "@/server/db/connect-client";
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
@@ -22,6 +23,11 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   const { rowCount } = await runAdminQuery(databaseUrl, "SELECT FROM pg_database WHERE datname = $1", [databaseName]);
   if (rowCount === 0) {
-    await runAdminQuery(databaseUrl, `CREATE DATABASE ${escapeIdentifier(databaseName)}`);
+    await runAdminQuery(databaseUrl, `CREATE DATABASE ${escapeIdentifier(databaseName)}`).catch((error: Error) => {
+      throw new ConfigurationError(
+        `Cannot create the database "${databaseName}" (${error.message}). ` +
+          "DATABASE_URL must name a database and a role with CREATEDB.",
+      );
+    });
   }
 }

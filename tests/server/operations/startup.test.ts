@@ -21,6 +21,12 @@ describe("startup", () => {
     await expect(Promise.all(migrations)).resolves.toHaveLength(4);
   });
 
+  it("names PORT if another process uses it", async ({ cluster }) => {
+    const { port } = new URL((await cluster.startProcess()).url);
+
+    await expect(cluster.startProcess({ PORT: port })).rejects.toThrow(/exitCode=1: Cannot listen on port .* set PORT/);
+  });
+
   it("names MEDIA_DIRECTORY if it cannot be written", async ({ cluster }) => {
     const filePath = path.join(cluster.mediaDirectory, "file");
     await fs.writeFile(filePath, "");
