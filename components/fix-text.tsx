@@ -1,7 +1,6 @@
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { TextVariant } from "@/constants/theme";
 import { useTint } from "@/hooks/use-theme";
 import { bindPunctuation } from "@/lib/bind-punctuation";
 import { adaptFixToText, diffFix, type FixSegment } from "@/lib/diff-fix";
@@ -48,13 +47,7 @@ export function InlineFix({ text, fix }: { text: string; fix: Fix | null | undef
 }
 
 /** Two lines: what the learner said, then an arrow and the better form. */
-export function FixComparison({
-  fix,
-  betterVariant = "cardTitle",
-}: {
-  fix: Fix;
-  betterVariant?: TextVariant;
-}): ReactElement {
+export function FixComparison({ fix }: { fix: Fix }): ReactElement {
   const segments = diffFix(fix);
   return (
     <View accessible role="group" aria-label={describeFix(fix)} style={styles.comparison}>
@@ -63,7 +56,7 @@ export function FixComparison({
       </AppText>
       <View style={styles.betterLine}>
         <Icon name="arrow-forward" size={16} color="textSuccess" style={styles.arrow} />
-        <AppText variant={betterVariant} isFrench style={styles.betterText}>
+        <AppText variant="cardTitle" isFrench style={styles.betterText}>
           <Segments segments={segments.filter(({ kind }) => kind !== "removed")} />
         </AppText>
       </View>

@@ -6,7 +6,7 @@ import { useServices } from "@/hooks/use-services";
 import { Banner, type BannerProps } from "./banner";
 
 /** Renders nothing unless the learner has refused microphone access. */
-export function MicrophoneBanner(props: Pick<BannerProps, "description" | "style">): ReactElement | null {
+export function MicrophoneBanner(props: Pick<BannerProps, "description">): ReactElement | null {
   const { openSystemSettings } = useServices();
   const { isDenied } = useMicrophonePermission();
   if (!isDenied) {

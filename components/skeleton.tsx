@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect } from "react";
 import type { DimensionValue, StyleProp, ViewStyle } from "react-native";
-import Animated, { useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
+import Animated, { useSharedValue } from "react-native-reanimated";
 
 import { RADII } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
+import { animatePulse } from "@/lib/motion";
 
 const PULSE_MS = 1_100;
 
@@ -14,7 +15,7 @@ export function Skeleton({ height, width, style }: SkeletonProps): ReactElement 
   const { colors } = useTheme();
   const opacity = useSharedValue(0.7);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.3, { duration: PULSE_MS }), -1, true));
+    opacity.set(animatePulse(0.3, PULSE_MS));
   }, [opacity]);
   return (
     <Animated.View

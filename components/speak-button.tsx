@@ -6,7 +6,7 @@ import { describeError } from "@/lib/api/describe-error";
 
 import { IconButton, type IconButtonProps } from "./icon-button";
 
-type SpeakButtonProps = { text: string } & Partial<Pick<IconButtonProps, "icon" | "variant" | "style">>;
+type SpeakButtonProps = { text: string } & Partial<Pick<IconButtonProps, "icon" | "variant">>;
 
 /** Plays French `text` in the tutor's voice. */
 export function SpeakButton({ text, icon = "volume-up", ...buttonProps }: SpeakButtonProps): ReactElement {

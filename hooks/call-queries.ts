@@ -29,7 +29,7 @@ function isSummaryPending({ call, summary }: CallDetails): boolean {
 }
 
 /** The server joins the audio of a call's lines into one recording after the call has ended. */
-function isRecordingPending({ call, captions }: CallDetails): boolean {
+export function isRecordingPending({ call, captions }: CallDetails): boolean {
   return call.recordingKey === null && captions.some((caption) => caption.recordingOffsetMs !== null);
 }
 

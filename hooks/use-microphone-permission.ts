@@ -1,8 +1,5 @@
-import { useQuery } from "@tanstack/react-query";
-
+import { usePermissionStatus } from "./use-permission-status";
 import { useServices } from "./use-services";
-
-const QUERY_KEY = ["microphone-permission"];
 
 type MicrophonePermission = {
   isGranted: boolean;
@@ -11,15 +8,9 @@ type MicrophonePermission = {
   requestPermission(): Promise<boolean>;
 };
 
-/** The status is read again on each foreground, so a change in the system settings applies at once. */
 export function useMicrophonePermission(): MicrophonePermission {
-  const { mediaAudio, queryClient } = useServices();
-  const { data: status } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => mediaAudio.getMicrophonePermission(),
-    networkMode: "always",
-    staleTime: 0,
-  });
+  const { mediaAudio } = useServices();
+  const [status, setStatus] = usePermissionStatus("microphone", mediaAudio.getMicrophonePermission);
 
   async function requestPermission(): Promise<boolean> {
     // On Android a request pauses the activity even when access is granted, which reads as leaving the app.
@@ -27,7 +18,7 @@ export function useMicrophonePermission(): MicrophonePermission {
       return true;
     }
     const newStatus = await mediaAudio.requestMicrophonePermission();
-    queryClient.setQueryData(QUERY_KEY, newStatus);
+    setStatus(newStatus);
     return newStatus === "granted";
   }
 

@@ -1,19 +1,23 @@
-import { diffArrays } from "diff";
+import { type ArrayChange, diffArrays } from "diff";
 
 import type { Fix } from "@/shared/api/call-summary";
 import { normalizePhrase } from "@/shared/normalize-text";
 
 export type FixSegment = { kind: "unchanged" | "removed" | "added"; text: string };
 
+function getSegmentKind({ added, removed }: ArrayChange<string>): FixSegment["kind"] {
+  if (added) {
+    return "added";
+  }
+  return removed ? "removed" : "unchanged";
+}
+
 /** Splits a fix into runs of words, so that only the words that change are marked. */
 export function diffFix({ said, better }: Fix): FixSegment[] {
   const changes = diffArrays(said.split(" "), better.split(" "), {
     comparator: (first, second) => normalizePhrase(first) === normalizePhrase(second),
   });
-  return changes.map(({ added, removed, value }) => {
-    const changedKind = added ? "added" : "removed";
-    return { kind: added || removed ? changedKind : "unchanged", text: value.join(" ") };
-  });
+  return changes.map((change) => ({ kind: getSegmentKind(change), text: change.value.join(" ") }));
 }
 
 /** A fix can be written as a whole sentence. This removes the capital and final punctuation that `matchedText` lacks. */

@@ -1,5 +1,6 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
+import { useInterval } from "@/hooks/use-interval";
 import { SECOND_MS } from "@/shared/durations";
 
 import { useCallState } from "./call-context";
@@ -10,15 +11,10 @@ const TICK_INTERVAL_MS = 250;
 export function useElapsedSec(): number {
   const startedAtMs = useCallState((state) => state.startedAtMs);
   const [elapsedSec, setElapsedSec] = useState(0);
-  useEffect(() => {
-    if (startedAtMs === null) {
-      return undefined;
+  useInterval(TICK_INTERVAL_MS, () => {
+    if (startedAtMs !== null) {
+      setElapsedSec(Math.floor((Date.now() - startedAtMs) / SECOND_MS));
     }
-    const interval = setInterval(
-      () => setElapsedSec(Math.floor((Date.now() - startedAtMs) / SECOND_MS)),
-      TICK_INTERVAL_MS,
-    );
-    return () => clearInterval(interval);
-  }, [startedAtMs]);
+  });
   return elapsedSec;
 }

@@ -1,5 +1,3 @@
-import { ScrollFade } from "@/components/scroll-fade";
-import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/app-text";
@@ -9,8 +7,10 @@ import { IconButton } from "@/components/icon-button";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { ScrollFade } from "@/components/scroll-fade";
 import { SectionHeader } from "@/components/section-header";
 import { useLearner } from "@/hooks/use-learner";
+import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import { countReachedMilestones, MAX_STARS, MILESTONE_COUNT } from "@/shared/goal-progress";
 
 import { GoalHero } from "./goal-hero";
@@ -20,15 +20,14 @@ import { ReasonSheet } from "./reason-sheet";
 export function GoalScreen(): ReactElement {
   const { goal, tutor } = useLearner();
   const endPadding = useScrollEndPadding();
-  const [openSheet, setOpenSheet] = useState<"edit_goal" | "new_goal" | null>(null);
-  // The draft is kept here, so that closing the sheet does not lose it.
-  const [draftReason, setDraftReason] = useState<string | null>(null);
+  const [openSheet, setOpenSheet] = useState<"edit_goal" | "new_goal">();
+  const [draftReason, setDraftReason] = useState<string>();
   const isComplete = goal.stars === MAX_STARS;
   const isNewGoal = openSheet === "new_goal";
 
   function handleSaved(): void {
-    setOpenSheet(null);
-    setDraftReason(null);
+    setOpenSheet(undefined);
+    setDraftReason(undefined);
   }
 
   const editButton = (
@@ -68,7 +67,7 @@ export function GoalScreen(): ReactElement {
           reason={draftReason ?? (isNewGoal ? "" : goal.reason)}
           onChangeReason={setDraftReason}
           onSaved={handleSaved}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setOpenSheet(undefined)}
         />
       )}
     </Screen>

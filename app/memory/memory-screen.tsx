@@ -46,7 +46,7 @@ export function MemoryScreen(): ReactElement {
   const { tutor } = useLearner();
   const endPadding = useScrollEndPadding();
   const memoryQuery = useMemoryItems();
-  const [itemToDelete, setItemToDelete] = useState<MemoryItem | null>(null);
+  const [itemToDelete, setItemToDelete] = useState<MemoryItem>();
   const items = memoryQuery.data;
 
   return (
@@ -69,7 +69,7 @@ export function MemoryScreen(): ReactElement {
           </QueryFallback>
         )}
       </ScreenContent>
-      {itemToDelete && <DeleteMemorySheet item={itemToDelete} onClose={() => setItemToDelete(null)} />}
+      {itemToDelete && <DeleteMemorySheet item={itemToDelete} onClose={() => setItemToDelete(undefined)} />}
     </Screen>
   );
 }

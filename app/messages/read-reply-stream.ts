@@ -15,13 +15,18 @@ async function readEvents(
   onChunk: () => void,
   onEvent: (event: ReplyEvent) => void,
 ): Promise<void> {
-  const reader = response.body?.getReader();
+  if (!response.body) {
+    throw new NetworkError("The reply response has no body");
+  }
+  const reader = response.body.getReader();
   const decoder = new TextDecoder();
   const parser = createParser({ onEvent: ({ data }) => onEvent(replyEventSchema.parse(JSON.parse(data))) });
-  for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
+  let chunk = await reader.read();
+  while (!chunk.done) {
     onChunk();
     // `stream` holds back the bytes of a character that continues in the next chunk.
     parser.feed(decoder.decode(chunk.value, { stream: true }));
+    chunk = await reader.read();
   }
 }
 

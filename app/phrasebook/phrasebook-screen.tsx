@@ -43,10 +43,29 @@ function NoMatches(): ReactElement {
   );
 }
 
+function SearchField({ value, onChangeText }: { value: string; onChangeText(text: string): void }): ReactElement {
+  return (
+    <View style={styles.searchField}>
+      <TextField
+        label="Search phrases"
+        isLabelHidden
+        placeholder="Search in French or English"
+        value={value}
+        onChangeText={onChangeText}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        autoFocus
+      />
+    </View>
+  );
+}
+
 export function PhrasebookScreen(): ReactElement {
-  /** Null while the search field is closed. */
-  const [search, setSearch] = useState<string | null>(null);
-  const [selectedPhrase, setSelectedPhrase] = useState<Phrase | null>(null);
+  // Undefined while the search field is closed.
+  const [search, setSearch] = useState<string>();
+  const [selectedPhrase, setSelectedPhrase] = useState<Phrase>();
   const query = usePhrasebook(search ?? "");
   const phrasebook = query.data;
   const hasPhrases = Boolean(phrasebook?.phrases.length);
@@ -58,31 +77,16 @@ export function PhrasebookScreen(): ReactElement {
   }
 
   const searchButton =
-    search === null ? (
+    search === undefined ? (
       hasPhrases && <IconButton icon="search" label="Search" onPress={() => setSearch("")} />
     ) : (
-      <IconButton icon="close" label="Close search" onPress={() => setSearch(null)} />
+      <IconButton icon="close" label="Close search" onPress={() => setSearch(undefined)} />
     );
 
   return (
     <Screen edges={["top"]}>
       <ScreenHeader title="Phrasebook" action={searchButton} />
-      {search !== null && (
-        <View style={styles.searchField}>
-          <TextField
-            label="Search phrases"
-            isLabelHidden
-            placeholder="Search in French or English"
-            value={search}
-            onChangeText={setSearch}
-            maxLength={MAX_SEARCH_LENGTH}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-            autoFocus
-          />
-        </View>
-      )}
+      {search !== undefined && <SearchField value={search} onChangeText={setSearch} />}
       {phrasebook && hasPhrases && (
         <PhraseList
           key={isSearchResult ? "matches" : "all"}
@@ -107,7 +111,7 @@ export function PhrasebookScreen(): ReactElement {
           </QueryFallback>
         </ScreenContent>
       )}
-      {selectedPhrase && <PhraseSheet phrase={selectedPhrase} onClose={() => setSelectedPhrase(null)} />}
+      {selectedPhrase && <PhraseSheet phrase={selectedPhrase} onClose={() => setSelectedPhrase(undefined)} />}
     </Screen>
   );
 }

@@ -4,7 +4,8 @@ const LONG_WORD_LENGTH = 6;
 const MIN_LEVEL = 0.15;
 
 /** One level for each letter: an arc whose height grows with the word's length. */
-function estimateWordLevels({ length }: string): number[] {
+function estimateWordLevels(word: string): number[] {
+  const { length } = word;
   const peakLevel = Math.min(1, length / LONG_WORD_LENGTH);
   return Array.from({ length }, (_, index) => peakLevel * Math.sin((Math.PI * (index + 0.5)) / length));
 }

@@ -9,6 +9,7 @@ import { IconButton } from "@/components/icon-button";
 import { TextLink } from "@/components/text-link";
 import { Touchable } from "@/components/touchable";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
+import { isRecordingPending } from "@/hooks/call-queries";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { formatDate, formatTime } from "@/lib/format";
 import type { Call, CallDetails } from "@/shared/api/calls";
@@ -23,8 +24,10 @@ function CallHeading({ call }: { call: Call }): ReactElement {
     <View style={styles.heading}>
       <Avatar characterId={call.tutorPersonaId} size={44} />
       <View style={styles.title}>
-        <TextWithAiBadge variant="cardTitle">Call with {TUTORS[call.tutorPersonaId].name}</TextWithAiBadge>
-        <AppText variant="caption" color="textSecondary">
+        <TextWithAiBadge variant="cardTitle" isScaleLimited>
+          Call with {TUTORS[call.tutorPersonaId].name}
+        </TextWithAiBadge>
+        <AppText variant="caption" color="textSecondary" isScaleLimited>
           {formatDate(call.startedAt, { weekday: "short", month: "short", day: "numeric" })} ·{" "}
           {formatTime(call.startedAt)}
         </AppText>
@@ -42,20 +45,20 @@ type PlayerCardProps = {
 };
 
 export function PlayerCard({
-  details: { call, captions },
+  details,
   player,
   isTranslationVisible,
   onToggleTranslation,
 }: PlayerCardProps): ReactElement {
+  const { call, captions } = details;
   const { isPlaying, rate, startPlayback, pausePlayback, cycleRate, skipBackward, skipForward } = player;
 
   if (call.recordingKey === null) {
-    const hasRecordedLine = captions.some((caption) => caption.recordingOffsetMs !== null);
     return (
       <Card style={styles.card}>
         <CallHeading call={call} />
         <AppText color="textSecondary">
-          {hasRecordedLine ? "Preparing the audio…" : "There’s no audio for this call."}
+          {isRecordingPending(details) ? "Preparing the audio…" : "There’s no audio for this call."}
         </AppText>
       </Card>
     );

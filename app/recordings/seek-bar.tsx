@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { clamp } from "react-native-reanimated";
 
 import { AppText } from "@/components/app-text";
 import { Waveform } from "@/components/waveform";
@@ -27,7 +28,7 @@ export function SeekBar({ captions, player }: { captions: StoredCaption[]; playe
   const durationText = formatDuration(durationMs / SECOND_MS);
 
   function calculatePositionMs(x: number): number {
-    return size ? Math.min(1, Math.max(0, x / size.width)) * durationMs : 0;
+    return size ? clamp(x / size.width, 0, 1) * durationMs : 0;
   }
 
   function handleGestureEnd({ x }: { x: number }, isCompleted: boolean): void {

@@ -1,9 +1,11 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, TextSpan } from "@/components/app-text";
 import { Icon } from "@/components/icon";
 import { TextLink } from "@/components/text-link";
+import { MIN_TOUCH_SIZE } from "@/constants/theme";
+import { useInterval } from "@/hooks/use-interval";
 import { formatDuration } from "@/lib/format";
 import { SECOND_MS } from "@/shared/durations";
 
@@ -12,10 +14,7 @@ type ResendControlProps = { resendAtMs: number; isSending: boolean; onResend(): 
 /** Compares with the wall clock, because timers stop while the learner is in their mail app. */
 function useRemainingSec(deadlineMs: number): number {
   const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const interval = setInterval(() => setNowMs(Date.now()), SECOND_MS);
-    return () => clearInterval(interval);
-  }, []);
+  useInterval(SECOND_MS, () => setNowMs(Date.now()));
   return Math.ceil((deadlineMs - nowMs) / SECOND_MS);
 }
 
@@ -42,5 +41,5 @@ export function ResendControl({ resendAtMs, isSending, onResend }: ResendControl
 }
 
 const styles = StyleSheet.create({
-  countdown: { flexDirection: "row", alignItems: "center", gap: 4 },
+  countdown: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 
 import { CHARACTER_ART } from "@/assets/art/characters";
 import characterColors from "@/assets/source/characters/colors.json";
@@ -14,14 +14,13 @@ type AvatarProps = {
   size: number;
   /** Makes the avatar blink and speak. Without it the avatar is one still bitmap. */
   animation?: Pick<CharacterProps, "expression" | "loudness">;
-  style?: StyleProp<ViewStyle>;
 };
 
-export function Avatar({ characterId, size, animation, style }: AvatarProps): ReactElement {
+export function Avatar({ characterId, size, animation }: AvatarProps): ReactElement {
   const scale = size / AVATAR_REGION.width;
   const backgroundColor = characterColors[characterId].backdrop;
   return (
-    <View style={[{ width: size, height: size, borderRadius: size / 2, overflow: "hidden", backgroundColor }, style]}>
+    <View style={{ width: size, height: size, borderRadius: size / 2, overflow: "hidden", backgroundColor }}>
       {animation ? (
         <View style={{ position: "absolute", left: -AVATAR_REGION.x * scale, top: -AVATAR_REGION.y * scale }}>
           <Character characterId={characterId} width={CHARACTER_SIZE.width * scale} {...animation} />

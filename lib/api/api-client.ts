@@ -88,7 +88,7 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized, onUnreachabl
     }
   }
 
-  const sendRequest: ApiClient["sendRequest"] = async (method, path, options = {}) => {
+  async function sendRequest(method: HttpMethod, path: string, options: RequestOptions = {}): Promise<Response> {
     const token = getToken();
     const response = await fetchWithTimeout(method, path, options);
     if (response.status === 401 && token) {
@@ -102,12 +102,17 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized, onUnreachabl
       throw error;
     }
     return response;
-  };
+  }
 
-  const requestJson: ApiClient["requestJson"] = async (method, path, schema, options) => {
+  async function requestJson<Result>(
+    method: HttpMethod,
+    path: string,
+    schema: z.ZodType<Result>,
+    options?: RequestOptions,
+  ): Promise<Result> {
     const response = await sendRequest(method, path, options);
     return schema.parse(await readBody(response.json()));
-  };
+  }
 
   return {
     sendRequest,

@@ -55,7 +55,9 @@ function insertDaySeparators(items: ThreadItem[]): ThreadItem[] {
       rows.push({ type: "day_separator", id: `day-${item.id}`, createdAt: item.createdAt });
     }
     rows.push(item);
-    latest = current.timeMs > latest.timeMs ? current : latest;
+    if (current.timeMs > latest.timeMs) {
+      latest = current;
+    }
   }
   return rows;
 }

@@ -12,7 +12,6 @@ import { NameSheet } from "./name-sheet";
 export function ProfileCard(): ReactElement {
   const { user } = useLearner();
   const [isEditing, setIsEditing] = useState(false);
-  // The draft outlives the sheet, so that dismissing it by accident loses nothing.
   const [draftName, setDraftName] = useState<string>();
 
   function finishEditing(): void {
@@ -25,8 +24,10 @@ export function ProfileCard(): ReactElement {
       <Card style={styles.card}>
         <InitialAvatar name={user.displayName} size={64} />
         <View style={styles.text}>
-          <AppText variant="title">{user.displayName}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="title" isScaleLimited>
+            {user.displayName}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" isScaleLimited>
             {user.email ?? "Guest"}
           </AppText>
         </View>

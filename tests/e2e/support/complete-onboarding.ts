@@ -8,7 +8,7 @@ export async function typeAnswer(page: Page, text: string): Promise<void> {
 }
 
 /** Answers the host's six questions as Maya, at A2, who is matched with Camille. It needs no AI service. */
-export async function answerQuestions(page: Page): Promise<void> {
+async function answerQuestions(page: Page): Promise<void> {
   await typeAnswer(page, "Maya");
   await page.getByRole("radio", { name: "Talk with someone I love" }).click();
   await page.getByRole("radio", { name: "Simple conversations" }).click();
