@@ -2,22 +2,79 @@ const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 const typescriptEslint = require("typescript-eslint");
 
-/** For each source directory, the other source directories that it may import. */
-const ALLOWED_IMPORTS = {
-  app: ["components", "hooks", "lib", "constants", "shared"],
-  components: ["hooks", "lib", "constants", "shared"],
-  hooks: ["lib", "constants", "shared"],
-  lib: ["constants", "shared"],
-  constants: ["shared"],
-  server: ["shared"],
-  shared: [],
-};
-const ALL_DIRECTORIES = [...Object.keys(ALLOWED_IMPORTS), "dev", "tests", "benchmarks", "scripts"];
+// In each list, a directory may import only from the layers before its own.
+const ROOT_LAYERS = [
+  ["shared"],
+  ["constants"],
+  ["lib"],
+  ["hooks"],
+  ["components"],
+  ["app"],
+  ["index.ts", "scripts"],
+  ["dev"],
+  ["tests"],
+  ["benchmarks"],
+];
+const APP_LAYERS = [
+  ["goal", "memory", "paywall", "practice", "reports", "room", "schedule", "sign-in", "tutor", "welcome"],
+  ["call", "messages", "onboarding", "phrasebook", "recordings", "ringing", "summary"],
+  ["home", "you"],
+  ["navigation"],
+];
+const SERVER_LAYERS = [
+  ["billing", "config", "french"],
+  ["ai", "db", "mail", "storage"],
+  ["http", "jobs"],
+  ["auth", "health"],
+  ["media", "users"],
+  ["calls", "entitlements", "goals", "memory", "phrasebook", "push", "schedule", "speech"],
+  ["messages", "practice", "profile"],
+  ["onboarding", "reports", "tutor-context"],
+  ["call-replies", "message-replies", "post-call"],
+  ["ai-check", "call-session", "ringing"],
+  ["account-lifecycle", "commands"],
+  ["pages"],
+];
+const APP_DIRECTORIES = ["app", "components", "hooks", "lib", "constants", "index.ts"];
 
-const restrictedZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedDirectories]) => ({
-  target,
-  from: ALL_DIRECTORIES.filter((directory) => directory !== target && !allowedDirectories.includes(directory)),
-}));
+/** Forbids each directory under `parentDirectory` to import from its own layer and from later ones. */
+function createLayerZones(parentDirectory, layers) {
+  return layers
+    .flatMap((layer, layerIndex) =>
+      layer.map((directory) => ({
+        target: `${parentDirectory}/${directory}`,
+        from: layers
+          .slice(layerIndex)
+          .flat()
+          .filter((other) => other !== directory)
+          .map((other) => `${parentDirectory}/${other}`),
+      })),
+    )
+    .filter((zone) => zone.from.length > 0);
+}
+
+const restrictedZones = [
+  ...createLayerZones(".", ROOT_LAYERS),
+  ...createLayerZones("app", APP_LAYERS),
+  ...createLayerZones("server", SERVER_LAYERS),
+  { target: APP_DIRECTORIES, from: "server" },
+  { target: "server", from: [...APP_DIRECTORIES, "scripts", "dev", "tests", "benchmarks"] },
+  { target: "shared", from: "server" },
+];
+
+// Node and Chromium have these, so no test would show that the phone does not.
+const MISSING_ON_PHONE = [
+  "toSorted",
+  "groupBy",
+  "withResolvers",
+  "isWellFormed",
+  "toWellFormed",
+  "throwIfAborted",
+  "RelativeTimeFormat",
+  "ListFormat",
+  "PluralRules",
+  "Segmenter",
+];
 
 module.exports = defineConfig([
   { ignores: ["dist", "**/.expo", ".data", "screenshots", "test-results"] },
@@ -32,10 +89,7 @@ module.exports = defineConfig([
       // Vitest and Playwright require a fixture's first parameter to be an object pattern.
       "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "import/no-restricted-paths": [
-        "error",
-        { zones: [...restrictedZones, { target: ["index.ts", "scripts"], from: ["dev", "tests"] }] },
-      ],
+      "import/no-restricted-paths": ["error", { zones: restrictedZones }],
       "import/order": [
         "error",
         {
@@ -50,6 +104,16 @@ module.exports = defineConfig([
       "import/default": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["{app,components,hooks,lib,constants,shared}/**"],
+    rules: {
+      "no-restricted-globals": ["error", "Buffer", "crypto"],
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_ON_PHONE.map((property) => ({ property, message: "Hermes or React Native does not implement it." })),
+      ],
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
