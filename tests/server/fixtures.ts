@@ -1,7 +1,7 @@
 import { test } from "vitest";
 
-import { createTestDatabase } from "@/tests/support/test-database";
-import { clearDatabase, startTestServer, type TestServer, type TestServerOptions } from "@/tests/support/test-server";
+import { clearDatabase, createTestDatabase } from "@/tests/support/test-database";
+import { startTestServer, type TestServer, type TestServerOptions } from "@/tests/support/test-server";
 import { createLearner, createSubscriber, type TestUser } from "@/tests/support/test-users";
 
 /** A Wednesday, 10:00 in Paris. */

@@ -1,8 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { sanitizeText } from "@/shared/api/fields";
-import { findPhrase } from "@/shared/find-phrase";
 import { normalizeForSearch, normalizePhrase } from "@/shared/normalize-text";
 
 describe("normalizePhrase", () => {
@@ -28,30 +26,5 @@ describe("normalizePhrase", () => {
 describe("normalizeForSearch", () => {
   it("removes accents and cedillas", () => {
     expect(normalizeForSearch("Ça a été DÉLICIEUX")).toBe("ca a ete delicieux");
-  });
-});
-
-describe("findPhrase", () => {
-  it("returns the offsets of the phrase as the text writes it", () => {
-    expect(findPhrase("Hier, J’ai allé chez moi.", "j'ai allé.")).toEqual({ start: 6, end: 15 });
-  });
-
-  it("does not match words in another order", () => {
-    expect(findPhrase("une rouge voiture", "voiture rouge")).toBeUndefined();
-  });
-});
-
-describe("sanitizeText", () => {
-  it("keeps emoji and line breaks", () => {
-    expect(sanitizeText("Salut 👩‍🍳\nÇa va ?")).toBe("Salut 👩‍🍳\nÇa va ?");
-  });
-
-  it("returns well-formed text without NUL for any UTF-16 input", () => {
-    const codeUnit = fc.constantFrom("\0", "\uD83D", "\uDE00", "é", " ");
-    const property = fc.property(fc.string({ unit: codeUnit }), (text) => {
-      expect(sanitizeText(text)).toBe(sanitizeText(text).toWellFormed().replaceAll("\0", ""));
-    });
-
-    fc.assert(property, { seed: 1 });
   });
 });

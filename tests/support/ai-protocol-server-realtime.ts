@@ -6,7 +6,7 @@ import type { SpeechSynthesizer } from "@/server/ai/speech-synthesizer";
 /** Odd, so that a chunk ends in the middle of a sample, as a real service's can. */
 const AUDIO_CHUNK_BYTES = 9_601;
 
-export type RealtimeClientEvent =
+type RealtimeClientEvent =
   | { type: "session.update"; session: { audio: { output: { voice?: string; speed?: number } } } }
   | { type: "response.create"; response: { metadata: object; input: [{ content: [{ text: string }] }] } }
   | { type: "response.cancel"; response_id: string };

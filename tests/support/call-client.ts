@@ -6,6 +6,7 @@ import { CALL_SAMPLE_RATE, type TurnState } from "@/shared/call-protocol";
 
 import { createSilence, createSpeech } from "./call-client-audio";
 import { openCallSocket, type TestCallSocket } from "./call-client-socket";
+import { getCallDetails } from "./test-calls";
 import { createApiAgent } from "./test-users";
 import { waitUntil } from "./wait-until";
 
@@ -105,7 +106,7 @@ export async function connectToCall(
       awaitedStateCount = listStates().indexOf(state, awaitedStateCount) + 1;
     },
     listCaptions: (speaker) => [...captionsBySeq.values()].filter((caption) => !speaker || caption.speaker === speaker),
-    getDetails: async () => callDetailsSchema.parse((await api.get(`/calls/${callId}`).expect(200)).body),
+    getDetails: () => getCallDetails({ api }, callId),
     endCall: async (reason = "user_request") =>
       callDetailsSchema.parse((await api.post(`/calls/${callId}/end`).send({ reason }).expect(200)).body),
   };

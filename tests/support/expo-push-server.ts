@@ -1,7 +1,8 @@
 import express from "express";
 import { once } from "node:events";
-import type { AddressInfo } from "node:net";
+import http from "node:http";
 
+import { startListening } from "@/server/http/start-listening";
 import type { PushMessage } from "@/server/push/push-sender";
 
 export type SendRequest = { messages: PushMessage[]; authorization: string | undefined; receivedAtMs: number };
@@ -27,11 +28,11 @@ function createResult(errorCode: string | undefined, id?: string): object {
 
 export async function startExpoPushServer({ latencyMs = 0 } = {}): Promise<ExpoPushServer> {
   const app = express().use(express.json({ limit: "1mb" }));
-  const httpServer = app.listen(0, "127.0.0.1");
-  await once(httpServer, "listening");
+  const httpServer = http.createServer(app);
+  const port = await startListening(httpServer, 0, "127.0.0.1");
   const tokenByTicketId = new Map<string, string>();
   const pushServer: ExpoPushServer = {
-    url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}/push`,
+    url: `http://127.0.0.1:${port}/push`,
     sendRequests: [],
     failures: [],
     ticketErrors: {},

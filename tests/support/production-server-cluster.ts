@@ -1,12 +1,9 @@
-import fs from "node:fs/promises";
-import os from "node:os";
-import path from "node:path";
-
 import { createAdjustableClock } from "@/dev/server/adjustable-clock";
 import type { Environment } from "@/server/config/parse-environment";
 
 import { type AiProtocolServer, startAiProtocolServer } from "./ai-protocol-server";
 import { type ExpoPushServer, startExpoPushServer } from "./expo-push-server";
+import { createMediaDirectory, removeMediaDirectory } from "./media-directory";
 import { type ProductionServer, startProductionServer } from "./production-server";
 import { createTestDatabase, type TestDatabase } from "./test-database";
 
@@ -25,7 +22,7 @@ export type Cluster = {
 /** The cluster has no process until `startProcess` is called. */
 export async function createCluster(startTime: Date): Promise<Cluster> {
   const database = await createTestDatabase();
-  const mediaDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "ouiallo-media-"));
+  const mediaDirectory = await createMediaDirectory();
   const aiServer = await startAiProtocolServer();
   const pushServer = await startExpoPushServer();
   const clock = createAdjustableClock(startTime);
@@ -56,12 +53,12 @@ export async function createCluster(startTime: Date): Promise<Cluster> {
     async advanceTime(advanceMs) {
       await clock.advanceTime(advanceMs);
       const runningServers = servers.filter((server) => server.isRunning());
-      await Promise.all(runningServers.map((server) => server.exchangeMessage({ advanceMs })));
+      await Promise.all(runningServers.map((server) => server.sendIpcMessage({ advanceMs })));
     },
     async stop() {
       await Promise.all(servers.map((server) => server.stop()));
       await Promise.all([aiServer.stop(), pushServer.stop(), database.drop()]);
-      await fs.rm(mediaDirectory, { recursive: true, force: true });
+      await removeMediaDirectory(mediaDirectory);
     },
   };
 }

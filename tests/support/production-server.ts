@@ -1,6 +1,5 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
-import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import supertest from "supertest";
@@ -13,6 +12,7 @@ import type { Dependencies } from "@/server/dependencies";
 import { createLogger } from "@/server/logger";
 
 import type { AiProtocolServer } from "./ai-protocol-server";
+import { createMediaDirectory, removeMediaDirectory } from "./media-directory";
 import { buildProductionServer } from "./production-server-build";
 import { waitUntil } from "./wait-until";
 
@@ -27,7 +27,7 @@ export type BuiltProcess = {
   getOutput(): string;
   sendSignal(signal: NodeJS.Signals): void;
   /** Sends `message` over the IPC channel, and resolves when the process replies. */
-  exchangeMessage(message: object): Promise<unknown>;
+  sendIpcMessage(message: object): Promise<unknown>;
 };
 
 /** `db` and `clock` belong to the test's process, so that helpers such as `createLearner` accept this server. */
@@ -73,7 +73,7 @@ export async function spawnBuiltProcess(
     isRunning: () => child.exitCode === null && child.signalCode === null,
     getOutput: () => output,
     sendSignal: (signal) => child.kill(signal),
-    exchangeMessage(message) {
+    sendIpcMessage(message) {
       child.send(message);
       return once(child, "message");
     },
@@ -97,7 +97,7 @@ export async function startProductionServer({
   entryPath = "index.mjs",
   nodeOptions,
 }: ProductionServerOptions): Promise<ProductionServer> {
-  const temporaryDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "ouiallo-media-"));
+  const temporaryDirectory = await createMediaDirectory();
   const { host } = new URL(aiServer.environment.AI_BASE_URL!);
   const serverEnvironment = {
     ...DEV_ENVIRONMENT,
@@ -121,7 +121,7 @@ export async function startProductionServer({
   async function stopServer(): Promise<void> {
     serverProcess.sendSignal("SIGKILL");
     await Promise.all([serverProcess.exitCode, pool.end()]);
-    await fs.rm(temporaryDirectory, { recursive: true, force: true });
+    await removeMediaDirectory(temporaryDirectory);
   }
 
   const port = await waitForPort(serverProcess).catch(async (error: unknown) => {

@@ -5,14 +5,17 @@ import { type CallRow, calls } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
 import { getEntitlement } from "@/server/entitlements/queries";
 import { getUser, requireLearner } from "@/server/users/queries";
+import { type CallDetails, callDetailsSchema } from "@/shared/api/calls";
 import { SECOND_MS } from "@/shared/durations";
+
+import type { TestUser } from "./test-users";
 
 const LINE_INTERVAL_MS = 5_000;
 
 /** `language` defaults to French, and a learner line's `turnDurationMs` to 4 s. */
 export type TestLine = Pick<NewCaptionLine, "speaker" | "fr"> & Partial<NewCaptionLine>;
 
-export type TestCallOptions = Partial<Pick<CallRow, "durationSec" | "isFreeCall" | "origin" | "startedAt">> & {
+type TestCallOptions = Partial<Pick<CallRow, "durationSec" | "isFreeCall" | "origin" | "startedAt">> & {
   lines?: TestLine[];
 };
 
@@ -59,4 +62,8 @@ export async function insertFinishedCall(
 ): Promise<CallRow> {
   const call = await insertActiveCall(server, userId, options);
   return endCall(server, { userId, callId: call.id, state });
+}
+
+export async function getCallDetails({ api }: Pick<TestUser, "api">, callId: string): Promise<CallDetails> {
+  return callDetailsSchema.parse((await api.get(`/calls/${callId}`).expect(200)).body);
 }

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 
 import { DEFAULT_DATABASE_URL } from "@/dev/server/dev-environment";
 import { replaceDatabaseName, runAdminQuery } from "@/dev/server/manage-databases";
+import { connectClient } from "@/server/db/connect-client";
 
 import { readTestVariable } from "./test-environment";
 
@@ -19,4 +20,14 @@ export async function createTestDatabase(): Promise<TestDatabase> {
       await runAdminQuery(postgresUrl, `DROP DATABASE ${name} WITH (FORCE)`);
     },
   };
+}
+
+/** Deletes every row, which is much faster than creating and migrating a database for each test. */
+export async function clearDatabase(databaseUrl: string): Promise<void> {
+  const client = await connectClient(databaseUrl);
+  const { rows } = await client.query<{ statement: string }>(`
+    SELECT format('DELETE FROM %I.%I', schemaname, tablename) AS statement FROM pg_tables
+    WHERE schemaname = 'public' OR (schemaname = 'graphile_worker' AND tablename LIKE '%jobs')`);
+  await client.query(rows.map((row) => row.statement).join(";"));
+  await client.end();
 }

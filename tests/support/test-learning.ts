@@ -1,17 +1,25 @@
 import { readTutorRequest } from "@/dev/server/ai/read-tutor-request";
 import type { ChatRequest } from "@/server/ai/chat-model";
+import type { AnalysisOutput } from "@/server/post-call/analysis-prompt";
 import type { LearnerData } from "@/server/tutor-context/tutor-context";
-import { type CallSummary, callSummarySchema } from "@/shared/api/call-summary";
+import type { CallSummary } from "@/shared/api/call-summary";
+import type { Goal } from "@/shared/api/goal";
 import { type MemoryItem, memoryItemListSchema } from "@/shared/api/memory";
 
 import { startCall } from "./call-client";
-import { insertFinishedCall, type TestLine } from "./test-calls";
+import { getCallDetails, insertFinishedCall, type TestLine } from "./test-calls";
+import { exchangeMessage } from "./test-messages";
 import type { TestServer } from "./test-server";
-import type { TestUser } from "./test-users";
-import { waitUntil } from "./wait-until";
+import { getAccount, type TestUser } from "./test-users";
+
+export const EMPTY_ANALYSIS: AnalysisOutput = { highlights: [], phraseReviews: [], memoryItems: [] };
+
+export async function getGoal(user: TestUser): Promise<Goal> {
+  return (await getAccount(user)).goal!;
+}
 
 export async function getSummary(user: TestUser, callId: string): Promise<CallSummary> {
-  return callSummarySchema.parse((await user.api.get(`/calls/${callId}`)).body.summary);
+  return (await getCallDetails(user, callId)).summary!;
 }
 
 export async function getMemoryItems(user: TestUser): Promise<MemoryItem[]> {
@@ -55,23 +63,7 @@ export async function runSocketCall(server: TestServer, user: TestUser, turns = 
 }
 
 /** Sends a message, and runs its reply and its jobs. */
-export async function exchangeMessage(server: TestServer, user: TestUser, text: string): Promise<void> {
-  const id = crypto.randomUUID();
-  await user.api.post("/messages").send({ id, text });
-  await user.api.post(`/messages/${id}/reply`).expect(200);
+export async function completeMessage(server: TestServer, user: TestUser, text: string): Promise<void> {
+  await exchangeMessage(server, user, { text });
   await server.runPendingJobs();
-}
-
-type DeferredOutput = { waitForRequest(): Promise<void>; resolveOutput(output: object): void };
-
-/** Makes the model's next answer for `outputName` wait for `resolveOutput`. */
-export function deferOutput({ chatModel }: Pick<TestServer, "chatModel">, outputName: string): DeferredOutput {
-  const requestCount = chatModel.getRequests(outputName).length;
-  let resolveOutput: DeferredOutput["resolveOutput"] = () => {};
-  chatModel.queueOutput(outputName, new Promise<object>((resolve) => (resolveOutput = resolve)));
-  return {
-    resolveOutput,
-    waitForRequest: () =>
-      waitUntil(() => chatModel.getRequests(outputName).length > requestCount, `outputName=${outputName} is requested`),
-  };
 }

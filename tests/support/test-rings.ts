@@ -25,16 +25,6 @@ export async function startRing(server: TestServer, user: TestUser): Promise<str
   return (await user.api.get("/calls/ringing")).body.call.id;
 }
 
-/** Moves the clock forward in one step, and runs the timers and the minute tick that become due. */
-export async function advanceAndRunJobs(server: TestServer, durationMs: number): Promise<void> {
-  await server.clock.advanceTime(durationMs);
-  await server.runPendingJobs();
-}
-
-export function advanceToTime(server: TestServer, timestamp: string): Promise<void> {
-  return advanceAndRunJobs(server, Date.parse(timestamp) - server.clock.now().getTime());
-}
-
 /** Returns the token of each push that rang, in order. */
 export function listRungTokens(server: TestServer): string[] {
   return server.pushSender.messages.filter(({ channelId }) => channelId === RING_CHANNEL_ID).map(({ to }) => to);

@@ -1,7 +1,3 @@
-import { sql } from "drizzle-orm";
-import fs from "node:fs/promises";
-import os from "node:os";
-import path from "node:path";
 import supertest from "supertest";
 
 import { createStandIns, type StandIns } from "@/dev/server/create-stand-ins";
@@ -9,10 +5,10 @@ import { DEV_ENVIRONMENT } from "@/dev/server/dev-environment";
 import { startDevServer } from "@/dev/server/start-dev-server";
 import type { Environment } from "@/server/config/parse-environment";
 import { loadServerConfig } from "@/server/config/server-config";
-import { connectClient } from "@/server/db/connect-client";
 import type { Dependencies, ServerServices } from "@/server/dependencies";
 
-import { waitUntil } from "./wait-until";
+import { createMediaDirectory, removeMediaDirectory } from "./media-directory";
+import { runPendingJobs } from "./test-jobs";
 
 export type TestServerOptions = {
   /** Stops the clock at this time. Without it the clock runs. */
@@ -33,31 +29,8 @@ export type TestServer = Omit<Dependencies, keyof StandIns> &
     stop(): Promise<void>;
   };
 
-async function isQueueEmpty({ db }: Dependencies<"db">): Promise<boolean> {
-  const { rows } = await db.execute(sql`
-    SELECT FROM graphile_worker.jobs WHERE attempts < max_attempts OR locked_at IS NOT NULL LIMIT 1`);
-  await db.execute(sql`
-    SELECT pg_notify('jobs:insert', '{"count":1}')
-    FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs WHERE run_at > now()), run_at => now())`);
-  return rows.length === 0;
-}
-
-export function runPendingJobs(server: Dependencies<"db">): Promise<void> {
-  return waitUntil(() => isQueueEmpty(server), "the job queue is empty");
-}
-
-/** Deletes every row, which is much faster than creating and migrating a database for each test. */
-export async function clearDatabase(databaseUrl: string): Promise<void> {
-  const client = await connectClient(databaseUrl);
-  const { rows } = await client.query<{ statement: string }>(`
-    SELECT format('DELETE FROM %I.%I', schemaname, tablename) AS statement FROM pg_tables
-    WHERE schemaname = 'public' OR (schemaname = 'graphile_worker' AND tablename LIKE '%jobs')`);
-  await client.query(rows.map((row) => row.statement).join(";"));
-  await client.end();
-}
-
 export async function startTestServer(databaseUrl: string, options: TestServerOptions = {}): Promise<TestServer> {
-  const mediaDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "ouiallo-media-"));
+  const mediaDirectory = await createMediaDirectory();
   const config = loadServerConfig({
     ...DEV_ENVIRONMENT,
     HOST: "127.0.0.1",
@@ -80,6 +53,6 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
     url,
     api: supertest.agent(url),
     runPendingJobs: () => runPendingJobs(dependencies),
-    stop: () => (stopPromise ??= stop().then(() => fs.rm(mediaDirectory, { recursive: true, force: true }))),
+    stop: () => (stopPromise ??= stop().then(() => removeMediaDirectory(mediaDirectory))),
   };
 }

@@ -7,6 +7,7 @@ import { grantPlan } from "@/server/entitlements/grant-plan";
 import { updateEntitlement } from "@/server/entitlements/queries";
 import { saveGoalReason } from "@/server/goals/queries";
 import { insertUser, updateUser } from "@/server/users/queries";
+import { type Account, accountSchema } from "@/shared/api/account";
 import { CONSENT_VERSION } from "@/shared/api/auth";
 
 export type TestUser = {
@@ -53,4 +54,8 @@ export async function createSubscriber(server: UserServer, overrides: LearnerOve
   const user = await createLearner(server, { authSubject, freeCallUsed: true, ...overrides });
   await grantPlan(server, user.id, "yearly");
   return user;
+}
+
+export async function getAccount(user: TestUser): Promise<Account> {
+  return accountSchema.parse((await user.api.get("/me").expect(200)).body);
 }

@@ -2,8 +2,8 @@ import { test as baseTest, expect } from "@playwright/test";
 import path from "node:path";
 
 import { BROWSER_TOKEN_KEY } from "@/dev/app/browser/browser-token-store";
-import { createTestDatabase } from "@/tests/support/test-database";
-import { clearDatabase, startTestServer, type TestServer } from "@/tests/support/test-server";
+import { clearDatabase, createTestDatabase } from "@/tests/support/test-database";
+import { startTestServer, type TestServer } from "@/tests/support/test-server";
 
 import { createLaunchOptions, type MicrophoneInput } from "./chromium";
 

@@ -1,11 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
 
-import { messages } from "@/server/db/schema/messages";
 import { saveMedia } from "@/server/media/queries";
 import { it } from "@/tests/server/fixtures";
 import { requestCode, signInWithEmail } from "@/tests/support/email-codes";
 import { insertActiveCall, insertFinishedCall } from "@/tests/support/test-calls";
+import { insertMessages } from "@/tests/support/test-messages";
 import { createGuest, createLearner, createSubscriber } from "@/tests/support/test-users";
 
 import { countRowsByTable, insertUserData } from "./user-data";
@@ -95,10 +94,7 @@ describe("signing in with a known email", () => {
 
   it("extracts memory from a message that the guest has just sent", async ({ server, learner }) => {
     await createSubscriber(server, { authSubject: EMAIL });
-    const text = "Ma sœur s’appelle Léa.";
-    await server.db
-      .insert(messages)
-      .values({ id: randomUUID(), userId: learner.id, sender: "user", text, createdAt: server.clock.now() });
+    await insertMessages(server, learner.id, [{ text: "Ma sœur s’appelle Léa." }]);
 
     const account = await signInWithEmail(server, EMAIL, learner);
     await server.runPendingJobs();

@@ -1,6 +1,5 @@
 import { eq, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import fs from "node:fs/promises";
 
 import { appendRecordingPart } from "@/server/calls/recording-parts";
 import { authTokens } from "@/server/db/schema/auth";
@@ -29,11 +28,6 @@ export async function countRowsByTable({ db }: TestServer): Promise<Record<strin
 export async function listTables(server: TestServer, state: "empty" | "populated"): Promise<string[]> {
   const entries = Object.entries(await countRowsByTable(server));
   return entries.filter(([, rowCount]) => (rowCount === 0 ? "empty" : "populated") === state).map(([name]) => name);
-}
-
-export async function listMediaFiles({ config }: TestServer): Promise<string[]> {
-  const entries = await fs.readdir(config.mediaDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
 }
 
 /** Gives a learner a row in every table that references a user. */

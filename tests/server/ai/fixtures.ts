@@ -4,7 +4,7 @@ import { createLogger } from "@/server/logger";
 import { it as serverIt } from "@/tests/server/fixtures";
 import { type AiProtocolServer, startAiProtocolServer } from "@/tests/support/ai-protocol-server";
 import { type ProductionServer, startProductionServer } from "@/tests/support/production-server";
-import { clearDatabase } from "@/tests/support/test-server";
+import { clearDatabase } from "@/tests/support/test-database";
 
 type AiFixtures = {
   aiServer: AiProtocolServer;

@@ -5,6 +5,7 @@ import { emailCodes } from "@/server/db/schema/auth";
 import { MINUTE_MS, SECOND_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { createWrongCode, requestCode, signInWithEmail } from "@/tests/support/email-codes";
+import { advanceAndRunJobs } from "@/tests/support/test-jobs";
 import type { TestServer } from "@/tests/support/test-server";
 import { createSubscriber } from "@/tests/support/test-users";
 
@@ -78,8 +79,7 @@ describe("POST /auth/code", () => {
   it("deletes the address when its code expires", async ({ server }) => {
     await requestCode(server, EMAIL);
 
-    await server.clock.advanceTime(10 * MINUTE_MS);
-    await server.runPendingJobs();
+    await advanceAndRunJobs(server, 10 * MINUTE_MS);
 
     expect(await server.db.select().from(emailCodes)).toEqual([]);
   });

@@ -5,8 +5,8 @@ import { pushTokens } from "@/server/db/schema/push";
 import { DAY_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { signInWithEmail } from "@/tests/support/email-codes";
-
-const PUSH_REGISTRATION = { pushToken: "ExponentPushToken[a]", platform: "ios" };
+import { advanceAndRunJobs } from "@/tests/support/test-jobs";
+import { PUSH_TOKEN, registerDevice } from "@/tests/support/test-rings";
 
 describe("a token", () => {
   it("expires after 90 days unused", async ({ server, learner }) => {
@@ -28,8 +28,7 @@ describe("a token", () => {
     await server.clock.advanceTime(DAY_MS);
     await learner.api.get("/me");
 
-    await server.clock.advanceTime(89 * DAY_MS);
-    await server.runPendingJobs();
+    await advanceAndRunJobs(server, 89 * DAY_MS);
 
     expect(await server.db.select().from(authTokens)).toMatchObject([{ userId: learner.id }]);
   });
@@ -52,7 +51,7 @@ describe("POST /auth/sign-out", () => {
   });
 
   it("deletes the phone's push token", async ({ server, subscriber }) => {
-    await subscriber.api.put("/push-token").send(PUSH_REGISTRATION).expect(204);
+    await registerDevice(subscriber);
 
     await subscriber.api.post("/auth/sign-out");
 
@@ -62,10 +61,10 @@ describe("POST /auth/sign-out", () => {
   it("keeps the push token of another phone", async ({ server }) => {
     const phone = await signInWithEmail(server, "maya@example.com");
     const tablet = await signInWithEmail(server, "maya@example.com");
-    await phone.api.put("/push-token").send(PUSH_REGISTRATION);
+    await registerDevice(phone);
 
     await tablet.api.post("/auth/sign-out");
 
-    expect(await server.db.select().from(pushTokens)).toMatchObject([PUSH_REGISTRATION]);
+    expect(await server.db.select().from(pushTokens)).toMatchObject([{ pushToken: PUSH_TOKEN }]);
   });
 });

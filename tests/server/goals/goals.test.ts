@@ -4,18 +4,15 @@ import { parseRequestInput } from "@/dev/server/ai/learning-responders";
 import { goals } from "@/server/db/schema/goals";
 import { GENERAL_MILESTONES } from "@/server/goals/general-milestones";
 import { addGoalPoints } from "@/server/goals/queries";
-import { type Goal, goalSchema } from "@/shared/api/goal";
 import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
-import { completeCall, deferOutput } from "@/tests/support/test-learning";
-import { createLearner, type TestUser } from "@/tests/support/test-users";
+import { deferOutput } from "@/tests/support/defer-output";
+import { advanceAndRunJobs } from "@/tests/support/test-jobs";
+import { completeCall, getGoal } from "@/tests/support/test-learning";
+import { createLearner } from "@/tests/support/test-users";
 import { waitUntil } from "@/tests/support/wait-until";
 
 const DELAYED_OUTPUT = { milestones: Array.from({ length: 10 }, (_, index) => `Delayed ${index}`) };
-
-async function getGoal(user: TestUser): Promise<Goal> {
-  return goalSchema.parse((await user.api.get("/me")).body.goal);
-}
 
 describe("a goal's milestones", () => {
   it("are requested for the reason and level", async ({ server }) => {
@@ -48,8 +45,7 @@ describe("a goal's milestones", () => {
     await server.runPendingJobs();
     await server.db.update(goals).set({ milestoneStatus: "pending" });
 
-    await server.clock.advanceTime(5 * MINUTE_MS);
-    await server.runPendingJobs();
+    await advanceAndRunJobs(server, 5 * MINUTE_MS);
 
     expect((await getGoal(learner)).hasPendingMilestones).toBe(false);
   });

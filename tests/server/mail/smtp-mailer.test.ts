@@ -1,9 +1,8 @@
 import { type ParsedMail, simpleParser } from "mailparser";
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 import { describe, expect, onTestFinished } from "vitest";
 
+import { startListening } from "@/server/http/start-listening";
 import type { Mailer } from "@/server/mail/mailer";
 import { createSmtpMailer } from "@/server/mail/smtp-mailer";
 import { it } from "@/tests/server/fixtures";
@@ -27,11 +26,10 @@ async function startSmtpServer(options?: SMTPServerOptions): Promise<{ mailer: M
     },
     ...options,
   });
-  const listener = smtpServer.listen(0, "127.0.0.1");
-  await once(listener, "listening");
+  const port = await startListening(smtpServer.server, 0, "127.0.0.1");
   onTestFinished(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
   const mailer = createSmtpMailer({
-    SMTP_URL: `smtp://ouiallo:p%40ssword@127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    SMTP_URL: `smtp://ouiallo:p%40ssword@127.0.0.1:${port}`,
     MAIL_FROM: "Ouiallo <hello@example.com>",
   });
   return { mailer, inbox };

@@ -2,20 +2,15 @@ import { describe, expect } from "vitest";
 
 import { HOUR_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
+import { advanceAndRunJobs } from "@/tests/support/test-jobs";
 import { uploadPhoto, uploadVoiceNote } from "@/tests/support/test-media";
 import { exchangeMessage } from "@/tests/support/test-messages";
-import type { TestServer } from "@/tests/support/test-server";
-
-async function advanceHours(server: TestServer, hourCount: number): Promise<void> {
-  await server.clock.advanceTime(hourCount * HOUR_MS);
-  await server.runPendingJobs();
-}
 
 describe("an upload", () => {
   it("is kept for 23 hours without a reference", async ({ server, learner }) => {
     const mediaKey = await uploadPhoto(learner);
 
-    await advanceHours(server, 23);
+    await advanceAndRunJobs(server, 23 * HOUR_MS);
 
     expect((await learner.api.get(`/media/${mediaKey}`)).status).toBe(200);
   });
@@ -23,7 +18,7 @@ describe("an upload", () => {
   it("is deleted with its file after 24 hours without a reference", async ({ server, learner }) => {
     const mediaKey = await uploadPhoto(learner);
 
-    await advanceHours(server, 24);
+    await advanceAndRunJobs(server, 24 * HOUR_MS);
 
     expect((await learner.api.get(`/media/${mediaKey}`)).status).toBe(404);
     await expect(server.mediaStore.readFile(mediaKey)).rejects.toThrow();
@@ -33,7 +28,7 @@ describe("an upload", () => {
     const mediaKey = await uploadPhoto(learner);
     await exchangeMessage(server, learner, { mediaKey });
 
-    await advanceHours(server, 24);
+    await advanceAndRunJobs(server, 24 * HOUR_MS);
 
     expect((await learner.api.get(`/media/${mediaKey}`)).status).toBe(200);
   });
@@ -42,7 +37,7 @@ describe("an upload", () => {
     const audioKey = await uploadVoiceNote(learner);
     await learner.api.post("/practice-attempts").send({ targetPhrase: "Bonjour", audioKey }).expect(201);
 
-    await advanceHours(server, 24);
+    await advanceAndRunJobs(server, 24 * HOUR_MS);
 
     expect((await learner.api.get(`/media/${audioKey}`)).status).toBe(200);
   });

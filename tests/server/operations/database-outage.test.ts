@@ -3,14 +3,15 @@ import { describe, expect } from "vitest";
 
 import { MINUTE_MS } from "@/shared/durations";
 import { startCall } from "@/tests/support/call-client";
+import { deferOutput } from "@/tests/support/defer-output";
 import { insertFinishedCall } from "@/tests/support/test-calls";
-import { deferOutput } from "@/tests/support/test-learning";
+import { EMPTY_ANALYSIS, getGoal } from "@/tests/support/test-learning";
 import { postMessage } from "@/tests/support/test-messages";
 import { createLearner } from "@/tests/support/test-users";
 
 import { endOutage, lockTable, startOutage } from "./database-faults";
 import { it, waitForLog } from "./fixtures";
-import { getGoalPoints, listSenders, waitForHighlights } from "./user-requests";
+import { listSenders, waitForHighlights } from "./user-requests";
 
 describe("during a database outage", () => {
   it("a process is healthy but not ready", async ({ cluster }) => {
@@ -59,7 +60,7 @@ describe("after a database outage", () => {
     const call = await insertFinishedCall(server, learner.id);
     await analysis.waitForRequest();
     await startOutage(cluster.database);
-    analysis.resolveOutput({ highlights: [], phraseReviews: [], memoryItems: [] });
+    analysis.resolveOutput(EMPTY_ANALYSIS);
     await waitForLog(server, "job runner restarting");
 
     await endOutage(cluster.database);
@@ -84,6 +85,6 @@ describe("a connection that drops while a call ends", () => {
     await summariesLock.release();
     await learner.api.post(endPath).send({ reason: "user_request" }).expect(200);
 
-    expect(await getGoalPoints(learner)).toBe(10);
+    expect((await getGoal(learner)).points).toBe(10);
   });
 });

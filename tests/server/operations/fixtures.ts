@@ -3,7 +3,7 @@ import { test } from "vitest";
 import { TEST_START_TIME } from "@/tests/server/fixtures";
 import type { ProductionServer } from "@/tests/support/production-server";
 import { type Cluster, createCluster } from "@/tests/support/production-server-cluster";
-import { runPendingJobs } from "@/tests/support/test-server";
+import { runPendingJobs } from "@/tests/support/test-jobs";
 import { createLearner, type TestUser } from "@/tests/support/test-users";
 import { waitUntil } from "@/tests/support/wait-until";
 

@@ -5,9 +5,10 @@ import { MINUTE_MS } from "@/shared/durations";
 import { RING_TIMEOUT_MS } from "@/shared/ring-rules";
 import { connectToCall, startCall } from "@/tests/support/call-client";
 import { buildCallReplyOutput } from "@/tests/support/call-reply-output";
+import { deferOutput } from "@/tests/support/defer-output";
 import type { ProductionServer } from "@/tests/support/production-server";
-import { insertFinishedCall } from "@/tests/support/test-calls";
-import { deferOutput } from "@/tests/support/test-learning";
+import { getCallDetails, insertFinishedCall } from "@/tests/support/test-calls";
+import { getGoal } from "@/tests/support/test-learning";
 import { openReplyStream, postMessage } from "@/tests/support/test-messages";
 import { registerDevice, saveSlots } from "@/tests/support/test-rings";
 import { createLearner, type TestUser } from "@/tests/support/test-users";
@@ -15,7 +16,7 @@ import { waitUntil } from "@/tests/support/wait-until";
 
 import { lockTable } from "./database-faults";
 import { it, killProcess } from "./fixtures";
-import { getCallDetails, getGoalPoints, listSenders, routeUser, waitForHighlights } from "./user-requests";
+import { listSenders, routeUser, waitForHighlights } from "./user-requests";
 
 /** Creates a learner with a device, and a slot one minute after the tests' start time. */
 async function createScheduledLearner(server: ProductionServer): Promise<TestUser> {
@@ -75,7 +76,7 @@ describe("a process that is killed after a call", () => {
     await cluster.advanceTime(2 * MINUTE_MS);
 
     expect(await waitForHighlights(reroutedLearner, call.id)).toHaveLength(3);
-    expect(await getGoalPoints(reroutedLearner)).toBe(10);
+    expect((await getGoal(reroutedLearner)).points).toBe(10);
   });
 
   it("leaves another process to join the recording", async ({ cluster }) => {

@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { describe, expect } from "vitest";
 
 import { createLogger } from "@/server/logger";
-import { it as serverIt } from "@/tests/server/fixtures";
+import { it as serverTest } from "@/tests/server/fixtures";
 import { startCall } from "@/tests/support/call-client";
 import { readLatestCode, signInWithEmail } from "@/tests/support/email-codes";
 import { exchangeMessage } from "@/tests/support/test-messages";
@@ -11,7 +11,7 @@ import type { TestServer } from "@/tests/support/test-server";
 const LEARNER_TEXT = "Ma sœur s’appelle Zéphyrine.";
 
 /** `logLines` holds everything that `server` has logged, down to the debug level. */
-const it = serverIt.extend<{ logLines: string[]; server: TestServer }>({
+const it = serverTest.extend<{ logLines: string[]; server: TestServer }>({
   logLines: ({}, provide) => provide([]),
   server: async ({ startServer, logLines }, provide) => {
     const logger = createLogger("debug", { write: (line) => logLines.push(line) });

@@ -7,8 +7,9 @@ import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { startCall } from "@/tests/support/call-client";
 import { openCallSocket } from "@/tests/support/call-client-socket";
+import { advanceAndRunJobs } from "@/tests/support/test-jobs";
 import { createSolidImage, postMedia, readMediaFixture, uploadVoiceNote } from "@/tests/support/test-media";
-import { advanceAndRunJobs, saveSlots } from "@/tests/support/test-rings";
+import { saveSlots } from "@/tests/support/test-rings";
 import { createLearner } from "@/tests/support/test-users";
 
 import { listRoutes } from "./list-routes";

@@ -18,7 +18,7 @@ const TEXT_FRAGMENTS = [
 ];
 const EXTREME_NUMBERS = [-1, 0, 0.5, 2 ** 31, 2 ** 53, 2 ** 63, 1e308];
 
-export const malformedText = fc.oneof(
+const malformedText = fc.oneof(
   { arbitrary: fc.string({ unit: fc.constantFrom(...TEXT_FRAGMENTS), maxLength: 6 }), weight: 3 },
   { arbitrary: fc.string({ unit: "binary" }), weight: 1 },
   { arbitrary: fc.constantFrom(...EXTREME_NUMBERS.map(String), "9".repeat(40), "Mars/Olympus"), weight: 1 },

@@ -9,7 +9,7 @@ import type { TestServer } from "@/tests/support/test-server";
 import type { TestUser } from "@/tests/support/test-users";
 
 /** `id` replaces the parameter in the path of `route`. */
-export type RouteRequest = { route: string; id?: string; query?: string; body?: unknown };
+type RouteRequest = { route: string; id?: string; query?: string; body?: unknown };
 
 type ResourceIds = Record<
   "callId" | "ringId" | "mediaKey" | "messageId" | "tutorMessageId" | "memoryItemId" | "phraseId",

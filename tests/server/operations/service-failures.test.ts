@@ -6,13 +6,14 @@ import { MINUTE_MS, SECOND_MS } from "@/shared/durations";
 import { formatChatEvent, formatContentEvent } from "@/tests/support/ai-protocol-server-routes";
 import { startCall } from "@/tests/support/call-client";
 import type { Cluster } from "@/tests/support/production-server-cluster";
+import { getCallDetails } from "@/tests/support/test-calls";
+import { runPendingJobs } from "@/tests/support/test-jobs";
 import { postMedia, readMediaFixture } from "@/tests/support/test-media";
 import { postMessage, requestReply } from "@/tests/support/test-messages";
 import { registerDevice } from "@/tests/support/test-rings";
-import { runPendingJobs } from "@/tests/support/test-server";
 
 import { sharedClusterTest as it, waitForLog } from "./fixtures";
-import { getCallDetails, listSenders, routeUser } from "./user-requests";
+import { listSenders, routeUser } from "./user-requests";
 
 /** `requestCount` includes the adapter's retries. */
 type AiFault = { fault: string; requestCount: number; sendResponse(response: Response): void };

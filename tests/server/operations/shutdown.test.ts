@@ -2,8 +2,9 @@ import { describe, expect } from "vitest";
 
 import { callSummaries } from "@/server/db/schema/call-summaries";
 import { connectToCall, startCall } from "@/tests/support/call-client";
+import { deferOutput } from "@/tests/support/defer-output";
 import { insertFinishedCall } from "@/tests/support/test-calls";
-import { deferOutput } from "@/tests/support/test-learning";
+import { EMPTY_ANALYSIS } from "@/tests/support/test-learning";
 import { exchangeMessage } from "@/tests/support/test-messages";
 import { createLearner } from "@/tests/support/test-users";
 
@@ -32,7 +33,7 @@ describe("SIGTERM", () => {
 
     server.sendSignal("SIGTERM");
     await waitForLog(server, "server stopping");
-    analysis.resolveOutput({ highlights: [], phraseReviews: [], memoryItems: [] });
+    analysis.resolveOutput(EMPTY_ANALYSIS);
 
     expect(await server.exitCode).toBe(0);
     expect(await server.db.select().from(callSummaries)).toMatchObject([{ completedAt: expect.any(Date) }]);

@@ -1,4 +1,4 @@
-import { type CallDetails, callDetailsSchema } from "@/shared/api/calls";
+import { getCallDetails } from "@/tests/support/test-calls";
 import { listMessages } from "@/tests/support/test-messages";
 import { createApiAgent, type TestUser } from "@/tests/support/test-users";
 import { waitUntil } from "@/tests/support/wait-until";
@@ -8,18 +8,10 @@ export function routeUser(user: TestUser, server: { url: string }): TestUser {
   return { ...user, api: createApiAgent(server.url, user.token) };
 }
 
-export async function getCallDetails(user: TestUser, callId: string): Promise<CallDetails> {
-  return callDetailsSchema.parse((await user.api.get(`/calls/${callId}`).expect(200)).body);
-}
-
 export async function waitForHighlights(user: TestUser, callId: string): Promise<string[]> {
   const getHighlights = async (): Promise<string[]> => (await getCallDetails(user, callId)).summary?.highlights ?? [];
   await waitUntil(async () => (await getHighlights()).length > 0, "the summary is complete");
   return getHighlights();
-}
-
-export async function getGoalPoints(user: TestUser): Promise<number> {
-  return (await user.api.get("/me").expect(200)).body.goal.points;
 }
 
 export async function listSenders(user: TestUser): Promise<string[]> {

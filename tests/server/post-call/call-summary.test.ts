@@ -7,8 +7,10 @@ import { createCallSummary } from "@/server/post-call/create-call-summary";
 import { updateUser } from "@/server/users/queries";
 import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
+import { deferOutput } from "@/tests/support/defer-output";
 import { insertFinishedCall, type TestLine } from "@/tests/support/test-calls";
-import { completeCall, deferOutput, getSummary } from "@/tests/support/test-learning";
+import { advanceAndRunJobs } from "@/tests/support/test-jobs";
+import { completeCall, EMPTY_ANALYSIS, getSummary } from "@/tests/support/test-learning";
 import type { TestServer } from "@/tests/support/test-server";
 
 const FIX = { said: "j’ai allé", better: "je suis allée" };
@@ -39,7 +41,7 @@ describe("the end of a call", () => {
     const call = await insertFinishedCall(server, subscriber.id, { lines: LINES });
 
     const summary = await getSummary(subscriber, call.id);
-    analysis.resolveOutput({ highlights: [], phraseReviews: [], memoryItems: [] });
+    analysis.resolveOutput(EMPTY_ANALYSIS);
 
     expect(summary).toMatchObject({
       isPending: true,
@@ -79,7 +81,7 @@ describe("the analysis job", () => {
 
   it("discards a highlight that does not quote the learner", async ({ server, subscriber }) => {
     const highlights = [{ quote: "il faut que je sois", text: "Used the subjunctive" }];
-    server.chatModel.queueOutput("call_analysis", { highlights, phraseReviews: [], memoryItems: [] });
+    server.chatModel.queueOutput("call_analysis", { ...EMPTY_ANALYSIS, highlights });
 
     expect((await completeCall(server, subscriber, LINES)).highlights).toEqual(FACTS);
   });
@@ -107,8 +109,7 @@ describe("the analysis job", () => {
   it("is enqueued again by the tick after its worker was killed", async ({ server, subscriber }) => {
     const callId = await insertAbandonedAnalysis(server, subscriber.id, 1);
 
-    await server.clock.advanceTime(2 * MINUTE_MS);
-    await server.runPendingJobs();
+    await advanceAndRunJobs(server, 2 * MINUTE_MS);
 
     expect((await getSummary(subscriber, callId)).highlights).toContain("Introduced someone in your life");
   });
@@ -116,8 +117,7 @@ describe("the analysis job", () => {
   it("sends no further request after three killed attempts", async ({ server, subscriber }) => {
     const callId = await insertAbandonedAnalysis(server, subscriber.id, 3);
 
-    await server.clock.advanceTime(2 * MINUTE_MS);
-    await server.runPendingJobs();
+    await advanceAndRunJobs(server, 2 * MINUTE_MS);
 
     expect((await getSummary(subscriber, callId)).highlights).toEqual(FACTS);
     expect(server.chatModel.getRequests("call_analysis")).toEqual([]);
@@ -140,7 +140,7 @@ describe("the analysis job", () => {
         text: "Your sister is Léa",
         eventDate: null,
       };
-      analysis.resolveOutput({ highlights: [], phraseReviews: [], memoryItems: [item] });
+      analysis.resolveOutput({ ...EMPTY_ANALYSIS, memoryItems: [item] });
       await server.runPendingJobs();
 
       expect(await listMemoryItems(server.db, subscriber.id)).toEqual([]);

@@ -6,7 +6,7 @@ import { memoryItems } from "@/server/db/schema/memory";
 import { savePhrases } from "@/server/phrasebook/save-phrases";
 import { DAY_MS, HOUR_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
-import { completeCall, deleteLatestMemoryItem, exchangeMessage, runSocketCall } from "@/tests/support/test-learning";
+import { completeCall, completeMessage, deleteLatestMemoryItem, runSocketCall } from "@/tests/support/test-learning";
 import type { TestServer } from "@/tests/support/test-server";
 import { createSubscriber, type TestUser } from "@/tests/support/test-users";
 
@@ -135,7 +135,7 @@ describe("a memory item", () => {
   });
 
   it("is no longer sent once deleted, nor is the message that states it", async ({ server, subscriber }) => {
-    await exchangeMessage(server, subscriber, "Ma sœur s’appelle Zoé.");
+    await completeMessage(server, subscriber, "Ma sœur s’appelle Zoé.");
     await deleteLatestMemoryItem(subscriber);
     await server.clock.advanceTime(DAY_MS);
 

@@ -10,7 +10,8 @@ import { createMissedCallMessage } from "@/server/ringing/alert-messages";
 import { MINUTE_MS } from "@/shared/durations";
 import { it as serverTest } from "@/tests/server/fixtures";
 import { type ExpoPushServer, startExpoPushServer } from "@/tests/support/expo-push-server";
-import { advanceAndRunJobs, PUSH_TOKEN, registerDevice } from "@/tests/support/test-rings";
+import { advanceAndRunJobs } from "@/tests/support/test-jobs";
+import { PUSH_TOKEN, registerDevice } from "@/tests/support/test-rings";
 import { createLearner } from "@/tests/support/test-users";
 
 const DISTANT_DEADLINE = new Date("2100-01-01");

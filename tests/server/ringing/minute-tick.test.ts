@@ -8,14 +8,8 @@ import { startRings } from "@/server/ringing/start-rings";
 import { listDueZonedOccurrences, queueDueSlots } from "@/server/schedule/queue-due-slots";
 import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
-import {
-  advanceAndRunJobs,
-  advanceToTime,
-  listRungTokens,
-  PUSH_TOKEN,
-  registerDevice,
-  saveSlots,
-} from "@/tests/support/test-rings";
+import { advanceAndRunJobs, advanceToTime } from "@/tests/support/test-jobs";
+import { listRungTokens, PUSH_TOKEN, registerDevice, saveSlots } from "@/tests/support/test-rings";
 import { createLearner, type TestUser } from "@/tests/support/test-users";
 import { waitUntil } from "@/tests/support/wait-until";
 

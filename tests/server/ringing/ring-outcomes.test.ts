@@ -4,7 +4,8 @@ import { acceptRing, expireOverdueRings } from "@/server/calls/ring-transitions"
 import { calls } from "@/server/db/schema/calls";
 import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
-import { advanceAndRunJobs, listRungTokens, registerDevice, saveSlots, startRing } from "@/tests/support/test-rings";
+import { advanceAndRunJobs } from "@/tests/support/test-jobs";
+import { listRungTokens, registerDevice, saveSlots, startRing } from "@/tests/support/test-rings";
 import { createLearner } from "@/tests/support/test-users";
 
 describe("an unanswered ring", () => {
