@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 
-import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { ACCOUNT_QUERY_KEY } from "@/hooks/account-queries";
+import { cacheFinishedCall } from "@/hooks/call-queries";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { cacheFinishedCall } from "@/hooks/use-calls";
 import { useServices } from "@/hooks/use-services";
 
 import type { CallPhase } from "./state/call-state";

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { cacheFinishedCall } from "@/hooks/use-calls";
+import { cacheFinishedCall } from "@/hooks/call-queries";
 import { useServices } from "@/hooks/use-services";
 import { useStoredValue } from "@/hooks/use-stored-value";
 import { hasErrorCode, NetworkError, ServerError } from "@/lib/api/request-errors";

@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withRepeat, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue, withDelay } from "react-native-reanimated";
 
 import { Avatar } from "@/components/characters/avatar";
 import { MOTION, RADII } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useTheme } from "@/hooks/use-theme";
 import { applyOpacity } from "@/lib/colors";
-import { animateTo } from "@/lib/motion";
+import { animatePulse, animateTo } from "@/lib/motion";
 import type { TutorId } from "@/shared/characters";
 
 const MAX_DIAMETER = 332;
@@ -27,7 +27,7 @@ function Halo({ diameter, opacity, index, isPulsing }: HaloProps): ReactElement 
   const { colors } = useTheme();
   const scale = useSharedValue(1);
   useEffect(() => {
-    const pulse = withRepeat(withTiming(PULSE_SCALE, { duration: PULSE_MS }), -1, true);
+    const pulse = animatePulse(PULSE_SCALE, PULSE_MS);
     scale.set(isPulsing ? withDelay(index * PULSE_STAGGER_MS, pulse) : animateTo(1, MOTION.enterMs));
   }, [index, isPulsing, scale]);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

@@ -12,7 +12,7 @@ import { useToast } from "@/hooks/use-toast";
 import { SNOOZE_DELAY_MINUTES } from "@/shared/ring-rules";
 
 import { AnswerButton, SnoozeButton } from "./ring-buttons";
-import { useDeclineRing, useSnoozeRing } from "./use-ring";
+import { useDeclineRing, useSnoozeRing } from "./ring-queries";
 import { useRingtone } from "./use-ringtone";
 
 type RingControlsProps = {

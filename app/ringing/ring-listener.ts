@@ -1,13 +1,13 @@
 import { type NavigationContainerRef, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 
-import { SLOTS_QUERY_KEY } from "@/app/schedule/use-schedule";
+import { SLOTS_QUERY_KEY } from "@/app/schedule/schedule-queries";
 import { useServices } from "@/hooks/use-services";
 import type { StackParams } from "@/lib/routes";
 import type { CallAlertEvent } from "@/lib/services/push-notifications";
 
+import { useDeclineRing, useRingingStatus } from "./ring-queries";
 import { useDeviceSync } from "./use-device-sync";
-import { useDeclineRing, useRingingStatus } from "./use-ring";
 
 /** Opens the incoming call screen. It is mounted beside the navigator, so its `navigation` is the container's. */
 export function RingListener(): null {
@@ -22,7 +22,7 @@ export function RingListener(): null {
 
   const handleAlert = useEffectEvent(({ callId, action }: CallAlertEvent) => {
     if (action === "receive") {
-      // A push can be late or doubled, so the server's answer decides.
+      // A push can be late or doubled, so the server's response decides.
       void refetchStatus();
       return;
     }

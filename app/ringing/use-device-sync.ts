@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { SCHEDULE_QUERY_KEY } from "@/app/schedule/schedule-queries";
 import { useNotificationPermission } from "@/app/schedule/use-notification-permission";
-import { SCHEDULE_QUERY_KEY } from "@/app/schedule/use-schedule";
 import { ACCOUNT_QUERY_KEY } from "@/hooks/account-queries";
 import { useAppStateChange } from "@/hooks/use-app-state-change";
 import { useIsOffline } from "@/hooks/use-is-offline";

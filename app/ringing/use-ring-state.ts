@@ -4,14 +4,14 @@ import { useIsOffline } from "@/hooks/use-is-offline";
 import { hasErrorCode } from "@/lib/api/request-errors";
 import type { Ring } from "@/shared/api/ringing";
 
-import { useRing } from "./use-ring";
+import { useRing } from "./ring-queries";
 
 /** `ended`: answered or declined elsewhere. `unreachable`: the server did not say whether the call still rings. */
 export type RingPhase = "checking" | "ringing" | "missed" | "ended" | "unreachable";
 
 type RingState = { phase: RingPhase; ring: Ring | undefined };
 
-/** Stops the ring on time without the network too. A later answer from the server overrides it. */
+/** Stops the ring on time without the network too. A later response from the server overrides it. */
 function useHasTimedOut(ring: Ring | undefined): boolean {
   const [timedOutRing, setTimedOutRing] = useState<Ring>();
   useEffect(() => {

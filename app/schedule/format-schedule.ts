@@ -1,6 +1,6 @@
+import { countCalendarDays, MAX_WEEKDAY_DISTANCE_DAYS } from "@/lib/calendar-days";
 import { formatDate, formatTime, uses24HourClock } from "@/lib/format";
-import { DAY_MS } from "@/shared/durations";
-import { DAYS_PER_WEEK, parseLocalTime } from "@/shared/schedule-rules";
+import { parseLocalTime } from "@/shared/schedule-rules";
 
 const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 
@@ -37,17 +37,15 @@ export function formatTimezone(timezone: string): string {
 }
 
 function formatCallDay(callAt: Date, now: Date): string {
-  const getWeekday = (date: Date): number => WEEKDAY_NAMES.indexOf(formatDate(date, { weekday: "long" }));
-  const weekday = getWeekday(callAt);
-  const weekdayDistance = (weekday - getWeekday(now) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  if (weekdayDistance > 1) {
-    return formatShortWeekday(weekday);
+  const dayCount = countCalendarDays(now, callAt);
+  if (dayCount === 0) {
+    return "Today";
   }
-  const isNextWeek = callAt.getTime() - now.getTime() > (DAYS_PER_WEEK / 2) * DAY_MS;
-  if (isNextWeek) {
-    return `Next ${formatShortWeekday(weekday)}`;
+  if (dayCount === 1) {
+    return "Tomorrow";
   }
-  return weekdayDistance === 0 ? "Today" : "Tomorrow";
+  const weekday = formatDate(callAt, { weekday: "short" });
+  return dayCount > MAX_WEEKDAY_DISTANCE_DAYS ? `Next ${weekday}` : weekday;
 }
 
 /** "Today, 6:30 PM", "Tomorrow, 6:30 PM", "Fri, 6:30 PM" or, a week ahead, "Next Wed, 6:30 PM". */

@@ -5,8 +5,8 @@ import { useToast } from "@/hooks/use-toast";
 import { describeError } from "@/lib/api/describe-error";
 import { TEST_RING_DELAY_SEC } from "@/shared/ring-rules";
 
+import { useTestRing } from "./schedule-queries";
 import { useNotificationPermission } from "./use-notification-permission";
-import { useTestRing } from "./use-schedule";
 
 export function TestRingLink(): ReactElement {
   const showToast = useToast();

@@ -4,8 +4,8 @@ import { useLearner } from "@/hooks/use-learner";
 import { hasTutorAccess } from "@/shared/api/entitlement";
 
 import { formatNextCall } from "./format-schedule";
+import { useSchedule } from "./schedule-queries";
 import { useNotificationPermission } from "./use-notification-permission";
-import { useSchedule } from "./use-schedule";
 
 export type NextCall = {
   status: "loading" | "unavailable" | "empty" | "paused" | "plan_required" | "notifications_off" | "scheduled";

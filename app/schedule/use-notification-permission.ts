@@ -1,9 +1,6 @@
-import { useQuery } from "@tanstack/react-query";
-
+import { usePermissionStatus } from "@/hooks/use-permission-status";
 import { useServices } from "@/hooks/use-services";
 import type { PermissionStatus } from "@/lib/services/media-audio";
-
-const QUERY_KEY = ["notification-permission"];
 
 type NotificationPermission = {
   /** Undefined until it has been read. */
@@ -12,22 +9,16 @@ type NotificationPermission = {
   requestPermission(): Promise<boolean>;
 };
 
-/** The status is read again on each foreground, so a change in the system settings applies at once. */
 export function useNotificationPermission(): NotificationPermission {
-  const { pushNotifications, queryClient } = useServices();
-  const { data: status } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => pushNotifications.getPermission(),
-    networkMode: "always",
-    staleTime: 0,
-  });
+  const { pushNotifications } = useServices();
+  const [status, setStatus] = usePermissionStatus("notifications", pushNotifications.getPermission);
 
   async function requestPermission(): Promise<boolean> {
     if (status !== "undetermined") {
       return status === "granted";
     }
     const newStatus = await pushNotifications.requestPermission();
-    queryClient.setQueryData(QUERY_KEY, newStatus);
+    setStatus(newStatus);
     return newStatus === "granted";
   }
 

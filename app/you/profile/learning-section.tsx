@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useSchedule } from "@/app/schedule/use-schedule";
+import { useSchedule } from "@/app/schedule/schedule-queries";
 import { TextWithAiBadge } from "@/components/ai-badge";
 import { Avatar } from "@/components/characters/avatar";
 import { ListRow } from "@/components/list-row";

@@ -4,7 +4,7 @@ import { ScrollView } from "react-native";
 
 import { formatNextCall } from "@/app/schedule/format-schedule";
 import { ScheduleScreen } from "@/app/schedule/schedule-screen";
-import { WHEEL_ROW_HEIGHT } from "@/app/schedule/wheel-row";
+import { WHEEL_ROW_HEIGHT } from "@/app/schedule/time-wheel/wheel-row";
 import { scheduleRequestSchema, type Slot } from "@/shared/api/schedule";
 import { buildAccount } from "@/tests/app/support/build-account";
 import { flushUpdates } from "@/tests/app/support/device-state";

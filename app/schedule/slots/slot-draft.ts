@@ -8,7 +8,7 @@ import {
   validateSchedule,
 } from "@/shared/schedule-rules";
 
-import { DISPLAYED_WEEKDAYS, formatLocalTime, formatShortWeekday, formatWeekday } from "./format-schedule";
+import { DISPLAYED_WEEKDAYS, formatLocalTime, formatShortWeekday, formatWeekday } from "../format-schedule";
 
 export const MINUTE_STEP = 5;
 export const SELECTABLE_HOURS = Array.from({ length: 24 }, (_, hour) => hour);
@@ -62,11 +62,11 @@ export function findDraftError(slots: Slot[], draft: SlotDraft): DraftError | nu
       description: `Each day adds one. Remove ${formatCount(newSlots.length - MAX_SLOT_COUNT, "day")} to save.`,
     };
   }
-  const closeSlot = violation && newSlots[violation.slotIndexes[0]];
-  if (!closeSlot) {
+  const conflictingSlot = violation && newSlots[violation.slotIndexes[0]];
+  if (!conflictingSlot) {
     return null;
   }
-  const cause = `You already have one on ${formatWeekday(closeSlot.weekday)} at ${formatLocalTime(closeSlot.localTime)}.`;
+  const cause = `You already have one on ${formatWeekday(conflictingSlot.weekday)} at ${formatLocalTime(conflictingSlot.localTime)}.`;
   const suggestedTime = suggestLocalTime(slots, draft);
   return {
     title: `Keep calls at least ${MIN_SLOT_SPACING_MINUTES} minutes apart.`,

@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useRef } from "react";
 import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, StyleSheet, View } from "react-native";
+import { clamp } from "react-native-reanimated";
 
 import { playHaptic } from "@/lib/haptics";
 
@@ -23,7 +24,7 @@ type WheelProps = {
 
 /** A column that selects the label at its centre. A screen reader adjusts it like a slider. */
 export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false }: WheelProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   // Several scroll events can arrive between two renders, so they are not compared with `selectedIndex`.
   const centeredIndexRef = useRef(selectedIndex);
   const copyCount = isLooping ? LOOP_COPY_COUNT : 1;
@@ -38,11 +39,11 @@ export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false
   const snapOffsets = Array.from({ length: rowCount }, (_, rowIndex) => rowIndex * WHEEL_ROW_HEIGHT);
 
   const scrollToRow = useCallback((rowIndex: number, options = { animated: true }) => {
-    scrollRef.current?.scrollTo({ y: rowIndex * WHEEL_ROW_HEIGHT, ...options });
+    scrollViewRef.current?.scrollTo({ y: rowIndex * WHEEL_ROW_HEIGHT, ...options });
   }, []);
 
   function clampRowIndex(rowIndex: number): number {
-    return Math.min(rowCount - 1, Math.max(0, rowIndex));
+    return clamp(rowIndex, 0, rowCount - 1);
   }
 
   function getCenteredRowIndex({ nativeEvent }: ScrollEvent): number {
@@ -90,7 +91,7 @@ export function Wheel({ name, labels, selectedIndex, onChange, isLooping = false
       style={styles.wheel}
     >
       <ScrollView
-        ref={scrollRef}
+        ref={scrollViewRef}
         importantForAccessibility="no-hide-descendants"
         nestedScrollEnabled
         pagingEnabled

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { SCHEDULE_QUERY_KEY } from "@/app/schedule/use-schedule";
+import { SCHEDULE_QUERY_KEY } from "@/app/schedule/schedule-queries";
 import { useServices } from "@/hooks/use-services";
 import { type Ring, type RingingStatus, ringingStatusSchema, ringSchema } from "@/shared/api/ringing";
 
@@ -27,7 +27,7 @@ export function useRing(callId: string): UseQueryResult<Ring> {
   return useQuery({
     queryKey: ["ring", callId],
     queryFn: ({ signal }) => api.requestJson("GET", `/calls/${callId}/ring`, ringSchema, { signal }),
-    // A cached answer would ring again when the alert is opened late.
+    // A cached response would ring again when the alert is opened late.
     staleTime: 0,
     gcTime: 0,
     refetchInterval: ({ state }) => (state.data?.call.state === "ringing" ? POLL_INTERVAL_MS : false),

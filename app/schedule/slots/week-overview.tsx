@@ -4,7 +4,7 @@ import type { IconName } from "@/components/icon";
 import type { Slot } from "@/shared/api/schedule";
 import { MAX_SLOT_COUNT } from "@/shared/schedule-rules";
 
-import { DISPLAYED_WEEKDAYS, formatWeekday } from "./format-schedule";
+import { DISPLAYED_WEEKDAYS, formatWeekday } from "../format-schedule";
 import { createEditDraft, createNewDraft, type SlotDraft } from "./slot-draft";
 import { WeekdayChip, WeekdayChipRow } from "./weekday-chip";
 

@@ -10,11 +10,11 @@ import { playHaptic } from "@/lib/haptics";
 import type { Slot } from "@/shared/api/schedule";
 import { parseLocalTime, serializeLocalTime, type TimeOfDay } from "@/shared/schedule-rules";
 
-import { DISPLAYED_WEEKDAYS, formatWeekday } from "./format-schedule";
+import { DISPLAYED_WEEKDAYS, formatWeekday } from "../format-schedule";
+import { useSaveSchedule } from "../schedule-queries";
+import { TimeWheel } from "../time-wheel/time-wheel";
+import { useNotificationPermission } from "../use-notification-permission";
 import { applyDraft, describeDraft, findDraftError, type SlotDraft } from "./slot-draft";
-import { TimeWheel } from "./time-wheel";
-import { useNotificationPermission } from "./use-notification-permission";
-import { useSaveSchedule } from "./use-schedule";
 import { WeekdayChip, WeekdayChipRow } from "./weekday-chip";
 
 function getStatusBanner(draft: SlotDraft, saveError: Error | null): BannerProps {
@@ -32,10 +32,12 @@ type SlotSheetProps = { slots: Slot[]; initialDraft: SlotDraft; onClose(): void 
 export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): ReactElement {
   const [draft, setDraft] = useState(initialDraft);
   const { requestPermission } = useNotificationPermission();
-  const save = useSaveSchedule();
+  const scheduleUpdate = useSaveSchedule();
   // A saved draft is among `slots` just before the sheet closes, and would conflict with itself.
-  const draftError = save.isPending || save.isSuccess ? null : findDraftError(slots, draft);
-  const banner: BannerProps = draftError ? { tone: "error", ...draftError } : getStatusBanner(draft, save.error);
+  const draftError = scheduleUpdate.isPending || scheduleUpdate.isSuccess ? null : findDraftError(slots, draft);
+  const banner: BannerProps = draftError
+    ? { tone: "error", ...draftError }
+    : getStatusBanner(draft, scheduleUpdate.error);
 
   function toggleWeekday(weekday: number): void {
     setDraft(({ weekdays, ...rest }) => ({
@@ -52,7 +54,7 @@ export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): Rea
   }
 
   function saveDraft(): void {
-    save.mutate(applyDraft(slots, draft), {
+    scheduleUpdate.mutate(applyDraft(slots, draft), {
       onSuccess() {
         playHaptic("success");
         onClose();
@@ -63,7 +65,7 @@ export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): Rea
 
   // The sheet stays open during a save, so that it can show a failure.
   function handleClose(): void {
-    if (!save.isPending) {
+    if (!scheduleUpdate.isPending) {
       onClose();
     }
   }
@@ -72,7 +74,7 @@ export function SlotSheet({ slots, initialDraft, onClose }: SlotSheetProps): Rea
   const footer = (
     <>
       <Banner {...banner} style={styles.banner} />
-      <Button variant="main" label="Save" onPress={saveDraft} isBusy={save.isPending} isDisabled={!canSave} />
+      <Button variant="main" label="Save" onPress={saveDraft} isBusy={scheduleUpdate.isPending} isDisabled={!canSave} />
     </>
   );
 

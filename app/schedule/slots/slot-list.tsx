@@ -5,7 +5,7 @@ import { SectionHeader } from "@/components/section-header";
 import type { Slot } from "@/shared/api/schedule";
 import { MAX_SLOT_COUNT } from "@/shared/schedule-rules";
 
-import { DISPLAYED_WEEKDAYS } from "./format-schedule";
+import { DISPLAYED_WEEKDAYS } from "../format-schedule";
 import { SlotCard } from "./slot-card";
 import { createEditDraft, isSameSlot, type SlotDraft } from "./slot-draft";
 

@@ -9,7 +9,7 @@ import { Touchable } from "@/components/touchable";
 import { RADII } from "@/constants/theme";
 import type { Slot } from "@/shared/api/schedule";
 
-import { formatLocalTime, formatWeekday } from "./format-schedule";
+import { formatLocalTime, formatWeekday } from "../format-schedule";
 
 type SlotCardProps = {
   slot: Slot;

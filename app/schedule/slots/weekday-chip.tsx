@@ -7,11 +7,10 @@ import { Touchable, type TouchableProps } from "@/components/touchable";
 import { MIN_TOUCH_SIZE, PALETTE, RADII } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
-import { formatShortWeekday } from "./format-schedule";
+import { formatShortWeekday } from "../format-schedule";
 
 /** The gap is inside each touch target, so that seven targets of 44 points fit on a small phone. */
 const HALF_GAP = 3;
-const MAX_LABEL_SCALE = 1.25;
 
 type WeekdayChipProps = TouchableProps & { weekday: number; isFilled: boolean; icon?: IconName };
 
@@ -24,13 +23,7 @@ export function WeekdayChip({ weekday, isFilled, icon, ...touchableProps }: Week
   return (
     <Touchable {...touchableProps} style={styles.target}>
       <View style={[styles.chip, surface]}>
-        <AppText
-          variant="caption"
-          weight="bold"
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        >
+        <AppText variant="caption" weight="bold" color={color} numberOfLines={1} isScaleLimited>
           {formatShortWeekday(weekday)}
         </AppText>
         {icon && <Icon name={icon} size={17} color={color} />}

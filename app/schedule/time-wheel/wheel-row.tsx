@@ -5,7 +5,6 @@ import { AppText } from "@/components/app-text";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
 
 export const WHEEL_ROW_HEIGHT = MIN_TOUCH_SIZE;
-const MAX_LABEL_SCALE = 1.3;
 
 type WheelRowProps = {
   rowIndex: number;
@@ -22,7 +21,7 @@ export const WheelRow = memo(function WheelRow({ rowIndex, label, isSelected, on
         variant={isSelected ? "heading" : "navigationTitle"}
         weight={isSelected ? "extraBold" : "medium"}
         color={isSelected ? "textPrimary" : "textSecondary"}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        isScaleLimited
       >
         {label}
       </AppText>

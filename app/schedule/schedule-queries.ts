@@ -4,7 +4,7 @@ import { useServices } from "@/hooks/use-services";
 import { PERSISTED_QUERY_META } from "@/lib/query-client";
 import { type Schedule, scheduleSchema, type Slot } from "@/shared/api/schedule";
 
-/** The prefix of every query whose answer depends on when the next call is due. */
+/** The prefix of every query whose response depends on when the next call is due. */
 export const SCHEDULE_QUERY_KEY = ["schedule"];
 export const SLOTS_QUERY_KEY = [...SCHEDULE_QUERY_KEY, "slots"];
 

@@ -9,8 +9,8 @@ import { applyOpacity } from "@/lib/colors";
 import { uses24HourClock } from "@/lib/format";
 import type { TimeOfDay } from "@/shared/schedule-rules";
 
-import { formatTwoDigits, HOURS_PER_PERIOD } from "./format-schedule";
-import { MINUTE_STEP, SELECTABLE_HOURS, SELECTABLE_MINUTES } from "./slot-draft";
+import { formatTwoDigits, HOURS_PER_PERIOD } from "../format-schedule";
+import { MINUTE_STEP, SELECTABLE_HOURS, SELECTABLE_MINUTES } from "../slots/slot-draft";
 import { Wheel } from "./wheel";
 import { WHEEL_ROW_HEIGHT } from "./wheel-row";
 
@@ -33,7 +33,7 @@ export function TimeWheel({ time, onChange, hasError }: TimeWheelProps): ReactEl
   const hourLabels = hasPeriod ? PERIOD_HOUR_LABELS : DAY_HOUR_LABELS;
   const borderColor = hasError ? colors.textError : colors.borderDefault;
   const edgeColor = applyOpacity(colors.screenBackground, 0.8);
-  const clearColor = applyOpacity(colors.screenBackground, 0);
+  const transparentColor = applyOpacity(colors.screenBackground, 0);
 
   return (
     <View style={styles.container}>
@@ -68,7 +68,7 @@ export function TimeWheel({ time, onChange, hasError }: TimeWheelProps): ReactEl
         />
       )}
       <LinearGradient
-        colors={[edgeColor, clearColor, clearColor, edgeColor]}
+        colors={[edgeColor, transparentColor, transparentColor, edgeColor]}
         locations={[0, 0.2, 0.8, 1]}
         style={[StyleSheet.absoluteFill, styles.edgeFade]}
       />
