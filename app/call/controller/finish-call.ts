@@ -1,17 +1,20 @@
+import { onlineManager } from "@tanstack/react-query";
+
 import type { Call, CallDetails } from "@/shared/api/calls";
 
 import { type PendingCallEnd, requestCallEnd } from "../call-end-request";
-import type { CallDependencies } from "./call-dependencies";
 import { buildLocalDetails } from "../state/build-local-details";
 import type { CallPhase, EndCause } from "../state/call-state";
 import { selectHasTutorSpoken, selectLastPlayedSeq } from "../state/selectors";
+import type { CallDependencies } from "./call-dependencies";
 
-const UNANSWERED_PHASE_BY_CAUSE: Record<EndCause, CallPhase> = {
-  normal: { status: "cancelled" },
-  network_loss: { status: "refused", refusal: { cause: "offline" } },
-  cut_short: { status: "refused", refusal: { cause: "tutor_unavailable" } },
-  failed: { status: "refused", refusal: { cause: "tutor_unavailable" } },
-};
+function getUnansweredPhase(cause: EndCause): CallPhase {
+  if (cause === "normal") {
+    return { status: "cancelled" };
+  }
+  // A refused socket also ends as `network_loss`, so the cause does not show whether the app is offline.
+  return { status: "refused", refusal: { cause: onlineManager.isOnline() ? "tutor_unavailable" : "offline" } };
+}
 
 /** Reports the end to the server, or saves it to be sent later, and moves the call to its last phase. */
 export async function finishCall(
@@ -36,7 +39,7 @@ export async function finishCall(
   }
 
   if (!selectHasTutorSpoken(store.getState())) {
-    store.dispatch({ type: "phase_changed", phase: UNANSWERED_PHASE_BY_CAUSE[cause] });
+    store.dispatch({ type: "phase_changed", phase: getUnansweredPhase(cause) });
     await savePendingCallEnd(callEnd);
     return;
   }

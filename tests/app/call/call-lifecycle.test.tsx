@@ -82,6 +82,20 @@ describe("starting", () => {
     expect(screen.getByText("The tutor can’t pick up right now")).toBeOnTheScreen();
   });
 
+  it.each([
+    { isOffline: false, expectedTitle: "The tutor can’t pick up right now" },
+    { isOffline: true, expectedTitle: "You’re offline" },
+  ])("shows $expectedTitle when no socket opens and isOffline=$isOffline", async ({ isOffline, expectedTitle }) => {
+    const session = createFakeCallSession();
+    session.isUnreachable = true;
+    const { api } = await renderCall({ session });
+    await api.setOffline(isOffline);
+
+    await advanceTime(15_000);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
   it("repeats the ringback until the tutor speaks", async () => {
     const { services } = await renderCall({ session: createFakeCallSession([]) });
 
