@@ -41,6 +41,7 @@ const MESSAGE_BY_LIMIT: Record<LimitName, string> = {
   uploadsPerDay: "You’ve reached today’s limit of photos and recordings.",
   aiRequestsPerDay: "You’ve reached today’s limit of listening and practice.",
   testRingsPerDay: "You’ve used today’s test rings.",
+  exportsPerDay: "You’ve reached today’s limit of exports.",
   guestsPerAddressHour: "Too many people have started from this network.",
   codesPerAddressHour: "Too many codes were requested from this network.",
   codesPerEmailHour: "Too many codes were sent to this email.",

@@ -37,7 +37,7 @@ function createSignInRouter(dependencies: SendCodeDependencies): Router {
   return router;
 }
 
-function createAccountRouter({ db, clock }: Dependencies<"db" | "clock">): Router {
+function createAccountRouter({ db, clock, rateLimiter }: Dependencies<"db" | "clock" | "rateLimiter">): Router {
   const router = Router();
 
   router.post("/auth/sign-out", async (request, response) => {
@@ -46,7 +46,9 @@ function createAccountRouter({ db, clock }: Dependencies<"db" | "clock">): Route
   });
 
   router.get("/me/export", async (_request, response) => {
-    response.type("json").send(JSON.stringify(await exportAccount({ db, clock }, getUserId(response)), null, 2));
+    const userId = getUserId(response);
+    await rateLimiter.consumeQuota("exportsPerDay", userId);
+    response.type("json").send(JSON.stringify(await exportAccount({ db, clock }, userId), null, 2));
   });
 
   router.delete("/me", async (_request, response) => {

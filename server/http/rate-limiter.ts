@@ -18,6 +18,7 @@ const WINDOW_MS_BY_LIMIT = {
   uploadsPerDay: DAY_MS,
   aiRequestsPerDay: DAY_MS,
   testRingsPerDay: DAY_MS,
+  exportsPerDay: DAY_MS,
   guestsPerAddressHour: HOUR_MS,
   codesPerAddressHour: HOUR_MS,
   codesPerEmailHour: HOUR_MS,

@@ -39,6 +39,7 @@ const limitNameSchema = z.enum([
   "uploadsPerDay",
   "aiRequestsPerDay",
   "testRingsPerDay",
+  "exportsPerDay",
   "guestsPerAddressHour",
   "codesPerAddressHour",
   "codesPerEmailHour",

@@ -1,6 +1,7 @@
 import { describe, expect } from "vitest";
 
 import { it } from "@/tests/server/fixtures";
+import { createLearner } from "@/tests/support/test-users";
 
 import { countRowsByTable, insertUserData } from "./user-data";
 
@@ -58,5 +59,14 @@ describe("GET /me/export", () => {
     const { body } = await learner.api.get("/me/export").expect(200);
 
     expect(Object.values(body).filter(Array.isArray).flat()).toEqual([]);
+  });
+
+  it("refuses exports over the daily limit", async ({ startServer }) => {
+    const learner = await createLearner(await startServer({ environment: { LIMIT_EXPORTS_PER_DAY: "1" } }));
+    await learner.api.get("/me/export").expect(200);
+
+    const response = await learner.api.get("/me/export");
+
+    expect(response.body.error.limit.name).toBe("exportsPerDay");
   });
 });

@@ -23,6 +23,7 @@ describe("the default limits", () => {
       uploadsPerDay: 500,
       aiRequestsPerDay: 500,
       testRingsPerDay: 10,
+      exportsPerDay: 20,
       guestsPerAddressHour: 30,
       codesPerAddressHour: 30,
       codesPerEmailHour: 5,
