@@ -4,7 +4,7 @@ export const WAV_CONTENT_TYPE = "audio/wav";
 
 const HEADER_BYTES = 44;
 
-/** Writes the header directly, because wavefile takes about 3 ms for each second of audio, twice in every turn. */
+/** Runs twice in every call turn, and the wavefile package would take about 3 ms for each second of audio. */
 export function encodeWav({ samples, sampleRate }: PcmAudio): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(HEADER_BYTES + samples.byteLength);
   const header = new DataView(bytes.buffer);
