@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { fixSchema } from "./api/call-summary";
-import { boardEntrySchema, callStateSchema, captionSchema, playedSeqSchema } from "./api/calls";
+import { boardEntrySchema, callStateSchema, captionSchema, languageSchema, playedSeqSchema } from "./api/calls";
 import { messageTextSchema } from "./api/fields";
 
 /** Binary frames from the app are mono PCM16 at this rate. */
@@ -28,7 +28,7 @@ const turnStateSchema = z.enum(["thinking", "speaking", "listening"]);
 export type TurnState = z.infer<typeof turnStateSchema>;
 
 /** `language` says which of `fr` and `en` was spoken. A learner's line has none until it has been translated. */
-const liveCaptionSchema = captionSchema.extend({ language: z.enum(["fr", "en"]).nullish() });
+const liveCaptionSchema = captionSchema.extend({ language: languageSchema.nullish() });
 export type LiveCaption = z.infer<typeof liveCaptionSchema>;
 
 export const hintSchema = z.object({ fr: z.string(), en: z.string() });

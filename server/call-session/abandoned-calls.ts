@@ -27,7 +27,7 @@ function endIfAbandoned({ db, clock }: Dependencies<"db" | "clock">, userId: str
 /** Cuts short each active call that has had no heartbeat for `HEARTBEAT_TIMEOUT_MS`. */
 export async function endAbandonedCalls({ db, clock, logger }: Dependencies<"db" | "clock" | "logger">): Promise<void> {
   for (const call of await db.select().from(calls).where(matchAbandonedCalls(clock.now()))) {
-    // One failure must not hold up the other calls. The next tick tries again.
+    // One failure must not block the other calls. The next tick retries it.
     await endIfAbandoned({ db, clock }, call.userId).catch((error: unknown) => {
       logger.error({ error, callId: call.id }, "abandoned call not ended");
     });

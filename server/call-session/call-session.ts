@@ -10,7 +10,7 @@ import type { CallFrame } from "./socket/parse-frame";
 import type { CallLease } from "./storage/call-lease";
 import { recordHintOpened } from "./transcript-events";
 
-export type SessionOutcome = FinishedState | "disconnected" | "lease_lost";
+type SessionOutcome = FinishedState | "disconnected" | "lease_lost";
 
 function handleFrame(session: SessionContext, conversation: Conversation, frame: CallFrame): Promise<void> | void {
   const { socket, audioInput, tutorVoice, heartbeat, deadlines } = session;

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from "node:events";
 
 /** A condition variable: one function changes state and notifies, and another waits for a predicate on that state. */
-export type Condition = {
+type Condition = {
   notifyWaiters(): void;
   /** Rejects when `signal` aborts. */
   waitUntil(isMet: () => boolean, signal: AbortSignal): Promise<void>;

@@ -1,12 +1,11 @@
 import { addToFreeCallTotal, sumUserFreeCallSec } from "@/server/calls/call-usage";
 import { deleteUnplayedLines, markLinesPlayed } from "@/server/calls/caption-lines";
-import { JOIN_RECORDING_JOB } from "@/server/calls/join-recording";
+import { enqueueRecordingJoin } from "@/server/calls/join-recording";
 import { findOpenCall, getOwnedCall, listCaptions, updateCall } from "@/server/calls/queries";
 import type { Database } from "@/server/db/database";
 import type { CallRow } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
 import { updateEntitlement } from "@/server/entitlements/queries";
-import { enqueueJob } from "@/server/jobs/job";
 import { createCallSummary } from "@/server/post-call/create-call-summary";
 import { lockUser } from "@/server/users/queries";
 import { FREE_CALL_LIMIT_SEC, getCallLimitSec } from "@/shared/call-limits";
@@ -39,7 +38,7 @@ async function buildOutcome(
 }
 
 /** Cut-short free calls consume the free call only once they add up to its length. */
-async function settleFreeCall(db: Database, { userId, state }: CallRow): Promise<void> {
+async function updateFreeCallUsed(db: Database, { userId, state }: CallRow): Promise<void> {
   if (state === "ended" || (await sumUserFreeCallSec(db, userId)) >= FREE_CALL_LIMIT_SEC) {
     await updateEntitlement(db, userId, { freeCallUsed: true });
   }
@@ -60,11 +59,11 @@ async function finishCall(
   }
 
   if (call.isFreeCall) {
-    await settleFreeCall(db, finishedCall);
+    await updateFreeCallUsed(db, finishedCall);
     await addToFreeCallTotal(db, finishedCall);
   }
   await createCallSummary(dependencies, finishedCall);
-  await enqueueJob(db, JOIN_RECORDING_JOB, { callId: call.id });
+  await enqueueRecordingJoin(db, call.id);
   return finishedCall;
 }
 

@@ -69,7 +69,7 @@ export async function serveSocket(
   try {
     const authentication = await authenticateSocket(dependencies, socket, callId);
     const { userId, connectedAt } = authentication.call;
-    // A call that is under way is accepted above the capacity, so that a restart of another process does not end it.
+    // A call that has connected is accepted above the capacity, so that a restart of another process does not end it.
     if (connectedAt === null && !capacity.hasCapacityFor(userId)) {
       socket.close("server_busy");
       return;

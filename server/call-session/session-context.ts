@@ -22,7 +22,7 @@ export type SessionDependencies = Dependencies<
   "db" | "clock" | "logger" | "mediaStore" | "transcriber" | "chatModel" | "speechSynthesizer"
 >;
 
-/** The parts that serve one socket of a call. All of their lasting state is in the database. */
+/** The parts that serve one socket of a call. All of their persistent state is in the database. */
 export type SessionContext = Dependencies<"logger" | "transcriber" | "chatModel"> & {
   learner: UserRow;
   tutorContext: TutorContext;

@@ -8,11 +8,9 @@ import { requireTutorAccess } from "@/server/entitlements/queries";
 import { ApiError, createLimitError } from "@/server/http/api-error";
 import { lockUser, requireLearner } from "@/server/users/queries";
 import type { StartCallRequest } from "@/shared/api/calls";
-import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/shared/durations";
+import { DAY_MS, SECONDS_PER_MINUTE } from "@/shared/durations";
 
 import { endOpenCall, hasRecentHeartbeat } from "./end-call";
-
-const SECONDS_PER_MINUTE = MINUTE_MS / SECOND_MS;
 
 type StartDependencies = Dependencies<"db" | "clock" | "config">;
 

@@ -21,7 +21,10 @@ async function findSummary(db: Database, callId: string): Promise<CallSummary | 
 }
 
 async function findRecordingDurationMs(db: Database, { recordingKey }: CallRow): Promise<number | undefined> {
-  const [recording] = recordingKey ? await db.select().from(media).where(eq(media.key, recordingKey)) : [];
+  if (recordingKey === null) {
+    return undefined;
+  }
+  const [recording] = await db.select().from(media).where(eq(media.key, recordingKey));
   return recording?.durationMs ?? undefined;
 }
 

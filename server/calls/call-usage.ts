@@ -1,13 +1,12 @@
 import { and, eq, gte, type SQL, sql } from "drizzle-orm";
 
-import { type Database, getFirstRow } from "@/server/db/database";
+import { type Database, getFirstRow, sumColumn } from "@/server/db/database";
 import { type CallRow, calls, freeCallTotals } from "@/server/db/schema/calls";
 
-/** Deleted calls count too, so that deleting a call gives no minutes back. */
+/** Deleted calls count too, so that deleting a call does not reduce the usage. */
 async function sumDurationSec(db: Database, ...conditions: SQL[]): Promise<number> {
-  const totalSec = sql`coalesce(sum(${calls.durationSec}), 0)`.mapWith(Number);
   const rows = await db
-    .select({ totalSec })
+    .select({ totalSec: sumColumn(calls.durationSec) })
     .from(calls)
     .where(and(...conditions));
   return getFirstRow(rows).totalSec;

@@ -2,14 +2,14 @@ import { eq } from "drizzle-orm";
 
 import type { Database } from "@/server/db/database";
 import { callSummaries } from "@/server/db/schema/call-summaries";
-import { boardEntries, type CallRow, calls, captionLines } from "@/server/db/schema/calls";
+import { boardEntries, type CallRow, captionLines } from "@/server/db/schema/calls";
 import { practiceAttempts } from "@/server/db/schema/practice-attempts";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/api-error";
 import { deleteMedia } from "@/server/media/queries";
 import { lockUser } from "@/server/users/queries";
 
-import { getOwnedCall } from "./queries";
+import { getOwnedCall, updateCall } from "./queries";
 import { listRecordingParts } from "./recording-parts";
 
 async function listMediaKeys(db: Database, call: CallRow): Promise<string[]> {
@@ -38,6 +38,6 @@ export function deleteCall(
     for (const table of [captionLines, boardEntries, callSummaries]) {
       await transaction.delete(table).where(eq(table.callId, callId));
     }
-    await transaction.update(calls).set({ deletedAt: clock.now() }).where(eq(calls.id, callId));
+    await updateCall(transaction, callId, { deletedAt: clock.now() });
   });
 }

@@ -2,6 +2,7 @@ import { Router } from "express";
 import { z } from "zod";
 
 import { getUserId } from "@/server/auth/authentication";
+import { loadPage } from "@/server/db/load-page";
 import type { CallRow } from "@/server/db/schema/calls";
 import type { Dependencies } from "@/server/dependencies";
 import type { Feature } from "@/server/feature";
@@ -42,10 +43,12 @@ export function createCallsFeature(dependencies: Dependencies<"db" | "mediaStore
 
   router.get("/calls", async (request, response) => {
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    const rows = await listFinishedCalls(db, getUserId(response), { limit: PAGE_SIZE + 1, beforeCallId: cursor });
-    const calls = rows.slice(0, PAGE_SIZE).map(serializeCall);
-    const nextCursor = rows.length > PAGE_SIZE ? calls.at(-1)?.id : undefined;
-    response.json({ calls, nextCursor: nextCursor ?? null } satisfies CallPage);
+    const { rows, nextCursor } = await loadPage({
+      pageSize: PAGE_SIZE,
+      listRows: (limit) => listFinishedCalls(db, getUserId(response), { limit, beforeCallId: cursor }),
+      getCursor: (call) => call.id,
+    });
+    response.json({ calls: rows.map(serializeCall), nextCursor } satisfies CallPage);
   });
 
   router.get("/calls/:id", async (request, response) => {

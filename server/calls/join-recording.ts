@@ -9,8 +9,8 @@ import { deleteMedia, saveMedia } from "@/server/media/queries";
 import { findUser, lockUser } from "@/server/users/queries";
 import { idSchema } from "@/shared/api/fields";
 
-import { findCall } from "./queries";
-import { getRecordedMs, listRecordingParts, RECORDING_ATTRIBUTES } from "./recording-parts";
+import { findCall, updateCall } from "./queries";
+import { sumRecordingPartMs, listRecordingParts, RECORDING_ATTRIBUTES } from "./recording-parts";
 
 type RecordingDependencies = Dependencies<"db" | "mediaStore" | "clock">;
 
@@ -20,6 +20,10 @@ export const JOIN_RECORDING_JOB: JobDefinition<{ callId: string }> = {
   maxAttempts: 3,
 };
 
+export function enqueueRecordingJoin(db: Database, callId: string): Promise<void> {
+  return enqueueJob(db, JOIN_RECORDING_JOB, { callId }, callId);
+}
+
 /** Restarts each join whose job has failed or whose worker was killed. */
 export async function enqueueUnfinishedJoins(db: Database): Promise<void> {
   const unjoinedCalls = await db
@@ -28,7 +32,7 @@ export async function enqueueUnfinishedJoins(db: Database): Promise<void> {
     .innerJoin(calls, eq(calls.id, recordingParts.callId))
     .where(ne(calls.state, "active"));
   for (const { callId } of unjoinedCalls) {
-    await enqueueJob(db, JOIN_RECORDING_JOB, { callId }, callId);
+    await enqueueRecordingJoin(db, callId);
   }
 }
 
@@ -40,9 +44,9 @@ async function saveJoinedRecording(
 ): Promise<void> {
   const { db, mediaStore } = dependencies;
   const bytes = Buffer.concat(await Promise.all(partKeys.map((key) => mediaStore.readFile(key))));
-  const durationMs = await getRecordedMs(db, call.id);
+  const durationMs = await sumRecordingPartMs(db, call.id);
   const { key } = await saveMedia(dependencies, call.userId, { ...RECORDING_ATTRIBUTES, bytes, durationMs });
-  await db.update(calls).set({ recordingKey: key }).where(eq(calls.id, call.id));
+  await updateCall(db, call.id, { recordingKey: key });
 }
 
 /** Replaces the parts of an ended call with one recording. */

@@ -1,6 +1,6 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
-import { type Database, getFirstRow } from "@/server/db/database";
+import { type Database, getFirstRow, sumColumn } from "@/server/db/database";
 import { recordingParts } from "@/server/db/schema/calls";
 
 type RecordingPartRow = typeof recordingParts.$inferSelect;
@@ -11,10 +11,12 @@ export function listRecordingParts(db: Database, callId: string): Promise<Record
   return db.select().from(recordingParts).where(eq(recordingParts.callId, callId)).orderBy(recordingParts.offsetMs);
 }
 
-export async function getRecordedMs(db: Database, callId: string): Promise<number> {
-  const totalMs = sql`coalesce(sum(${recordingParts.durationMs}), 0)`.mapWith(Number);
-  return getFirstRow(await db.select({ totalMs }).from(recordingParts).where(eq(recordingParts.callId, callId)))
-    .totalMs;
+export async function sumRecordingPartMs(db: Database, callId: string): Promise<number> {
+  const rows = await db
+    .select({ totalMs: sumColumn(recordingParts.durationMs) })
+    .from(recordingParts)
+    .where(eq(recordingParts.callId, callId));
+  return getFirstRow(rows).totalMs;
 }
 
 /** Adds a part after the call's other parts, and returns its offset. The caller holds the lock on the call row. */
@@ -22,7 +24,7 @@ export async function appendRecordingPart(
   transaction: Database,
   part: Omit<RecordingPartRow, "offsetMs">,
 ): Promise<number> {
-  const offsetMs = await getRecordedMs(transaction, part.callId);
+  const offsetMs = await sumRecordingPartMs(transaction, part.callId);
   await transaction.insert(recordingParts).values({ ...part, offsetMs });
   return offsetMs;
 }

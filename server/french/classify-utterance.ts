@@ -14,7 +14,7 @@ import {
   WORDS_NEEDING_COMPLEMENT,
 } from "./function-words";
 
-export type UtteranceKind = "question" | "complete" | "incomplete";
+type UtteranceKind = "question" | "complete" | "incomplete";
 
 const OPEN_WORD_CLASSES = [
   DETERMINERS,
@@ -27,14 +27,14 @@ const OPEN_WORD_CLASSES = [
 
 // The patterns below match words joined by spaces, in which an elided word is separate: "j' en ai un".
 
-const QUESTION_OPENING =
+const QUESTION_OPENING_PATTERN =
   /^(est-ce qu|qu' est-ce qu|comment (dit-on|on dit|dire)|how (do|would|can) (i|you) say|what does)/;
 
-const UNFINISHED_ENDING =
+const INCOMPLETE_ENDING_PATTERN =
   /(^| )(how (do|would|can) (i|you) say|how to say|comment (dit[- ]on|on dit|dire)|est-ce|[mts]' appelles?|y (a|avait))$/;
 
 /** Endings in which a word that usually needs a continuation finishes the sentence. */
-const FINISHED_ENDINGS = [
+const COMPLETE_ENDING_PATTERNS = [
   // A quantity after the pronoun "en": "j'en ai acheté une".
   /(^| )(j'|n'|tu|ils?|elles?|on|nous|vous|y) en( \S+){1,3} (une?|plusieurs)$/,
   /(^| )(quelqu'|numéro|(vingt|\S+nte) et) une?$/,
@@ -75,10 +75,10 @@ function needsContinuation(lastWord: string, previousWord: string): boolean {
 
 function isIncomplete(text: string): boolean {
   const phrase = splitWords(text).join(" ");
-  if (UNFINISHED_ENDING.test(phrase)) {
+  if (INCOMPLETE_ENDING_PATTERN.test(phrase)) {
     return true;
   }
-  if (FINISHED_ENDINGS.some((pattern) => pattern.test(phrase))) {
+  if (COMPLETE_ENDING_PATTERNS.some((pattern) => pattern.test(phrase))) {
     return false;
   }
   const lastClause =
@@ -98,5 +98,5 @@ export function classifyUtterance(transcript: string): UtteranceKind {
   if (isIncomplete(text)) {
     return "incomplete";
   }
-  return QUESTION_OPENING.test(splitWords(text).join(" ")) ? "question" : "complete";
+  return QUESTION_OPENING_PATTERN.test(splitWords(text).join(" ")) ? "question" : "complete";
 }

@@ -3,7 +3,7 @@ import { diffArrays } from "diff";
 import { pronouncePhrase, type SpokenWord } from "./pronounce-phrase";
 
 /** Consecutive words of the expected phrase, and the words that were spoken in their position. */
-export type SoundDifference = { expectedWords: SpokenWord[]; actualWords: SpokenWord[] };
+type SoundDifference = { expectedWords: SpokenWord[]; actualWords: SpokenWord[] };
 
 function sharePronunciation(first: SpokenWord, second: SpokenWord): boolean {
   return first.pronunciations.some((pronunciation) => second.pronunciations.includes(pronunciation));

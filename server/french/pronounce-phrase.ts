@@ -14,8 +14,9 @@ export type SpokenWord = {
 };
 
 /** Words whose final s or x is always sounded as z before a vowel. It alone tells "ils aiment" from "il aime". */
-const LIAISON_WORD = /(^|')(ils|elles|[nv]ous|[cdlmst]es|[nv]os|leurs|aux|quel(le)?s|petite?s|grande?s|bon(ne)?s)$/;
-const VERB_ENDING = /(?<=[aeiouyéèêâîôû].*)(?<![vt]i)ent$/;
+const LIAISON_WORD_PATTERN =
+  /(^|')(ils|elles|[nv]ous|[cdlmst]es|[nv]os|leurs|aux|quel(le)?s|petite?s|grande?s|bon(ne)?s)$/;
+const VERB_ENDING_PATTERN = /(?<=[aeiouyéèêâîôû].*)(?<![vt]i)ent$/;
 
 /** A space between tokens that are read together: "8 h 30", "2,50 €", "1 000", "s' il". */
 function continuesToken(previousToken: string, token: string): boolean {
@@ -37,9 +38,9 @@ function groupTokens(tokens: string[]): { text: string; tokenIndexes: number[] }
 }
 
 function listSpellings(word: string): string[] {
-  if (VERB_ENDING.test(word)) {
+  if (VERB_ENDING_PATTERN.test(word)) {
     // The ending is silent in "ils parlent" and nasal in "souvent".
-    return [word, word.replace(VERB_ENDING, "e")];
+    return [word, word.replace(VERB_ENDING_PATTERN, "e")];
   }
   return [regularizeSpelling(word)];
 }
@@ -48,7 +49,7 @@ function pronounceWord(word: string, previousWord: string, isFromDigits: boolean
   const parts = word.split("'");
   const mainWord = parts.pop() ?? "";
   const elidedPhonemes = parts.map((part) => applySoundRules(`${part}i`).slice(0, -1)).join("");
-  const liaison = LIAISON_WORD.test(previousWord) && /^h?[aeiouyàâéèêîô]/.test(word) ? "z" : "";
+  const liaison = LIAISON_WORD_PATTERN.test(previousWord) && /^h?[aeiouyàâéèêîô]/.test(word) ? "z" : "";
   // The digit 1 does not show its gender.
   const spellings = isFromDigits && mainWord === "un" ? ["un", "une"] : listSpellings(mainWord);
   return spellings.map((spelling) => liaison + elidedPhonemes + applySoundRules(spelling));

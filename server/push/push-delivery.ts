@@ -1,6 +1,6 @@
 import { eq, inArray, lte } from "drizzle-orm";
 
-import { pushTickets, pushTokens } from "@/server/db/schema/push";
+import { type PushTicketRow, pushTickets, pushTokens } from "@/server/db/schema/push";
 import type { Dependencies } from "@/server/dependencies";
 import { MINUTE_MS } from "@/shared/durations";
 
@@ -61,14 +61,13 @@ export async function deliverPushes(
   }
 }
 
-/** Reads the receipts that are ready, because most uninstalled apps are reported only there. */
-export async function checkPushReceipts(dependencies: PushDependencies): Promise<void> {
-  const { db, clock, pushSender } = dependencies;
+function listTicketsAwaitingReceipt({ db, clock }: PushDependencies): Promise<PushTicketRow[]> {
   const isReady = lte(pushTickets.sentAt, new Date(clock.now().getTime() - RECEIPT_DELAY_MS));
-  const tickets = await db.select().from(pushTickets).where(isReady).limit(MAX_RECEIPTS_PER_REQUEST);
-  if (tickets.length === 0) {
-    return;
-  }
+  return db.select().from(pushTickets).where(isReady).limit(MAX_RECEIPTS_PER_REQUEST);
+}
+
+async function checkReceiptBatch(dependencies: PushDependencies, tickets: PushTicketRow[]): Promise<void> {
+  const { db, pushSender } = dependencies;
   const ticketIds = tickets.map((ticket) => ticket.id);
   const receipts = await pushSender.fetchReceipts(ticketIds);
   const failedPushes = tickets.flatMap(({ id, pushToken }) => {
@@ -77,5 +76,13 @@ export async function checkPushReceipts(dependencies: PushDependencies): Promise
   });
   await handleFailedPushes(dependencies, failedPushes);
   await db.delete(pushTickets).where(inArray(pushTickets.id, ticketIds));
-  await checkPushReceipts(dependencies);
+}
+
+/** Reads the receipts that are ready, because most uninstalled apps are reported only there. */
+export async function checkPushReceipts(dependencies: PushDependencies): Promise<void> {
+  let tickets = await listTicketsAwaitingReceipt(dependencies);
+  while (tickets.length > 0) {
+    await checkReceiptBatch(dependencies, tickets);
+    tickets = await listTicketsAwaitingReceipt(dependencies);
+  }
 }

@@ -23,7 +23,7 @@ export type PushFailure = { status: "error"; errorCode: string };
 /** Whether the push service accepted a message. */
 export type PushTicket = { pushToken: string } & ({ status: "ok"; id: string } | PushFailure);
 /** Whether Apple or Google accepted a message from the push service. */
-export type PushReceipt = { status: "ok" } | PushFailure;
+type PushReceipt = { status: "ok" } | PushFailure;
 
 export type PushSender = {
   /** Sends at most `MAX_MESSAGES_PER_REQUEST` messages. A temporary failure is retried until `retryUntil`. */

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { setTimeout } from "node:timers/promises";
+import { setTimeout as delay } from "node:timers/promises";
 
 import { type Database, getFirstRow } from "@/server/db/database";
 import { pushThrottles } from "@/server/db/schema/push";
@@ -38,7 +38,7 @@ export async function* throttlePushBatches<Item>(db: Database, items: Item[]): A
     const batch = items.slice(offset, offset + MAX_MESSAGES_PER_REQUEST);
     // In a transaction the result arrives before the commit, so a slow commit does not shift the start.
     const startMs = await db.transaction((transaction) => reserveInterval(transaction, batch.length));
-    await setTimeout(Math.max(0, startMs - performance.now()));
+    await delay(Math.max(0, startMs - performance.now()));
     yield batch;
   }
 }

@@ -10,7 +10,7 @@ const MISSED_CALL_TTL_MS = 12 * HOUR_MS;
 
 export type AlertRecipient = { callId: string; tutorPersonaId: TutorId; pushToken: string };
 
-export function createRingMessage({ callId, tutorPersonaId, pushToken }: AlertRecipient, expiresAt: Date): PushMessage {
+export function buildRingMessage({ callId, tutorPersonaId, pushToken }: AlertRecipient, expiresAt: Date): PushMessage {
   const { name, city } = TUTORS[tutorPersonaId];
   return {
     to: pushToken,
@@ -28,8 +28,8 @@ export function createRingMessage({ callId, tutorPersonaId, pushToken }: AlertRe
   };
 }
 
-/** Silently replaces the alert of `createRingMessage`. */
-export function createMissedCallMessage({ callId, tutorPersonaId, pushToken }: AlertRecipient): PushMessage {
+/** Silently replaces the alert of `buildRingMessage`. */
+export function buildMissedCallMessage({ callId, tutorPersonaId, pushToken }: AlertRecipient): PushMessage {
   return {
     to: pushToken,
     title: "Missed call",

@@ -6,8 +6,8 @@ import { lockUser } from "@/server/users/queries";
 import { MINUTE_MS, SECOND_MS } from "@/shared/durations";
 import { canSnoozeRing, SNOOZE_DELAY_MINUTES, TEST_RING_DELAY_SEC } from "@/shared/ring-rules";
 
+import { requireRingableUser } from "./require-ringable-user";
 import { loadRing } from "./ring-status";
-import { requireRingableUser } from "./ring-user";
 
 /** Declines the ring and queues another one. Returns its due time. */
 export function snoozeRing({ db, clock }: Dependencies<"db" | "clock">, ring: RingReference): Promise<Date> {

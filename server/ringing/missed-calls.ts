@@ -8,7 +8,7 @@ import { enqueueMissedCallNote } from "@/server/message-replies/missed-call-job"
 import { deliverPushes, type PushDependencies } from "@/server/push/push-delivery";
 import { SECOND_MS } from "@/shared/durations";
 
-import { type AlertRecipient, createMissedCallMessage } from "./alert-messages";
+import { type AlertRecipient, buildMissedCallMessage } from "./alert-messages";
 
 /** Short, because a retry occupies a job worker. */
 const PUSH_RETRY_DURATION_MS = 5 * SECOND_MS;
@@ -21,7 +21,7 @@ function listAlertRecipients(db: Database, callIds: string[]): Promise<AlertReci
     .where(inArray(calls.id, callIds));
 }
 
-async function enqueueTutorNotes(db: Database, callIds: string[]): Promise<void> {
+async function enqueueMissedCallNotes(db: Database, callIds: string[]): Promise<void> {
   const scheduledCalls = await db
     .select({ userId: calls.userId, callId: calls.id })
     .from(calls)
@@ -35,8 +35,8 @@ async function enqueueTutorNotes(db: Database, callIds: string[]): Promise<void>
 /** Turns each ring's alert into "Missed call". The tutor also leaves a note, unless the ring was a test. */
 export async function notifyMissedCalls(dependencies: PushDependencies, callIds: string[]): Promise<void> {
   const { db, clock } = dependencies;
-  await enqueueTutorNotes(db, callIds);
+  await enqueueMissedCallNotes(db, callIds);
   const recipients = await listAlertRecipients(db, callIds);
   const retryUntil = new Date(clock.now().getTime() + PUSH_RETRY_DURATION_MS);
-  await deliverPushes(dependencies, recipients.map(createMissedCallMessage), retryUntil);
+  await deliverPushes(dependencies, recipients.map(buildMissedCallMessage), retryUntil);
 }

@@ -8,7 +8,7 @@ import { type PushDependencies, sendPushBatch } from "@/server/push/push-deliver
 import { throttlePushBatches } from "@/server/push/push-throttle";
 import { SECOND_MS } from "@/shared/durations";
 
-import { type AlertRecipient, createRingMessage } from "./alert-messages";
+import { type AlertRecipient, buildRingMessage } from "./alert-messages";
 
 /** Retries stop this long before the ring expires, so that the last request has ended by then. */
 const RETRY_MARGIN_MS = 10 * SECOND_MS;
@@ -34,7 +34,7 @@ export async function sendRingAlerts(dependencies: PushDependencies, { callIds, 
   const retryUntil = new Date(expiresAt.getTime() - RETRY_MARGIN_MS);
   for await (const batchCallIds of throttlePushBatches(db, callIds)) {
     const recipients = await claimPendingPushes(db, batchCallIds);
-    const messages = recipients.map((recipient) => createRingMessage(recipient, expiresAt));
+    const messages = recipients.map((recipient) => buildRingMessage(recipient, expiresAt));
     await sendPushBatch(dependencies, messages, retryUntil);
   }
 }

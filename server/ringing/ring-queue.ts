@@ -38,8 +38,8 @@ function startNextBatch({ db, clock }: PushDependencies, userId?: string): Promi
   return runExclusiveTransaction(db, "rings", async (transaction) => {
     const now = clock.now();
     const dueRings = await dequeueDueRings(transaction, now, userId);
-    const timelyRings = dueRings.filter(({ dueAt }) => now.getTime() - dueAt.getTime() <= MAX_RING_DELAY_MS);
-    return dueRings.length > 0 ? startRings(transaction, now, timelyRings) : null;
+    const unexpiredRings = dueRings.filter(({ dueAt }) => now.getTime() - dueAt.getTime() <= MAX_RING_DELAY_MS);
+    return dueRings.length > 0 ? startRings(transaction, now, unexpiredRings) : null;
   });
 }
 

@@ -1,15 +1,12 @@
 import { Temporal } from "temporal-polyfill";
 
+import { convertToLocalTime, getLocalDate } from "@/server/local-time";
 import { MINUTE_MS } from "@/shared/durations";
 import { MAX_RING_DELAY_MS } from "@/shared/ring-rules";
 import { DAYS_PER_WEEK, serializeLocalTime, type SlotTime } from "@/shared/schedule-rules";
 
 /** A slot's time on one local date. */
 export type Occurrence = SlotTime & { localDate: string; dueAt: Date };
-
-function createZonedTime(epochMs: number, timezone: string): Temporal.ZonedDateTime {
-  return Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(timezone);
-}
 
 /** Returns two offsets in the 24 hours after a transition, and otherwise one. */
 function listRecentOffsets(zonedTime: Temporal.ZonedDateTime): string[] {
@@ -21,12 +18,12 @@ function listRecentOffsets(zonedTime: Temporal.ZonedDateTime): string[] {
  * UTC offset, such as "+01:00", which many zones share.
  */
 export function getEquivalentTimezone(timezone: string, now: Date): string {
-  const zonedTime = createZonedTime(now.getTime(), timezone);
+  const zonedTime = convertToLocalTime(now, timezone);
   return listRecentOffsets(zonedTime).length === 1 ? zonedTime.offset : timezone;
 }
 
 /** "compatible" moves a skipped time later by the length of the gap, and selects the first of a repeated time. */
-function createOccurrence(localDateTime: Temporal.PlainDateTime, timezone: string): Occurrence {
+function buildOccurrence(localDateTime: Temporal.PlainDateTime, timezone: string): Occurrence {
   return {
     weekday: localDateTime.dayOfWeek % DAYS_PER_WEEK,
     localTime: serializeLocalTime(localDateTime),
@@ -37,9 +34,9 @@ function createOccurrence(localDateTime: Temporal.PlainDateTime, timezone: strin
 
 /** Returns none in the second pass of a repeated hour, and two just after a gap: the skipped time and the actual one. */
 function listOccurrencesAt(epochMs: number, timezone: string): Occurrence[] {
-  const zonedTime = createZonedTime(epochMs, timezone);
+  const zonedTime = convertToLocalTime(new Date(epochMs), timezone);
   return listRecentOffsets(zonedTime)
-    .map((offset) => createOccurrence(zonedTime.withTimeZone(offset).toPlainDateTime(), timezone))
+    .map((offset) => buildOccurrence(zonedTime.withTimeZone(offset).toPlainDateTime(), timezone))
     .filter((occurrence) => occurrence.dueAt.getTime() === epochMs);
 }
 
@@ -55,7 +52,7 @@ export function listDueOccurrences(timezone: string, now: Date): Occurrence[] {
 
 /** Returns the slot's occurrence on the latest matching local date up to `now`, and the two after it. */
 export function listNearbyOccurrences({ weekday, localTime }: SlotTime, timezone: string, now: Date): Occurrence[] {
-  const today = createZonedTime(now.getTime(), timezone).toPlainDate();
+  const today = getLocalDate(now, timezone);
   const latestDate = today.subtract({ days: (today.dayOfWeek - weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK });
-  return [0, 1, 2].map((weeks) => createOccurrence(latestDate.add({ weeks }).toPlainDateTime(localTime), timezone));
+  return [0, 1, 2].map((weeks) => buildOccurrence(latestDate.add({ weeks }).toPlainDateTime(localTime), timezone));
 }

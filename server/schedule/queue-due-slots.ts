@@ -1,5 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
-import { setImmediate } from "node:timers/promises";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
 import type { Database } from "@/server/db/database";
 import { runExclusiveTransaction } from "@/server/db/exclusive-transaction";
@@ -20,7 +20,7 @@ async function groupUserTimezones(db: Database, now: Date): Promise<Map<string, 
     const equivalentTimezone = getEquivalentTimezone(timezone, now);
     groups.set(equivalentTimezone, [...(groups.get(equivalentTimezone) ?? []), timezone]);
     // Loading the rules of all 400 zones takes about 200 ms, which would stall the audio of live calls.
-    await setImmediate();
+    await yieldToEventLoop();
   }
   return groups;
 }
@@ -32,7 +32,7 @@ export async function listDueZonedOccurrences(db: Database, now: Date): Promise<
   );
 }
 
-function createQueueStatement(occurrences: ZonedOccurrence[]): SQL {
+function buildQueueStatement(occurrences: ZonedOccurrence[]): SQL {
   return sql`
     WITH due_slots AS (
       SELECT slots.id, occurrences."localDate", occurrences."dueAt"
@@ -61,7 +61,7 @@ function createQueueStatement(occurrences: ZonedOccurrence[]): SQL {
  */
 export function queueDueSlots(db: Database, occurrences: ZonedOccurrence[]): Promise<number> {
   return runExclusiveTransaction(db, "schedule_slots", async (transaction) => {
-    const { rowCount } = await transaction.execute(createQueueStatement(occurrences));
+    const { rowCount } = await transaction.execute(buildQueueStatement(occurrences));
     return rowCount ?? 0;
   });
 }

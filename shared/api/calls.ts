@@ -21,6 +21,9 @@ export const callSchema = z.object({
 });
 export type Call = z.infer<typeof callSchema>;
 
+export const languageSchema = z.enum(["fr", "en"]);
+export type Language = z.infer<typeof languageSchema>;
+
 export const captionSchema = z.object({
   seq: z.number(),
   speaker: z.enum(["tutor", "user"]),

@@ -2,11 +2,11 @@ import express, { type ErrorRequestHandler, type Request, type Response } from "
 import multer from "multer";
 import { once } from "node:events";
 import http from "node:http";
-import type { AddressInfo } from "node:net";
 import { WebSocketServer } from "ws";
 
 import { createFakeAi, type FakeAi } from "@/dev/server/ai/create-fake-ai";
 import type { Environment } from "@/server/config/parse-environment";
+import { startListening } from "@/server/http/start-listening";
 
 import { createRealtimeEndpoint, type RealtimeEndpoint } from "./ai-protocol-server-realtime";
 import { createProtocolRouter } from "./ai-protocol-server-routes";
@@ -54,12 +54,12 @@ export async function startAiProtocolServer(fakeAi = createFakeAi()): Promise<Ai
     "connection",
     realtime.handleConnection,
   );
-  await once(server.listen(0, "127.0.0.1"), "listening");
+  const port = await startListening(server, 0, "127.0.0.1");
 
   return {
     ...fakeAi,
     environment: {
-      AI_BASE_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+      AI_BASE_URL: `http://127.0.0.1:${port}/v1`,
       AI_API_KEY: API_KEY,
       AI_CHAT_MODEL: "test-chat",
       AI_TRANSCRIPTION_MODEL: "test-transcription",

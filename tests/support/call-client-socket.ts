@@ -7,7 +7,7 @@ import { splitIntoFrames } from "./call-client-audio";
 import { waitUntil } from "./wait-until";
 
 /** A server event, or a binary frame. */
-export type ReceivedEvent = ServerEvent | { type: "audio"; wav: Buffer };
+type ReceivedEvent = ServerEvent | { type: "audio"; wav: Buffer };
 type EventOf<Type extends ReceivedEvent["type"]> = Extract<ReceivedEvent, { type: Type }>;
 
 export type TestCallSocket = {

@@ -18,7 +18,7 @@ import { waitUntil } from "./wait-until";
 
 const LISTENING_LOG_PATTERN = /"port":(\d+),"msg":"server listening"/;
 
-export type BuiltProcess = {
+type BuiltProcess = {
   pid: number;
   /** Resolves with the exit code, which is null after a signal that the process did not handle. */
   exitCode: Promise<number | null>;
@@ -37,8 +37,6 @@ export type ProductionServer = BuiltProcess &
     url: string;
     /** Sends requests without a token. */
     api: supertest.Agent;
-    /** Pass it as `MEDIA_DIRECTORY` to a second server on the same database. */
-    mediaDirectory: string;
     /** Kills the process if it is running, and removes the media directory unless the test supplied it. */
     stop(): Promise<void>;
   };
@@ -136,7 +134,6 @@ export async function startProductionServer({
     db: createDatabase(pool),
     clock: createSystemClock(),
     transcriber: aiServer.transcriber,
-    mediaDirectory: environment?.MEDIA_DIRECTORY ?? temporaryDirectory,
     stop: () => (stopPromise ??= stopServer()),
   };
 }

@@ -1,4 +1,4 @@
-import { ringUser } from "@/server/ringing/ring-user";
+import { ringUser } from "@/dev/server/ring-user";
 import type { Slot } from "@/shared/api/schedule";
 import { RING_CHANNEL_ID } from "@/shared/call-alerts";
 
@@ -26,6 +26,6 @@ export async function startRing(server: TestServer, user: TestUser): Promise<str
 }
 
 /** Returns the token of each push that rang, in order. */
-export function listRungTokens(server: TestServer): string[] {
+export function listRingPushTokens(server: TestServer): string[] {
   return server.pushSender.messages.filter(({ channelId }) => channelId === RING_CHANNEL_ID).map(({ to }) => to);
 }

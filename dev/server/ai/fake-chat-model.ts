@@ -6,7 +6,7 @@ import { learningResponders } from "./learning-responders";
 import { messageResponders } from "./message-responders";
 import { onboardingResponders } from "./onboarding-responders";
 
-const CHARACTERS_PER_TOKEN = 4;
+export const CHARACTERS_PER_TOKEN = 4;
 export const RESPONDERS = { ...callResponders, ...learningResponders, ...messageResponders, ...onboardingResponders };
 
 /** An object is sent as JSON and a string as it is. A promise holds the reply until it settles. */

@@ -2,13 +2,13 @@ import { desc, isNull } from "drizzle-orm";
 import { Router } from "express";
 import { z } from "zod";
 
+import { ringUser } from "@/dev/server/ring-user";
 import { users } from "@/server/db/schema/users";
 import type { Dependencies } from "@/server/dependencies";
 import { grantPlan } from "@/server/entitlements/grant-plan";
 import { getEntitlement, updateEntitlement } from "@/server/entitlements/queries";
 import { ApiError } from "@/server/http/api-error";
 import { parseInput } from "@/server/http/parse-request";
-import { ringUser } from "@/server/ringing/ring-user";
 import { findUser } from "@/server/users/queries";
 import { serializeUser } from "@/server/users/serialize-user";
 import { planSchema } from "@/shared/api/entitlement";

@@ -20,7 +20,7 @@ const MAX_SPECULATIVE_PAUSES = 10;
 export type SilenceRule = { timeoutMs: number; cause: ReplyCause };
 
 /** `utterance` is undefined if the silence rule applied. */
-export type SpokenTurn = { utterance?: Utterance; reply: Reply };
+type SpokenTurn = { utterance?: Utterance; reply: Reply };
 
 /** `signal` aborts when speech resumes or the turn is cancelled. */
 type PauseScope = { session: SessionContext; detector: TurnDetector; signal: AbortSignal };
@@ -58,7 +58,8 @@ async function offerHintCompletion({ session, signal }: PauseScope, text: string
     const request = { context: tutorContext, history: transcript.getHistory(), text, signal };
     await publishHint(session, await generateHintCompletion(chatModel, request));
   } catch (error) {
-    logger[signal.aborted ? "debug" : "warn"]({ error }, "hint completion not offered");
+    const logLevel = signal.aborted ? "debug" : "warn";
+    logger[logLevel]({ error }, "hint completion not offered");
   }
 }
 

@@ -10,7 +10,7 @@ const TEXT_FRAME_COST_MS = 100;
 const MIN_AUDIO_FRAME_COST_MS = 10;
 const AUDIO_BYTES_PER_MS = (CALL_SAMPLE_RATE * Int16Array.BYTES_PER_ELEMENT) / SECOND_MS;
 
-export type FrameBudget = {
+type FrameBudget = {
   /** Returns false if the frame exceeds the budget. */
   consumeFrame(byteLength: number, isBinary: boolean): boolean;
 };

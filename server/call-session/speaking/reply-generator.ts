@@ -13,7 +13,7 @@ const READ_AHEAD_EVENT_COUNT = 64;
 
 export type ReplyCause = CallTurn | { kind: "goodbye"; reason: GoodbyeReason };
 
-export type ReplyPart =
+type ReplyPart =
   | { type: "sentence"; sentence: TutorSentence; audio: PcmAudio }
   | Extract<CallReplyEvent, { type: "completed" }>
   | { type: "failed"; error: unknown };
@@ -52,9 +52,12 @@ async function* generateParts(
         yield event;
       } else if (event.type === "spoken_text") {
         // Synthesis runs while the model writes the sentence's translation. Its error surfaces at the await below.
-        const chatMs = (timings.chatMs ??= getElapsedMs());
+        const chatMs = getElapsedMs();
+        timings.chatMs ??= chatMs;
         pendingAudio = session.tutorVoice.synthesizeSentence(event, request.signal);
-        void Promise.allSettled([pendingAudio]).then(() => (timings.speechMs ??= getElapsedMs() - chatMs));
+        void Promise.allSettled([pendingAudio]).then(() => {
+          timings.speechMs ??= getElapsedMs() - chatMs;
+        });
       } else if (pendingAudio) {
         yield { type: "sentence", sentence: event.sentence, audio: await pendingAudio };
       }

@@ -7,7 +7,7 @@ import type { SessionContext } from "../session-context";
 import { publishAnalysis, publishHint, sendCaption } from "../transcript-events";
 import type { Reply } from "./reply-generator";
 
-export type ReplyPlayback = {
+type ReplyPlayback = {
   /**
    * Sends `reply`, and resolves when the app has played it. If `signal` aborts first, the sentences that have not
    * played are discarded. `learnerLine` is the line that it answers.

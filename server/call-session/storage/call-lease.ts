@@ -21,9 +21,13 @@ export type CallLease = {
 };
 
 function createCallLease(db: Database, call: CallRow): CallLease {
-  const isHeld = and(eq(calls.id, call.id), eq(calls.state, "active"), eq(calls.connectionEpoch, call.connectionEpoch));
+  const matchesLease = and(
+    eq(calls.id, call.id),
+    eq(calls.state, "active"),
+    eq(calls.connectionEpoch, call.connectionEpoch),
+  );
 
-  function requireHeld(matchedRows: unknown[]): void {
+  function requireLease(matchedRows: unknown[]): void {
     if (matchedRows.length === 0) {
       throw new LeaseLostError(`connectionEpoch=${call.connectionEpoch} no longer holds callId=${call.id}`);
     }
@@ -32,11 +36,11 @@ function createCallLease(db: Database, call: CallRow): CallLease {
   return {
     call,
     async updateCall(changes) {
-      requireHeld(await db.update(calls).set(changes).where(isHeld).returning({ id: calls.id }));
+      requireLease(await db.update(calls).set(changes).where(matchesLease).returning({ id: calls.id }));
     },
     runTransaction: (operation) =>
       db.transaction(async (transaction) => {
-        requireHeld(await transaction.select({ id: calls.id }).from(calls).where(isHeld).for("no key update"));
+        requireLease(await transaction.select({ id: calls.id }).from(calls).where(matchesLease).for("no key update"));
         return operation(transaction);
       }),
   };

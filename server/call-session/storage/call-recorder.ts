@@ -11,7 +11,7 @@ import { type CallLease, LeaseLostError } from "./call-lease";
 import { encodeMp3 } from "./mp3-encoder";
 
 export type CallRecorder = {
-  /** Appends the line's audio to the recording in the background. A failure leaves a gap, and the call goes on. */
+  /** Appends the line's audio to the recording in the background. A failure leaves a gap, and the call continues. */
   recordLine(line: CaptionLineRow, audio: PcmAudio): void;
   /** Resolves when every line passed so far has been stored or has failed. */
   waitUntilStored(): Promise<void>;
@@ -43,7 +43,8 @@ export async function createCallRecorder(
   }
 
   function logFailure(error: unknown): void {
-    dependencies.logger[error instanceof LeaseLostError ? "debug" : "error"]({ error }, "recording part not stored");
+    const logLevel = error instanceof LeaseLostError ? "debug" : "error";
+    dependencies.logger[logLevel]({ error }, "recording part not stored");
   }
 
   return {

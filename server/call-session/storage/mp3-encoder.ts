@@ -9,7 +9,7 @@ const BYTES_PER_MS = BITRATE_KBPS / 8;
 /** Encoding blocks the event loop, for about 1 ms with a slice of this length. */
 const SLICE_SAMPLE_COUNT = 2_048;
 
-export type Mp3Encoder = WasmMediaEncoder<"audio/mpeg">;
+type Mp3Encoder = WasmMediaEncoder<"audio/mpeg">;
 
 /** `durationMs` includes the encoder's padding, so that the durations of joined files add up. */
 export type Mp3Audio = { bytes: Uint8Array; durationMs: number };

@@ -14,7 +14,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import type { Fix } from "@/shared/api/call-summary";
-import type { Call, CallState, Caption } from "@/shared/api/calls";
+import type { Call, CallState, Caption, Language } from "@/shared/api/calls";
 import type { Hint } from "@/shared/call-protocol";
 import type { TutorId } from "@/shared/characters";
 
@@ -82,7 +82,7 @@ export const captionLines = pgTable(
     en: text().notNull(),
     tMs: integer().notNull(),
     /** The language that was spoken or typed. Null for a learner line that the model has not analyzed. */
-    language: text().$type<"fr" | "en">(),
+    language: text().$type<Language>(),
     /** For a spoken learner line: the length of the turn, thinking time included. 0 for other lines. */
     turnDurationMs: integer().notNull().default(0),
     fix: jsonb().$type<Fix>(),

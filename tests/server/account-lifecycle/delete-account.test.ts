@@ -14,7 +14,7 @@ import { advanceAndRunJobs } from "@/tests/support/test-jobs";
 import { EMPTY_ANALYSIS } from "@/tests/support/test-learning";
 import { saveSlots } from "@/tests/support/test-rings";
 import type { TestServer } from "@/tests/support/test-server";
-import { createGuest, createLearner, createSubscriber, type TestUser } from "@/tests/support/test-users";
+import { createGuest, createLearner, createSubscriber, getAccount, type TestUser } from "@/tests/support/test-users";
 import { waitUntil } from "@/tests/support/wait-until";
 
 import { countRowsByTable, insertUserData, listTables } from "./user-data";
@@ -84,7 +84,7 @@ describe("DELETE /me, before the purge", () => {
 
     const newUser = await signInWithEmail(server, EMAIL);
 
-    expect((await newUser.api.get("/me")).body).toMatchObject({ goal: null, entitlement: { plan: "none" } });
+    expect(await getAccount(newUser)).toMatchObject({ goal: null, entitlement: { plan: "none" } });
   });
 });
 

@@ -5,7 +5,7 @@ import { it } from "@/tests/server/fixtures";
 import { requestCode, signInWithEmail } from "@/tests/support/email-codes";
 import { insertActiveCall, insertFinishedCall } from "@/tests/support/test-calls";
 import { insertMessages } from "@/tests/support/test-messages";
-import { createGuest, createLearner, createSubscriber } from "@/tests/support/test-users";
+import { createGuest, createLearner, createSubscriber, getAccount } from "@/tests/support/test-users";
 
 import { countRowsByTable, insertUserData } from "./user-data";
 
@@ -52,7 +52,7 @@ describe("signing in with a known email", () => {
     const account = await signInWithEmail(server, EMAIL, learner);
 
     expect((await account.api.get("/calls")).body.calls).toHaveLength(2);
-    expect((await account.api.get("/me")).body).toMatchObject({
+    expect(await getAccount(account)).toMatchObject({
       user: { id: subscriber.id },
       goal: { points: 20 },
       entitlement: { plan: "yearly", active: true },
@@ -110,7 +110,7 @@ describe("signing in with a known email", () => {
 
     const account = await signInWithEmail(server, EMAIL, guest);
 
-    expect((await account.api.get("/me")).body).toMatchObject({
+    expect(await getAccount(account)).toMatchObject({
       user: { displayName: "Maya" },
       tutor: { tutorPersonaId: "camille" },
       goal: { reason: "Read Colette" },
@@ -123,7 +123,7 @@ describe("signing in with a known email", () => {
 
     const account = await signInWithEmail(server, EMAIL, guest);
 
-    expect((await account.api.get("/me")).body).toMatchObject({
+    expect(await getAccount(account)).toMatchObject({
       user: { id, displayName: "M" },
       tutor: { tutorPersonaId: "karim" },
       goal: { reason: "Sail" },
@@ -144,7 +144,7 @@ describe("signing in with a known email", () => {
 
     const account = await signInWithEmail(server, EMAIL, guest);
 
-    expect((await account.api.get("/me")).body.entitlement.freeCallUsed).toBe(true);
+    expect((await getAccount(account)).entitlement.freeCallUsed).toBe(true);
   });
 
   it("ends the guest's call when both are on a call", async ({ server, learner }) => {

@@ -4,6 +4,7 @@ import { updateEntitlement } from "@/server/entitlements/queries";
 import { MINUTE_MS, SECOND_MS } from "@/shared/durations";
 import { connectToCall, dialCall, startCall } from "@/tests/support/call-client";
 import { buildCallReplyOutput } from "@/tests/support/call-reply-output";
+import { deferOutput } from "@/tests/support/defer-output";
 import { insertActiveCall } from "@/tests/support/test-calls";
 
 import { it, typeUnansweredTurn } from "./fixtures";
@@ -32,13 +33,12 @@ describe("a call's time limit", () => {
   });
 
   it("counts from the tutor's first audio", async ({ server, learner }) => {
-    let releaseOpening = (_output: object): void => {};
-    server.chatModel.queueOutput("call_reply", new Promise<object>((resolve) => (releaseOpening = resolve)));
+    const opening = deferOutput(server, "call_reply");
     const call = await dialCall(server, learner);
     await call.waitForTurnState("thinking");
 
     await server.clock.advanceTime(5 * SECOND_MS);
-    releaseOpening(buildCallReplyOutput(["Ça va ?"]));
+    opening.resolveOutput(buildCallReplyOutput(["Ça va ?"]));
 
     expect(await call.waitForEvent("caption")).toMatchObject({ tMs: 0 });
   });

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { describe, expect } from "vitest";
 
 import { connectToCall, dialCall } from "@/tests/support/call-client";
+import { getAccount } from "@/tests/support/test-users";
 
 import { it, listStoredLines } from "./fixtures";
 
@@ -25,7 +26,7 @@ describe("an AI failure before the tutor's first audio", () => {
     await call.waitForEvent("end");
 
     expect((await call.getDetails()).summary).toBeNull();
-    expect((await learner.api.get("/me")).body.entitlement.freeCallUsed).toBe(false);
+    expect((await getAccount(learner)).entitlement.freeCallUsed).toBe(false);
   });
 
   it("ends a call whose earlier opening was lost with its socket", async ({ server, learner }) => {
@@ -68,7 +69,7 @@ describe("an AI failure in a turn", () => {
     expect(call.listCaptions("tutor")).toHaveLength(1);
   });
 
-  it("is not reported for a pause that the learner talks on from", async ({ server, call }) => {
+  it("is not reported for a pause after which speech resumes", async ({ server, call }) => {
     server.aiControls.failingStage = "transcription";
     await call.sendSpeech("Ça va bien.");
     await call.sendSilence(600);

@@ -87,7 +87,7 @@ describe("pause", () => {
     expect(call.listCaptions("user")).toMatchObject([{ fr: "Ça va bien." }]);
   });
 
-  it("does not hold up a typed turn", async ({ call }) => {
+  it("does not block a typed turn", async ({ call }) => {
     call.sendEvent({ type: "pause" });
 
     await call.typeTurn("Ça va bien.");

@@ -102,7 +102,7 @@ describe("a speculative reply", () => {
     expect(call.listCaptions()).toHaveLength(1);
   });
 
-  it("is discarded when the learner goes on", async ({ server, call }) => {
+  it("is discarded when speech resumes", async ({ server, call }) => {
     queueReply(server, ["Tant mieux."]);
     queueReply(server, ["Repose-toi."]);
     await call.sendSpeech("Ça va bien.");

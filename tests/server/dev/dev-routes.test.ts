@@ -2,6 +2,7 @@ import { describe, expect } from "vitest";
 
 import { isLoopbackRequest } from "@/dev/server/panel/require-loopback";
 import { it } from "@/tests/server/fixtures";
+import { getAccount } from "@/tests/support/test-users";
 
 describe("the /dev routes", () => {
   it("list the recorded emails", async ({ server }) => {
@@ -24,7 +25,7 @@ describe("the /dev routes", () => {
   ])("set the plan to $plan", async ({ plan, active }, { server, subscriber }) => {
     await server.api.post("/dev/plan").send({ userId: subscriber.id, plan });
 
-    expect((await subscriber.api.get("/me")).body.entitlement).toMatchObject({ plan, active });
+    expect((await getAccount(subscriber)).entitlement).toMatchObject({ plan, active });
   });
 
   it("ring a learner", async ({ server, learner }) => {

@@ -3,7 +3,7 @@ import { describe, expect } from "vitest";
 import { encodeFakeReceipt } from "@/dev/fake-store-protocol";
 import { it } from "@/tests/server/ai/fixtures";
 import { spawnBuiltProcess } from "@/tests/support/production-server";
-import { createLearner, createSubscriber } from "@/tests/support/test-users";
+import { createLearner, createSubscriber, getAccount } from "@/tests/support/test-users";
 
 async function runGrantPlan(
   databaseUrl: string,
@@ -21,7 +21,7 @@ describe("the production server", () => {
     const response = await buyer.api.post("/purchases").send({ receipt });
 
     expect(response.body.error.code).toBe("receipt_refused");
-    expect((await buyer.api.get("/me")).body.entitlement.active).toBe(false);
+    expect((await getAccount(buyer)).entitlement.active).toBe(false);
   });
 });
 
@@ -31,7 +31,7 @@ describe("npm run grant-plan", () => {
 
     await runGrantPlan(databaseUrl, ["Maya@Example.com", "yearly"]);
 
-    expect((await learner.api.get("/me")).body.entitlement.plan).toBe("yearly");
+    expect((await getAccount(learner)).entitlement.plan).toBe("yearly");
   });
 
   it("does not shorten a longer plan", async ({ startServer, databaseUrl }) => {
@@ -41,7 +41,7 @@ describe("npm run grant-plan", () => {
 
     await runGrantPlan(databaseUrl, ["maya@example.com", "weekly"]);
 
-    expect((await subscriber.api.get("/me")).body.entitlement.plan).toBe("yearly");
+    expect((await getAccount(subscriber)).entitlement.plan).toBe("yearly");
   });
 
   it("fails for an email without an account", async ({ server }) => {

@@ -46,6 +46,26 @@ describe("a process that is killed during a call", () => {
     expect(captions.map(({ fr }) => fr)).toEqual(["Bonjour.", "Ça va bien.", "Tant mieux."]);
   });
 
+  it("loses no spoken line from the recording", async ({ cluster }) => {
+    const [server, otherServer] = await Promise.all([cluster.startProcess(), cluster.startProcess()]);
+    const learner = await createLearner(server);
+    for (const sentence of ["Ça va ?", "Et hier ?", "Super."]) {
+      cluster.aiServer.chatModel.queueOutput("call_reply", buildCallReplyOutput([sentence]));
+    }
+    const call = await startCall(server, learner);
+    await call.speakTurn("Ça va bien.");
+
+    await killProcess(server);
+    const resumedCall = await connectToCall(otherServer, learner, call.callId, { lastPlayedSeq: 3 });
+    await resumedCall.waitForTurnState("listening");
+    await resumedCall.speakTurn("Je suis allée au marché.");
+
+    const { captions } = await resumedCall.endCall();
+    const recordedLines = captions.filter(({ recordingOffsetMs }) => recordingOffsetMs !== null).map(({ fr }) => fr);
+    expect(recordedLines).toEqual(["Ça va ?", "Ça va bien.", "Et hier ?", "Je suis allée au marché.", "Super."]);
+    await expect.poll(async () => (await resumedCall.getDetails()).call.recordingKey).not.toBeNull();
+  });
+
   it("leaves a cut-short call with its summary and recording if the app never returns", async ({ cluster }) => {
     const [server, otherServer] = await Promise.all([cluster.startProcess(), cluster.startProcess()]);
     const learner = await createLearner(otherServer);

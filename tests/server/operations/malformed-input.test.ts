@@ -100,7 +100,7 @@ describe("a call socket", () => {
     await fc.assert(property, { seed: 1, numRuns: 40 });
   });
 
-  it("stays open through corrupted, valid and binary frames in any order", async ({ server }) => {
+  it("answers a turn after corrupted, valid and binary frames in any order", async ({ server }) => {
     const validEvents = fc.constantFrom(...CALL_EVENTS);
     const textFrames = fc
       .oneof(validEvents, validEvents.chain(corruptValue))
@@ -110,9 +110,10 @@ describe("a call socket", () => {
     const property = fc.asyncProperty(frameLists, async (frames) => {
       const call = await startCall(server, await createLearner(server));
       frames.forEach(call.sendFrame);
-      await call.flushFrames();
+      call.sendEvent({ type: "text_turn", text: "Ça va bien." });
 
-      expect((await call.endCall()).call.state).toBe("ended");
+      await expect.poll(() => call.listCaptions("user").at(-1)?.fr).toBe("Ça va bien.");
+      await expect.poll(() => call.listCaptions().at(-1)?.speaker).toBe("tutor");
     });
     await fc.assert(property, { seed: 1, numRuns: 4 });
   });

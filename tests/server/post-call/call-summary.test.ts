@@ -10,7 +10,7 @@ import { it } from "@/tests/server/fixtures";
 import { deferOutput } from "@/tests/support/defer-output";
 import { insertFinishedCall, type TestLine } from "@/tests/support/test-calls";
 import { advanceAndRunJobs } from "@/tests/support/test-jobs";
-import { completeCall, EMPTY_ANALYSIS, getSummary } from "@/tests/support/test-learning";
+import { completeCall, EMPTY_ANALYSIS, getGoal, getSummary } from "@/tests/support/test-learning";
 import type { TestServer } from "@/tests/support/test-server";
 
 const FIX = { said: "j’ai allé", better: "je suis allée" };
@@ -63,7 +63,7 @@ describe("the end of a call", () => {
 
     await createCallSummary(server, call);
 
-    expect((await subscriber.api.get("/me")).body.goal.points).toBe(12);
+    expect((await getGoal(subscriber)).points).toBe(12);
   });
 });
 

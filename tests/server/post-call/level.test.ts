@@ -6,7 +6,7 @@ import { it } from "@/tests/server/fixtures";
 import type { TestLine } from "@/tests/support/test-calls";
 import { completeCall } from "@/tests/support/test-learning";
 import type { TestServer } from "@/tests/support/test-server";
-import type { TestUser } from "@/tests/support/test-users";
+import { getAccount, type TestUser } from "@/tests/support/test-users";
 
 const CORRECT_FRENCH: TestLine = { speaker: "user", fr: "Je suis allée au marché.", turnDurationMs: 60_000 };
 
@@ -41,7 +41,7 @@ describe("the level", () => {
 
     await listLevelChanges(server, subscriber, lines);
 
-    expect((await subscriber.api.get("/me")).body.user.level).toBe("A1");
+    expect((await getAccount(subscriber)).user.level).toBe("A1");
   });
 
   it("holds after three calls of English only", async ({ server, subscriber }) => {
@@ -54,7 +54,7 @@ describe("the level", () => {
 
     await listLevelChanges(server, subscriber, Array(3).fill(englishLine));
 
-    expect((await subscriber.api.get("/me")).body.user.level).toBe("A2");
+    expect((await getAccount(subscriber)).user.level).toBe("A2");
   });
 
   it("starts a new group when the learner edits it", async ({ server, subscriber }) => {

@@ -1,23 +1,16 @@
 import { describe, expect } from "vitest";
 
-import { synthesizeWithEspeak } from "@/dev/server/ai/espeak-voice";
 import { practiceAttempts } from "@/server/db/schema/practice-attempts";
-import { encodeWav } from "@/shared/audio/wav";
 import { it } from "@/tests/server/fixtures";
 import { insertFinishedCall } from "@/tests/support/test-calls";
-import { createLearner, type TestUser } from "@/tests/support/test-users";
+import { uploadVoiceNote } from "@/tests/support/test-media";
+import { createLearner } from "@/tests/support/test-users";
 
 const targetPhrase = "Je mange du poisson.";
 
-async function uploadSpeech(user: TestUser): Promise<string> {
-  const wav = Buffer.from(encodeWav(await synthesizeWithEspeak(targetPhrase)));
-  const response = await user.api.post("/media").attach("file", wav, "attempt.wav");
-  return response.body.mediaKey;
-}
-
 describe("POST /practice-attempts", () => {
   it("scores the transcript of the audio against the target", async ({ server, learner }) => {
-    const audioKey = await uploadSpeech(learner);
+    const audioKey = await uploadVoiceNote(learner);
     server.transcriber.queueTranscripts("Je mange du poison.");
 
     const response = await learner.api.post("/practice-attempts").send({ targetPhrase, audioKey });
@@ -27,7 +20,7 @@ describe("POST /practice-attempts", () => {
   });
 
   it("stores the attempt", async ({ server, learner }) => {
-    const audioKey = await uploadSpeech(learner);
+    const audioKey = await uploadVoiceNote(learner);
     server.transcriber.queueTranscripts(targetPhrase);
 
     await learner.api.post("/practice-attempts").send({ targetPhrase, audioKey });
@@ -36,7 +29,7 @@ describe("POST /practice-attempts", () => {
   });
 
   it("does not give the target to the transcriber", async ({ server, learner }) => {
-    const audioKey = await uploadSpeech(learner);
+    const audioKey = await uploadVoiceNote(learner);
 
     await learner.api.post("/practice-attempts").send({ targetPhrase, audioKey }).expect(201);
 
@@ -44,7 +37,7 @@ describe("POST /practice-attempts", () => {
   });
 
   it("treats a subtitle credit as silence", async ({ server, learner }) => {
-    const audioKey = await uploadSpeech(learner);
+    const audioKey = await uploadVoiceNote(learner);
     server.transcriber.queueTranscripts("Sous-titrage Société Radio-Canada");
 
     const response = await learner.api.post("/practice-attempts").send({ targetPhrase, audioKey });
@@ -53,7 +46,7 @@ describe("POST /practice-attempts", () => {
   });
 
   it("answers 404 for another user's audio", async ({ learner, subscriber }) => {
-    const audioKey = await uploadSpeech(subscriber);
+    const audioKey = await uploadVoiceNote(subscriber);
 
     const response = await learner.api.post("/practice-attempts").send({ targetPhrase, audioKey });
 
@@ -62,7 +55,7 @@ describe("POST /practice-attempts", () => {
 
   it("answers 404 for another user's call", async ({ server, learner, subscriber }) => {
     const call = await insertFinishedCall(server, subscriber.id);
-    const audioKey = await uploadSpeech(learner);
+    const audioKey = await uploadVoiceNote(learner);
 
     const response = await learner.api.post("/practice-attempts").send({ callId: call.id, targetPhrase, audioKey });
 
@@ -71,7 +64,7 @@ describe("POST /practice-attempts", () => {
 
   it("refuses attempts over the daily AI limit", async ({ startServer }) => {
     const learner = await createLearner(await startServer({ environment: { LIMIT_AI_REQUESTS_PER_DAY: "1" } }));
-    const audioKey = await uploadSpeech(learner);
+    const audioKey = await uploadVoiceNote(learner);
     await learner.api.post("/practice-attempts").send({ targetPhrase, audioKey });
 
     const response = await learner.api.post("/practice-attempts").send({ targetPhrase, audioKey });

@@ -6,7 +6,7 @@ import { createLogger } from "@/server/logger";
 import { createExpoPushSender } from "@/server/push/expo-push-sender";
 import { deliverPushes } from "@/server/push/push-delivery";
 import type { PushMessage, PushSender } from "@/server/push/push-sender";
-import { createMissedCallMessage } from "@/server/ringing/alert-messages";
+import { buildMissedCallMessage } from "@/server/ringing/alert-messages";
 import { MINUTE_MS } from "@/shared/durations";
 import { it as serverTest } from "@/tests/server/fixtures";
 import { type ExpoPushServer, startExpoPushServer } from "@/tests/support/expo-push-server";
@@ -27,13 +27,13 @@ const it = serverTest.extend<{ expo: ExpoPushServer; pushSender: PushSender }>({
     provide(createExpoPushSender({ EXPO_PUSH_URL: expo.url, EXPO_ACCESS_TOKEN: "test-token" }, SENDER_DEPENDENCIES)),
 });
 
-function createMessages(pushTokens: string[]): PushMessage[] {
-  return pushTokens.map((pushToken) => createMissedCallMessage({ callId: "call-1", tutorPersonaId: "awa", pushToken }));
+function buildMessages(pushTokens: string[]): PushMessage[] {
+  return pushTokens.map((pushToken) => buildMissedCallMessage({ callId: "call-1", tutorPersonaId: "awa", pushToken }));
 }
 
 describe("the Expo push sender", () => {
   it("posts the messages with the access token", async ({ expo, pushSender }) => {
-    const messages = createMessages(["a", "b"]);
+    const messages = buildMessages(["a", "b"]);
 
     await pushSender.sendMessages(messages, DISTANT_DEADLINE);
 
@@ -43,7 +43,7 @@ describe("the Expo push sender", () => {
   it("matches each ticket with its token", async ({ expo, pushSender }) => {
     expo.ticketErrors.b = "MessageTooBig";
 
-    expect(await pushSender.sendMessages(createMessages(["a", "b"]), DISTANT_DEADLINE)).toEqual([
+    expect(await pushSender.sendMessages(buildMessages(["a", "b"]), DISTANT_DEADLINE)).toEqual([
       { pushToken: "a", status: "ok", id: "ticket-1" },
       { pushToken: "b", status: "error", errorCode: "MessageTooBig" },
     ]);
@@ -52,26 +52,26 @@ describe("the Expo push sender", () => {
   it.for([429, 503, "disconnect"] as const)("retries after the failure %s", async (failure, { expo, pushSender }) => {
     expo.failures.push(failure);
 
-    expect(await pushSender.sendMessages(createMessages(["a"]), DISTANT_DEADLINE)).toMatchObject([{ status: "ok" }]);
+    expect(await pushSender.sendMessages(buildMessages(["a"]), DISTANT_DEADLINE)).toMatchObject([{ status: "ok" }]);
   });
 
   it.for([200, 401])("does not retry a refusal with status %i", async (status, { expo, pushSender }) => {
     expo.failures.push({ status, body: { errors: [{ code: "UNAUTHORIZED", message: "Test error" }] } });
 
-    await expect(pushSender.sendMessages(createMessages(["a"]), DISTANT_DEADLINE)).rejects.toThrow("code=UNAUTHORIZED");
+    await expect(pushSender.sendMessages(buildMessages(["a"]), DISTANT_DEADLINE)).rejects.toThrow("code=UNAUTHORIZED");
   });
 
   it("does not retry after the deadline", async ({ expo, pushSender }) => {
     expo.failures.push(503);
 
-    await expect(pushSender.sendMessages(createMessages(["a"]), new Date())).rejects.toThrow("status=503");
+    await expect(pushSender.sendMessages(buildMessages(["a"]), new Date())).rejects.toThrow("status=503");
   });
 
   it("sends each project's tokens separately when a batch mixes projects", async ({ expo, pushSender }) => {
     const details = { "@team/ouiallo": ["a", "c"], "@team/other-app": ["b"] };
     expo.failures.push({ status: 400, body: { errors: [{ code: "PUSH_TOO_MANY_EXPERIENCE_IDS", details }] } });
 
-    const tickets = await pushSender.sendMessages(createMessages(["a", "b", "c"]), DISTANT_DEADLINE);
+    const tickets = await pushSender.sendMessages(buildMessages(["a", "b", "c"]), DISTANT_DEADLINE);
 
     expect(tickets).toMatchObject(["a", "c", "b"].map((pushToken) => ({ pushToken, status: "ok" })));
   });
@@ -83,7 +83,7 @@ describe("the Expo push sender", () => {
 
 describe("deliverPushes", () => {
   it("sends at most 100 messages a request", async ({ server, expo, pushSender }) => {
-    await deliverPushes({ ...server, pushSender }, createMessages(Array(230).fill("a")), DISTANT_DEADLINE);
+    await deliverPushes({ ...server, pushSender }, buildMessages(Array(230).fill("a")), DISTANT_DEADLINE);
 
     expect(expo.sendRequests.map((request) => request.messages.length)).toEqual([100, 100, 30]);
   });
@@ -91,14 +91,14 @@ describe("deliverPushes", () => {
   it("continues after a refused batch", async ({ server, expo, pushSender }) => {
     expo.failures.push(400);
 
-    await deliverPushes({ ...server, pushSender }, createMessages(Array(101).fill("a")), DISTANT_DEADLINE);
+    await deliverPushes({ ...server, pushSender }, buildMessages(Array(101).fill("a")), DISTANT_DEADLINE);
 
     expect(expo.sendRequests).toHaveLength(2);
   });
 
   it("takes over a second for 800 messages from two processes", async ({ startServer, pushSender }) => {
     const servers = [await startServer(), await startServer()];
-    const messages = createMessages(Array(400).fill("a"));
+    const messages = buildMessages(Array(400).fill("a"));
     const startedAtMs = Date.now();
 
     await Promise.all(servers.map((server) => deliverPushes({ ...server, pushSender }, messages, DISTANT_DEADLINE)));
@@ -115,7 +115,7 @@ describe("deliverPushes", () => {
       await registerDevice(learner);
       expo.ticketErrors[PUSH_TOKEN] = errorCode;
 
-      await deliverPushes({ ...server, pushSender }, createMessages([PUSH_TOKEN]), DISTANT_DEADLINE);
+      await deliverPushes({ ...server, pushSender }, buildMessages([PUSH_TOKEN]), DISTANT_DEADLINE);
 
       expect(await server.db.$count(pushTokens)).toBe(tokenCount);
     },
@@ -132,7 +132,7 @@ describe("receipts", () => {
       const server = await startServer({ services: { pushSender } });
       await registerDevice(await createLearner(server));
       expo.receiptErrors[PUSH_TOKEN] = "DeviceNotRegistered";
-      await deliverPushes({ ...server, pushSender }, createMessages([PUSH_TOKEN]), DISTANT_DEADLINE);
+      await deliverPushes({ ...server, pushSender }, buildMessages([PUSH_TOKEN]), DISTANT_DEADLINE);
 
       await advanceAndRunJobs(server, elapsedMinutes * MINUTE_MS);
 
@@ -142,7 +142,7 @@ describe("receipts", () => {
 
   it("are read once", async ({ server, learner }) => {
     await registerDevice(learner);
-    await deliverPushes(server, createMessages([PUSH_TOKEN]), DISTANT_DEADLINE);
+    await deliverPushes(server, buildMessages([PUSH_TOKEN]), DISTANT_DEADLINE);
 
     await advanceAndRunJobs(server, 15 * MINUTE_MS);
 

@@ -1,15 +1,15 @@
 import { describe, expect, vi } from "vitest";
 
+import { ringUser } from "@/dev/server/ring-user";
 import { calls } from "@/server/db/schema/calls";
 import { updateEntitlement } from "@/server/entitlements/queries";
 import type { PushTicket } from "@/server/push/push-sender";
-import { ringUser } from "@/server/ringing/ring-user";
 import { startRings } from "@/server/ringing/start-rings";
 import { listDueZonedOccurrences, queueDueSlots } from "@/server/schedule/queue-due-slots";
 import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { advanceAndRunJobs, advanceToTime } from "@/tests/support/test-jobs";
-import { listRungTokens, PUSH_TOKEN, registerDevice, saveSlots } from "@/tests/support/test-rings";
+import { listRingPushTokens, PUSH_TOKEN, registerDevice, saveSlots } from "@/tests/support/test-rings";
 import { createLearner, type TestUser } from "@/tests/support/test-users";
 import { waitUntil } from "@/tests/support/wait-until";
 
@@ -62,7 +62,7 @@ describe("a due slot", () => {
     await saveSlots(learner, [NEXT_MINUTE_SLOT]);
     await advanceAndRunJobs(server, MINUTE_MS);
 
-    expect(listRungTokens(server)).toHaveLength(1);
+    expect(listRingPushTokens(server)).toHaveLength(1);
   });
 
   it.for([
@@ -75,7 +75,7 @@ describe("a due slot", () => {
 
       await advanceAndRunJobs(server, MINUTE_MS + overdueMs);
 
-      expect(listRungTokens(server)).toHaveLength(ringCount);
+      expect(listRingPushTokens(server)).toHaveLength(ringCount);
     },
   );
 
@@ -85,7 +85,7 @@ describe("a due slot", () => {
 
     await advanceAndRunJobs(server, MINUTE_MS);
 
-    expect(listRungTokens(server)).toEqual(["ExponentPushToken[second-phone]"]);
+    expect(listRingPushTokens(server)).toEqual(["ExponentPushToken[second-phone]"]);
   });
 });
 
@@ -149,7 +149,7 @@ describe("local time", () => {
     await advanceToTime(server, "2027-03-28T03:30:00+02:00");
     await advanceAndRunJobs(server, MINUTE_MS);
 
-    expect(listRungTokens(server)).toHaveLength(1);
+    expect(listRingPushTokens(server)).toHaveLength(1);
   });
 
   it("rings a repeated 02:30 only the first time", async ({ startServer }) => {
@@ -168,7 +168,7 @@ describe("local time", () => {
 
     await advanceToTime(server, "2027-12-01T21:00:00+01:00");
 
-    expect(listRungTokens(server)).toHaveLength(1);
+    expect(listRingPushTokens(server)).toHaveLength(1);
   });
 
   it.for([
@@ -200,7 +200,7 @@ describe("several processes", () => {
     await Promise.all(servers.map((server) => server.clock.advanceTime(MINUTE_MS)));
     await servers[0].runPendingJobs();
 
-    expect(servers.flatMap(listRungTokens).toSorted()).toEqual(pushTokens);
+    expect(servers.flatMap(listRingPushTokens).toSorted()).toEqual(pushTokens);
   });
 
   it("start a ring that a killed process had only queued", async ({ server, learner }) => {
@@ -209,7 +209,7 @@ describe("several processes", () => {
 
     await advanceToTime(server, "2027-01-13T09:02:00Z");
 
-    expect(listRungTokens(server)).toEqual([PUSH_TOKEN]);
+    expect(listRingPushTokens(server)).toEqual([PUSH_TOKEN]);
   });
 
   it("push a ring that a killed process had started, with a full timeout", async ({ server, learner }) => {
@@ -219,7 +219,7 @@ describe("several processes", () => {
     await server.clock.advanceTime(45_000);
 
     await expect
-      .poll(() => server.pushSender.messages, { timeout: 20_000 })
+      .poll(() => server.pushSender.messages)
       .toMatchObject([{ data: { callId: callIds[0], expiresAt: "2027-01-13T09:01:30.000Z" } }]);
   });
 

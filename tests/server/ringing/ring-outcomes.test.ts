@@ -5,8 +5,8 @@ import { calls } from "@/server/db/schema/calls";
 import { MINUTE_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { advanceAndRunJobs } from "@/tests/support/test-jobs";
-import { listRungTokens, registerDevice, saveSlots, startRing } from "@/tests/support/test-rings";
-import { createLearner } from "@/tests/support/test-users";
+import { listRingPushTokens, registerDevice, saveSlots, startRing } from "@/tests/support/test-rings";
+import { createLearner, getAccount } from "@/tests/support/test-users";
 
 describe("an unanswered ring", () => {
   it("reports the time that remains", async ({ server, learner }) => {
@@ -63,7 +63,7 @@ describe("an unanswered ring", () => {
 
     await advanceAndRunJobs(server, 45_000);
 
-    expect((await learner.api.get("/me")).body.entitlement.freeCallUsed).toBe(false);
+    expect((await getAccount(learner)).entitlement.freeCallUsed).toBe(false);
   });
 });
 
@@ -145,7 +145,7 @@ describe("POST /calls/:id/snooze", () => {
 
     await advanceAndRunJobs(restartedServer, 10 * MINUTE_MS);
 
-    expect(listRungTokens(restartedServer)).toHaveLength(1);
+    expect(listRingPushTokens(restartedServer)).toHaveLength(1);
   });
 
   it("refuses to postpone the same scheduled call twice", async ({ server, learner }) => {
@@ -173,7 +173,7 @@ describe("POST /test-ring", () => {
 
     await server.clock.advanceTime(5_000);
 
-    expect(listRungTokens(server)).toHaveLength(1);
+    expect(listRingPushTokens(server)).toHaveLength(1);
   });
 
   it("leaves no note when it is missed", async ({ server, learner }) => {
