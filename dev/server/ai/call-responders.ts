@@ -52,7 +52,7 @@ function buildEnglishSentence(reaction: ScriptLine, question: ScriptLine): Outpu
   return {
     lang: "en",
     text: `${reaction.en} Here is “${meaning}” in French.`,
-    translation: `${reaction.fr} Et maintenant, en français.`,
+    translation: `${reaction.fr} Voici « ${meaning} » en français.`,
     board: null,
   };
 }
