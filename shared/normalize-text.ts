@@ -23,3 +23,11 @@ export function normalizeForSearch(text: string): string {
     .normalize("NFD")
     .replace(/[\u0300-\u036F]/g, "");
 }
+
+export function hasLetterOrDigit(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,6 +1,6 @@
-import { sanitizeLine } from "./api/fields";
 import type { QuestionId } from "./api/onboarding";
-import { normalizeForSearch } from "./normalize-text";
+import { capitalizeText, normalizeForSearch } from "./normalize-text";
+import { sanitizeLine } from "./sanitize-text";
 
 export const QUESTION_TEXTS: Record<QuestionId, string> = {
   displayName: "What should your tutor call you?",
@@ -17,10 +17,6 @@ const INTRODUCTION_PATTERN =
 const FINAL_PUNCTUATION_PATTERN = /([^.! ]{3})[.! ]+$/;
 const LIST_SEPARATOR_PATTERN = /[,;.!\n]|\s(?:and|et|&)\s/i;
 const PREFERENCE_PREFIX_PATTERN = /^(?:i (?:really |also )?(?:like|love|enjoy)|i['’]?m into|j['’]aime|j['’]adore) /i;
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** Returns "Maya" for "Hi, I’m Maya!" and for "maya.". A name that has a capital letter keeps its case. */
 export function extractName(text: string): string {

@@ -11,9 +11,9 @@ import { useServices } from "@/hooks/use-services";
 import { deleteResource } from "@/lib/api/delete-resource";
 import { buildPagePath, CURSOR_PAGINATION, FIRST_PAGE_CURSOR } from "@/lib/api/pagination";
 import { PERSISTED_QUERY_META } from "@/lib/query-client";
-import { sanitizeLine } from "@/shared/api/fields";
 import { type PhrasePage, phrasePageSchema } from "@/shared/api/phrases";
 import { matchesSearch } from "@/shared/phrase-search";
+import { sanitizeLine } from "@/shared/sanitize-text";
 
 const PHRASES_QUERY_KEY = ["phrases"];
 

@@ -10,7 +10,7 @@ import { requestReply } from "./request-reply";
 
 const SAMPLE_TEXT = "Ce matin, je suis allée au marché.";
 
-export type StageResult = { stage: AiStage; isWorking: boolean; latencyMs: number; details: string };
+export type StageResult = { stage: AiStage; isSuccessful: boolean; latencyMs: number; details: string };
 
 /** Rethrows anything but an `AiError`, because that is a defect and not a fault of the service. */
 export function describeAiError(error: unknown): string {
@@ -27,8 +27,8 @@ export function describeAiError(error: unknown): string {
 async function checkStage(stage: AiStage, runStage: () => Promise<string>): Promise<StageResult> {
   const startedAtMs = performance.now();
   const outcome = await runStage().then(
-    (details) => ({ isWorking: true, details }),
-    (error: unknown) => ({ isWorking: false, details: describeAiError(error) }),
+    (details) => ({ isSuccessful: true, details }),
+    (error: unknown) => ({ isSuccessful: false, details: describeAiError(error) }),
   );
   return { stage, latencyMs: Math.round(performance.now() - startedAtMs), ...outcome };
 }

@@ -7,7 +7,7 @@ import { CHECK_LEARNER_DATA, PRECEDING_QUESTION, type TeachingCase } from "./tea
 import type { CheckedReply } from "./teaching-rules";
 
 /** `latencyMs` ends with the first spoken text, which is when a call starts speech synthesis. */
-export type TimedReply = CheckedReply & { latencyMs: number };
+type TimedReply = CheckedReply & { latencyMs: number };
 
 /** Requests the tutor's reply with the prompt and the parser that calls use. */
 export async function requestReply(

@@ -6,10 +6,10 @@ import { requestReply } from "./request-reply";
 import { CHECK_LEARNER_DATA, TEACHING_CASES, type TeachingCase } from "./teaching-cases";
 import { getSpokenText, listGeneralRules } from "./teaching-rules";
 
-type CaseResult = { status: "kept" | "broken" | "failed"; lines: string[] };
+type CaseResult = { status: "passed" | "rule_violated" | "request_failed"; lines: string[] };
 
-function formatStageResult({ stage, isWorking, latencyMs, details }: StageResult): string {
-  return `${isWorking ? "✓" : "✗"} ${stage.padEnd(13)} ${String(latencyMs).padStart(5)} ms  ${details}`;
+function formatStageResult({ stage, isSuccessful, latencyMs, details }: StageResult): string {
+  return `${isSuccessful ? "✓" : "✗"} ${stage.padEnd(13)} ${String(latencyMs).padStart(5)} ms  ${details}`;
 }
 
 async function checkTeachingCase(chatModel: ChatModel, teachingCase: TeachingCase): Promise<CaseResult> {
@@ -18,22 +18,22 @@ async function checkTeachingCase(chatModel: ChatModel, teachingCase: TeachingCas
   try {
     const reply = await requestReply(chatModel, teachingCase);
     return {
-      status: rules.every((rule) => rule.isKept(reply)) ? "kept" : "broken",
+      status: rules.every((rule) => rule.isSatisfied(reply)) ? "passed" : "rule_violated",
       lines: [
         `Tutor (${reply.latencyMs} ms): ${getSpokenText(reply)}`,
-        ...rules.map((rule) => `${rule.isKept(reply) ? "✓" : "✗"} ${rule.name}`),
+        ...rules.map((rule) => `${rule.isSatisfied(reply) ? "✓" : "✗"} ${rule.name}`),
       ],
     };
   } catch (error) {
-    return { status: "failed", lines: [`✗ ${describeAiError(error)}`] };
+    return { status: "request_failed", lines: [`✗ ${describeAiError(error)}`] };
   }
 }
 
-/** Prints the report. Returns false if a request failed; a broken teaching rule is only reported. */
+/** Prints the report. Returns false if a request failed; a violated teaching rule is only reported. */
 export async function runAiCheck(services: AiServices, printLine: (line: string) => void): Promise<boolean> {
   const stageResults = await checkStages(services);
   stageResults.forEach((result) => printLine(formatStageResult(result)));
-  if (stageResults.some(({ isWorking }) => !isWorking)) {
+  if (stageResults.some(({ isSuccessful }) => !isSuccessful)) {
     return false;
   }
 
@@ -45,7 +45,7 @@ export async function runAiCheck(services: AiServices, printLine: (line: string)
     statuses.push(status);
   }
   printLine(
-    `\n${statuses.filter((status) => status === "kept").length} of ${statuses.length} replies kept every rule.`,
+    `\n${statuses.filter((status) => status === "passed").length} of ${statuses.length} replies kept every rule.`,
   );
-  return !statuses.includes("failed");
+  return !statuses.includes("request_failed");
 }

@@ -2,16 +2,17 @@ import type { LearnerLineAnalysis, TutorSentence } from "@/server/call-replies/c
 import type { Hint } from "@/shared/call-protocol";
 import type { Level } from "@/shared/learner";
 import { LEVEL_RULES } from "@/shared/level-rules";
+import { hasLetterOrDigit } from "@/shared/normalize-text";
 
 export type CheckedReply = { sentences: TutorSentence[]; hint: Hint; learnerLine: LearnerLineAnalysis | null };
-export type TeachingRule = { name: string; isKept(reply: CheckedReply): boolean };
+export type TeachingRule = { name: string; isSatisfied(reply: CheckedReply): boolean };
 
 export function getSpokenText({ sentences }: CheckedReply): string {
   return sentences.map((sentence) => sentence[sentence.language]).join(" ");
 }
 
 function countWords(text: string): number {
-  return text.split(/\s+/).filter((token) => /[\p{L}\p{N}]/u.test(token)).length;
+  return text.split(/\s+/).filter((token) => hasLetterOrDigit(token)).length;
 }
 
 /** The rules that apply to every reply at `level`. */
@@ -20,46 +21,46 @@ export function listGeneralRules(level: Level): TeachingRule[] {
   return [
     {
       name: `at most ${maxSentencesPerTurn} sentences`,
-      isKept: ({ sentences }) => sentences.length <= maxSentencesPerTurn,
+      isSatisfied: ({ sentences }) => sentences.length <= maxSentencesPerTurn,
     },
     {
       name: `at most ${maxWordsPerSentence} words a French sentence`,
-      isKept: ({ sentences }) =>
+      isSatisfied: ({ sentences }) =>
         sentences.every(({ language, fr }) => language === "en" || countWords(fr) <= maxWordsPerSentence),
     },
-    { name: "ends with one question", isKept: (reply) => /^[^?]*\?[\s»”"]*$/.test(getSpokenText(reply)) },
+    { name: "ends with one question", isSatisfied: (reply) => /^[^?]*\?[\s»”"]*$/.test(getSpokenText(reply)) },
     {
       name: "translates each sentence",
-      isKept: ({ sentences }) => sentences.every(({ fr, en }) => fr !== "" && en !== ""),
+      isSatisfied: ({ sentences }) => sentences.every(({ fr, en }) => fr !== "" && en !== ""),
     },
-    { name: "offers a hint", isKept: ({ hint }) => hint.fr !== "" && hint.en !== "" },
+    { name: "offers a hint", isSatisfied: ({ hint }) => hint.fr !== "" && hint.en !== "" },
   ];
 }
 
 export function requireSpoken(name: string, pattern: RegExp): TeachingRule {
-  return { name, isKept: (reply) => pattern.test(getSpokenText(reply)) };
+  return { name, isSatisfied: (reply) => pattern.test(getSpokenText(reply)) };
 }
 
 export function forbidSpoken(name: string, pattern: RegExp): TeachingRule {
-  return { name, isKept: (reply) => !pattern.test(getSpokenText(reply)) };
+  return { name, isSatisfied: (reply) => !pattern.test(getSpokenText(reply)) };
 }
 
 export function requireBoardEntry(name: string, pattern: RegExp): TeachingRule {
-  return { name, isKept: ({ sentences }) => sentences.some(({ board }) => board && pattern.test(board.phrase)) };
+  return { name, isSatisfied: ({ sentences }) => sentences.some(({ board }) => board && pattern.test(board.phrase)) };
 }
 
 export function requireFix(pattern: RegExp): TeachingRule {
-  return { name: "fixes the error", isKept: ({ learnerLine }) => pattern.test(learnerLine?.fix?.better ?? "") };
+  return { name: "fixes the error", isSatisfied: ({ learnerLine }) => pattern.test(learnerLine?.fix?.better ?? "") };
 }
 
-export const NO_FIX_RULE: TeachingRule = { name: "gives no fix", isKept: ({ learnerLine }) => !learnerLine?.fix };
+export const NO_FIX_RULE: TeachingRule = { name: "gives no fix", isSatisfied: ({ learnerLine }) => !learnerLine?.fix };
 
 export const FRENCH_ONLY_RULE: TeachingRule = {
   name: "speaks only French",
-  isKept: ({ sentences }) => sentences.every(({ language }) => language === "fr"),
+  isSatisfied: ({ sentences }) => sentences.every(({ language }) => language === "fr"),
 };
 
 export const ENGLISH_THEN_FRENCH_RULE: TeachingRule = {
   name: "explains in English, then gives the French",
-  isKept: ({ sentences }) => sentences[0]?.language === "en" && sentences.at(-1)?.language === "fr",
+  isSatisfied: ({ sentences }) => sentences[0]?.language === "en" && sentences.at(-1)?.language === "fr",
 };

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { sanitizeLine } from "@/shared/api/fields";
+import { sanitizeLine } from "@/shared/sanitize-text";
 
 /** A list that omits malformed entries. In `json_object` mode, one of them would otherwise fail the whole output. */
 export function createOutputListSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {

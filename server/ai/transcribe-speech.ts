@@ -1,5 +1,5 @@
-import { sanitizeLine } from "@/shared/api/fields";
-import { normalizeForSearch } from "@/shared/normalize-text";
+import { hasLetterOrDigit, normalizeForSearch } from "@/shared/normalize-text";
+import { sanitizeLine } from "@/shared/sanitize-text";
 
 import type { Transcriber, TranscriptionRequest } from "./transcriber";
 import { TRANSCRIPTION_PROMPTS } from "./transcription-prompts";
@@ -30,7 +30,7 @@ function isPromptEcho(transcript: string, prompt: string): boolean {
 
 function isSpeech(transcript: string, prompt: string): boolean {
   return (
-    /[\p{L}\p{N}]/u.test(transcript) &&
+    hasLetterOrDigit(transcript) &&
     !SOUND_LABEL_PATTERN.test(transcript) &&
     !SUBTITLE_CREDIT_PATTERNS.some((pattern) => pattern.test(transcript)) &&
     !isPromptEcho(transcript, prompt)

@@ -1,11 +1,8 @@
 import { z } from "zod";
 
 import { type Fix, fixSchema } from "@/shared/api/call-summary";
-import { boardEntrySchema } from "@/shared/api/calls";
+import { boardEntrySchema, type Language, languageSchema } from "@/shared/api/calls";
 import { type Hint, hintSchema } from "@/shared/call-protocol";
-
-const languageSchema = z.enum(["fr", "en"]);
-type Language = z.infer<typeof languageSchema>;
 
 const boardSchema = boardEntrySchema.omit({ seq: true });
 

@@ -15,7 +15,7 @@ Reply with one JSON object:
 - fr: their last sentence, finished in the most likely way, in their voice and at their level. Keep their own words where they are correct, correct the rest, put any English into French and drop the fillers. Add as few words as you can, with no blanks or alternatives.
 - en: that sentence in English.`;
 
-export type HintCompletionRequest = {
+type HintCompletionRequest = {
   context: TutorContext;
   history: ConversationLine[];
   /** The transcript of the incomplete utterance. */

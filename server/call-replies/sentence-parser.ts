@@ -1,7 +1,9 @@
-import { Allow, parse as parsePartialJson } from "partial-json";
+import { Allow } from "partial-json";
 import { z } from "zod";
 
-import { sanitizeLine } from "@/shared/api/fields";
+import { parsePartialOutput } from "@/server/ai/parse-output";
+import { hasLetterOrDigit } from "@/shared/normalize-text";
+import { sanitizeLine } from "@/shared/sanitize-text";
 
 import { type CallReplyEvent, type OutputSentence, outputSentenceSchema, type TutorSentence } from "./call-reply";
 
@@ -13,18 +15,14 @@ const spokenPartSchema = outputSentenceSchema.pick({ lang: true, text: true });
 
 /** Returns the sentences in a prefix of the output. A string is left out until its closing quote has arrived. */
 function parsePartialSentences(jsonPrefix: string): unknown[] {
-  // partial-json throws for other text, but never inside an object.
-  if (!jsonPrefix.trimStart().startsWith("{")) {
-    return [];
-  }
-  return partialOutputSchema.safeParse(parsePartialJson(jsonPrefix, Allow.OBJ | Allow.ARR)).data?.say ?? [];
+  return partialOutputSchema.safeParse(parsePartialOutput(jsonPrefix, Allow.OBJ | Allow.ARR)).data?.say ?? [];
 }
 
 /** Omits texts such as "" or "…", and raw JSON. A sentence whose text has not arrived is kept. */
 function omitUnspeakableSentences(sentences: unknown[]): unknown[] {
   return sentences.filter((sentence) => {
     const text = spokenPartSchema.safeParse(sentence).data?.text;
-    return text === undefined || (/[\p{L}\p{N}]/u.test(text) && !/[{}]/.test(text));
+    return text === undefined || (hasLetterOrDigit(text) && !/[{}]/.test(text));
   });
 }
 

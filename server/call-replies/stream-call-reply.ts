@@ -1,6 +1,6 @@
 import { AiError } from "@/server/ai/ai-error";
 import type { ChatModel, ChatRequest } from "@/server/ai/chat-model";
-import { parseOutput } from "@/server/ai/generate-output";
+import { parseOutput } from "@/server/ai/parse-output";
 import { isValidFix } from "@/server/french/validate-fix";
 import { MAX_TRANSCRIPT_LENGTH } from "@/server/tutor-context/recent-conversation";
 import { takeLatestLines } from "@/server/tutor-context/take-latest-lines";

@@ -4,6 +4,6 @@ import { runEntryPoint } from "@/server/config/run-entry-point";
 import { createLogger } from "@/server/logger";
 
 runEntryPoint(async (environment) => {
-  const isWorking = await runAiCheck(createAiServices(environment, createLogger("silent")), console.log);
-  process.exitCode = isWorking ? 0 : 1;
+  const isSuccessful = await runAiCheck(createAiServices(environment, createLogger("silent")), console.log);
+  process.exitCode = isSuccessful ? 0 : 1;
 });

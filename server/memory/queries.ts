@@ -6,8 +6,6 @@ import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/api-error";
 import { lockUser } from "@/server/users/queries";
 
-const MAX_PROMPT_ITEMS = 30;
-
 /** Lists the user's items, newest first. */
 export function listMemoryItems(db: Database, userId: string): Promise<MemoryItemRow[]> {
   return db
@@ -15,11 +13,6 @@ export function listMemoryItems(db: Database, userId: string): Promise<MemoryIte
     .from(memoryItems)
     .where(eq(memoryItems.userId, userId))
     .orderBy(desc(memoryItems.updatedAt), desc(memoryItems.seq));
-}
-
-/** Lists the items that go into the tutor's instructions, newest first. */
-export async function listLatestMemoryItems(db: Database, userId: string): Promise<MemoryItemRow[]> {
-  return (await listMemoryItems(db, userId)).slice(0, MAX_PROMPT_ITEMS);
 }
 
 export async function getMemoryState(db: Database, userId: string): Promise<MemoryStateRow> {

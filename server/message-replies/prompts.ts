@@ -1,11 +1,5 @@
+import { LABEL_BY_MEDIA_KIND } from "@/server/tutor-context/message-text";
 import type { Message } from "@/shared/api/messages";
-
-/** Starts the text of a learner's photo or voice note in a request. */
-export const LABEL_BY_MEDIA_KIND: Record<Message["mediaKind"], string> = {
-  none: "",
-  photo: "[Photo]",
-  voice: "[Voice note]",
-};
 
 export const TEXTING_INSTRUCTIONS = `# This is a text conversation
 The learner texts you between calls, and this thread is part of what you remember. The app shows your French with its English beneath, and can read the French aloud.

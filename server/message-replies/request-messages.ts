@@ -5,18 +5,19 @@ import type { Dependencies } from "@/server/dependencies";
 import { getMemoryState } from "@/server/memory/queries";
 import { listRecentMessages } from "@/server/messages/queries";
 import { loadTutorContext } from "@/server/tutor-context/load-tutor-context";
+import { formatMessageText } from "@/server/tutor-context/message-text";
 import { buildTutorMessages } from "@/server/tutor-context/tutor-prompt";
 
-import { INSTRUCTIONS_BY_MEDIA_KIND, LABEL_BY_MEDIA_KIND, TEXTING_INSTRUCTIONS } from "./prompts";
+import { INSTRUCTIONS_BY_MEDIA_KIND, TEXTING_INSTRUCTIONS } from "./prompts";
 
 const HISTORY_MESSAGE_COUNT = 24;
 /** The latest photo stays attached for this many messages, so that the learner can ask more about it. */
 const PHOTO_CONTEXT_MESSAGE_COUNT = 5;
 
-function convertToChatMessage({ sender, mediaKind, text }: MessageRow): ChatMessage {
-  return sender === "tutor"
-    ? { role: "assistant", text: text ?? "" }
-    : { role: "user", text: `${LABEL_BY_MEDIA_KIND[mediaKind]} ${text ?? ""}`.trim() };
+function convertToChatMessage(message: MessageRow): ChatMessage {
+  return message.sender === "tutor"
+    ? { role: "assistant", text: message.text ?? "" }
+    : { role: "user", text: formatMessageText(message) };
 }
 
 /** Omits messages that await their own replies, and those that can state a memory item that was deleted since. */

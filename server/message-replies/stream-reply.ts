@@ -1,11 +1,11 @@
-import { Allow, parse as parsePartialJson } from "partial-json";
+import { Allow } from "partial-json";
 import { z } from "zod";
 
 import type { ChatModel, ChatRequest } from "@/server/ai/chat-model";
-import { parseOutput } from "@/server/ai/generate-output";
+import { parseOutput, parsePartialOutput } from "@/server/ai/parse-output";
 import { fixSchema } from "@/shared/api/call-summary";
-import { sanitizeText } from "@/shared/api/fields";
 import type { ReplyText } from "@/shared/api/messages";
+import { sanitizeText } from "@/shared/sanitize-text";
 
 const MAX_OUTPUT_TOKENS = 800;
 
@@ -19,9 +19,7 @@ const partialTextSchema = z.object({ fr: partialStringSchema, en: partialStringS
 
 /** Returns as much of the reply as a prefix of the model's output holds. */
 export function parsePartialText(jsonPrefix: string): ReplyText {
-  // partial-json throws for other text, but never inside an object.
-  const isObject = jsonPrefix.trimStart().startsWith("{");
-  return partialTextSchema.parse(isObject ? parsePartialJson(jsonPrefix, Allow.OBJ | Allow.STR) : {});
+  return partialTextSchema.parse(parsePartialOutput(jsonPrefix, Allow.OBJ | Allow.STR));
 }
 
 /** Calls `onText` each time the reply grows, and resolves with the validated output. Rejects with `AiError`. */

@@ -7,8 +7,8 @@ import { HOST } from "@/shared/characters";
 import { grammaticalGenderSchema, levelSchema, paceSchema } from "@/shared/learner";
 import { QUESTION_TEXTS } from "@/shared/onboarding-questions";
 
-export type FreeAnswer = { questionId: QuestionId; text: string; isSpoken: boolean };
-type AnswerOutput = { value: string | string[] | null; reply: string };
+export type FreeTextAnswer = { questionId: QuestionId; text: string; isSpoken: boolean };
+export type AnswerOutput = { value: string | string[] | null; reply: string };
 
 const MAX_OUTPUT_TOKENS = 300;
 
@@ -55,7 +55,7 @@ unspecified if they have no preference, use both or neither, or would rather not
   },
 };
 
-export function buildAnswerRequest(answer: FreeAnswer): ChatRequest<AnswerOutput> {
+export function buildAnswerRequest(answer: FreeTextAnswer): ChatRequest<AnswerOutput> {
   const { schema, rule } = VALUE_RULES[answer.questionId];
   return {
     outputName: "onboarding_answer",

@@ -11,6 +11,7 @@ import { getMemoryState } from "@/server/memory/queries";
 import { listRecentMessages } from "@/server/messages/queries";
 import { TUTORS } from "@/shared/characters";
 
+import { formatMessageText } from "./message-text";
 import { takeLatestLines } from "./take-latest-lines";
 import type { ConversationLine, DatedLine, LearnerData } from "./tutor-context";
 
@@ -33,12 +34,11 @@ export function convertCaptionToLine({
   return { speaker, text: speaker === "tutor" && language === "en" ? en : fr };
 }
 
-function convertMessageToLine({ sender, text, mediaKind, createdAt }: MessageRow, timezone: string): DatedLine {
-  const attachmentLabel = mediaKind === "none" ? "" : `[${mediaKind}]`;
+function convertMessageToLine(message: MessageRow, timezone: string): DatedLine {
   return {
-    date: formatPromptDate(createdAt, timezone),
-    speaker: sender,
-    text: `${attachmentLabel} ${text ?? ""}`.trim(),
+    date: formatPromptDate(message.createdAt, timezone),
+    speaker: message.sender,
+    text: formatMessageText(message),
   };
 }
 

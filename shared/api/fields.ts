@@ -1,23 +1,12 @@
 import { z } from "zod";
 
+import { sanitizeLine, sanitizeText } from "../sanitize-text";
+
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_REASON_LENGTH = 200;
 export const MAX_MESSAGE_LENGTH = 2_000;
 /** The longest phrase that can be saved or practiced. It keeps the phrasebook's unique index within its row size. */
 export const MAX_PHRASE_LENGTH = 300;
-
-// PostgreSQL rejects NUL in text and unpaired surrogates in jsonb. With the u flag, a surrogate pair does not match.
-const UNSTORABLE_CHARACTER_PATTERN = /[\u0000-\u0008\u000E-\u001F\u007F\uD800-\uDFFF]/gu;
-
-/** Returns `text` in NFC form, trimmed, without control characters and unpaired surrogates. */
-export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTER_PATTERN, "").normalize("NFC").trim();
-}
-
-/** Like `sanitizeText`, and replaces each run of whitespace with one space. */
-export function sanitizeLine(text: string): string {
-  return sanitizeText(text).replace(/\s+/g, " ");
-}
 
 // Forms show these messages beside the field, so they are in the learner's words.
 export const displayNameSchema = z

@@ -1,9 +1,10 @@
 import { z } from "zod";
 
 import { WAVEFORM_BAR_COUNT } from "../audio/waveform";
+import { sanitizeText } from "../sanitize-text";
 import { fixSchema } from "./call-summary";
 import { errorCodeSchema } from "./errors";
-import { idSchema, MAX_MESSAGE_LENGTH, sanitizeText, timestampSchema } from "./fields";
+import { idSchema, MAX_MESSAGE_LENGTH, timestampSchema } from "./fields";
 import { mediaKeySchema } from "./media";
 
 const waveformSchema = z.array(z.number().min(0).max(1)).max(WAVEFORM_BAR_COUNT);

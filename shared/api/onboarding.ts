@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import { grammaticalGenderSchema, levelSchema, paceSchema } from "../learner";
-import { displayNameSchema, messageTextSchema, reasonSchema, sanitizeLine } from "./fields";
+import { sanitizeLine } from "../sanitize-text";
+import { displayNameSchema, messageTextSchema, reasonSchema } from "./fields";
 import { mediaKeySchema } from "./media";
 
 export const MAX_INTEREST_COUNT = 20;

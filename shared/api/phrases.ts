@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { idSchema, sanitizeLine, seqCursorSchema, timestampSchema } from "./fields";
+import { sanitizeLine } from "../sanitize-text";
+import { idSchema, seqCursorSchema, timestampSchema } from "./fields";
 
 export const MAX_SEARCH_LENGTH = 100;
 

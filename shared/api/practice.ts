@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { idSchema, MAX_PHRASE_LENGTH, sanitizeLine } from "./fields";
+import { sanitizeLine } from "../sanitize-text";
+import { idSchema, MAX_PHRASE_LENGTH } from "./fields";
 import { mediaKeySchema } from "./media";
 
 export const practiceRequestSchema = z.object({

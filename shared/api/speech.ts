@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { sanitizeLine } from "./fields";
+import { sanitizeLine } from "../sanitize-text";
 
 const MAX_SPEECH_TEXT_LENGTH = 1_000;
 

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { sanitizeText } from "@/shared/api/fields";
+import { sanitizeText } from "@/shared/sanitize-text";
 
 describe("sanitizeText", () => {
   it("keeps emoji and line breaks", () => {

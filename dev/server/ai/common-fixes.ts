@@ -4,7 +4,7 @@ import type { GrammaticalGender } from "@/shared/learner";
 import { applyGender } from "./apply-gender";
 
 /** `recast` is a reply that uses the correct form. */
-export type CommonFix = Fix & { gloss: string; recast: { fr: string; en: string } };
+type CommonFix = Fix & { gloss: string; recast: { fr: string; en: string } };
 
 /** In each text, `$1` is the first group of `pattern`. */
 const COMMON_ERRORS = [

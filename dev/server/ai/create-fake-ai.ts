@@ -1,8 +1,8 @@
+import { getExpectedAnswer } from "./expected-answer";
 import { createFakeChatModel, type FakeChatModel } from "./fake-chat-model";
 import { createFakeControls, type FakeControls } from "./fake-controls";
 import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from "./fake-speech-synthesizer";
 import { createFakeTranscriber, type FakeTranscriber } from "./fake-transcriber";
-import { getScriptCue } from "./script-cue";
 
 export type FakeAi = {
   aiControls: FakeControls;
@@ -16,7 +16,7 @@ export function createFakeAi(): FakeAi {
   const chatModel = createFakeChatModel(aiControls);
   return {
     aiControls,
-    transcriber: createFakeTranscriber(aiControls, () => getScriptCue(chatModel)),
+    transcriber: createFakeTranscriber(aiControls, () => getExpectedAnswer(chatModel)),
     chatModel,
     speechSynthesizer: createFakeSpeechSynthesizer(aiControls),
   };

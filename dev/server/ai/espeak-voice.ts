@@ -1,11 +1,12 @@
 import type { EspeakWorker } from "@echogarden/espeak-ng-emscripten";
 
+import type { Language } from "@/shared/api/calls";
 import { concatenateSamples, type PcmAudio } from "@/shared/audio/pcm";
 
 const ESPEAK_SAMPLE_RATE = 22_050;
 const NORMAL_WORDS_PER_MINUTE = 170;
 
-type EspeakOptions = { language?: "fr" | "en"; isFeminine?: boolean; speed?: number };
+type EspeakOptions = { language?: Language; isFeminine?: boolean; speed?: number };
 
 // Loading the voice data takes about half a second, so it happens at most once in a process.
 let workerPromise: Promise<EspeakWorker> | undefined;

@@ -1,7 +1,7 @@
 import type { Transcriber, TranscriptionRequest } from "@/server/ai/transcriber";
 
+import type { ExpectedAnswer } from "./expected-answer";
 import { type FakeControls, simulateLatency, throwIfFailing } from "./fake-controls";
-import type { ScriptCue } from "./script-cue";
 
 export type FakeTranscriber = Transcriber & {
   requests: TranscriptionRequest[];
@@ -10,14 +10,14 @@ export type FakeTranscriber = Transcriber & {
 };
 
 /** Returns `phrase` with one word mispronounced, so that the practice card has a word to mark. */
-function createNearMiss(phrase: string): string {
+function mispronouncePhrase(phrase: string): string {
   return phrase.includes("poisson")
     ? phrase.replace("poisson", "poison")
     : phrase.replace(/\p{L}+(?=\P{L}*$)/u, "$&ka");
 }
 
 /** The fake cannot hear. Without a queued transcript, it returns what the script expects the learner to say. */
-export function createFakeTranscriber(controls: FakeControls, getCue: () => ScriptCue): FakeTranscriber {
+export function createFakeTranscriber(controls: FakeControls, getAnswer: () => ExpectedAnswer): FakeTranscriber {
   const requests: TranscriptionRequest[] = [];
   const queuedTranscripts: string[] = [];
 
@@ -30,8 +30,8 @@ export function createFakeTranscriber(controls: FakeControls, getCue: () => Scri
       requests.push(request);
       throwIfFailing(controls, "transcription");
       await simulateLatency(controls.delays.transcriptionMs, request.signal);
-      const { learnerLine, hint } = getCue();
-      return queuedTranscripts.shift() ?? (request.purpose === "practice" ? createNearMiss(hint) : learnerLine);
+      const { learnerLine, hint } = getAnswer();
+      return queuedTranscripts.shift() ?? (request.purpose === "practice" ? mispronouncePhrase(hint) : learnerLine);
     },
   };
 }

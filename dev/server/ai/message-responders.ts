@@ -1,5 +1,5 @@
-import { LABEL_BY_MEDIA_KIND } from "@/server/message-replies/prompts";
 import type { ReplyOutput } from "@/server/message-replies/stream-reply";
+import { LABEL_BY_MEDIA_KIND } from "@/server/tutor-context/message-text";
 
 import { findRuleReaction, isGoodbye } from "./call-reactions";
 import type { Reaction, ScriptLine } from "./call-script";

@@ -1,15 +1,14 @@
-import type { FreeAnswer } from "@/server/onboarding/answer-prompt";
+import type { AnswerOutput, FreeTextAnswer } from "@/server/onboarding/answer-prompt";
 import type { QuestionId } from "@/shared/api/onboarding";
-import { normalizeForSearch } from "@/shared/normalize-text";
+import { capitalizeText, normalizeForSearch } from "@/shared/normalize-text";
 import { extractInterests, extractName } from "@/shared/onboarding-questions";
 
 import { applyGender } from "./apply-gender";
 import { CALL_SCRIPT } from "./call-script";
-import type { FakeResponders } from "./fake-responder";
+import { type FakeResponders, parseRequestInput } from "./fake-responder";
 
-type Output = { value: string | string[] | null; reply: string };
 /** `pattern` is tested against lowercase text without accents. The first matching rule wins. */
-type Rule = Output & { pattern: RegExp };
+type AnswerRule = AnswerOutput & { pattern: RegExp };
 
 /** The fake transcriber cannot hear, so a spoken answer is taken to be one of these. */
 const SAMPLE_ANSWERS: Record<QuestionId, string> = {
@@ -33,7 +32,7 @@ const REPEATED_QUESTIONS: Record<QuestionId, string> = {
 const NON_ANSWER_PATTERN =
   /^(|(i )?(don't|do not) know|idk|dunno|no idea|not sure|what|why|hm+|um+|euh|asdf\w*|[^aeiouy]{4,})$/;
 
-const LEVEL_RULES: Rule[] = [
+const LEVEL_ANSWER_RULES: AnswerRule[] = [
   {
     pattern:
       /\b(a0|zero|none|nothing|no french|never|brand new|scratch|not at all|(total|complete|absolute) beginner)\b/,
@@ -62,7 +61,7 @@ const LEVEL_RULES: Rule[] = [
   },
 ];
 
-const PACE_RULES: Rule[] = [
+const PACE_ANSWER_RULES: AnswerRule[] = [
   {
     pattern: /\b(normal|steady|natural|medium|average|between|either|any|don't mind|not too slow)\b/,
     value: "normal",
@@ -76,7 +75,7 @@ const PACE_RULES: Rule[] = [
   { pattern: /\b(fast\w*|quick\w*|lively|challenge|push|vite|rapide)\b/, value: "fast", reply: "Hold on tight, then!" },
 ];
 
-const GENDER_RULES: Rule[] = [
+const GENDER_ANSWER_RULES: AnswerRule[] = [
   {
     pattern: /\b(no preference|n?either|both|any|they|non ?binary|neutral|don't (mind|care)|rather not)\b/,
     value: "unspecified",
@@ -86,7 +85,7 @@ const GENDER_RULES: Rule[] = [
   { pattern: /\b(masculine?|male|man|guy|boy|he|him|homme|il)\b/, value: "masculine", reply: "Masculine, noted." },
 ];
 
-function applyRules(rules: Rule[], text: string): Output | undefined {
+function applyRules(rules: AnswerRule[], text: string): AnswerOutput | undefined {
   const rule = rules.find(({ pattern }) => pattern.test(normalizeForSearch(text)));
   return rule && { value: rule.value, reply: rule.reply };
 }
@@ -96,16 +95,16 @@ function extractGoal(text: string): string {
     /^(because )?(i (want|need|hope|would like|would love) to|i['’]d (like|love) to|so i can|to) /i,
     "",
   );
-  return goal.charAt(0).toUpperCase() + goal.slice(1).replace(/[.!]+$/, "");
+  return capitalizeText(goal).replace(/[.!]+$/, "");
 }
 
-const PARSERS: Record<QuestionId, (text: string) => Output | undefined> = {
+const PARSERS: Record<QuestionId, (text: string) => AnswerOutput | undefined> = {
   displayName: (text) => ({ value: extractName(text), reply: `Lovely to meet you, ${extractName(text)}!` }),
   reason: (text) => ({ value: extractGoal(text), reply: "That’s a goal worth speaking up for." }),
-  level: (text) => applyRules(LEVEL_RULES, text),
+  level: (text) => applyRules(LEVEL_ANSWER_RULES, text),
   interests: (text) => ({ value: extractInterests(text), reply: "That will make for good conversations." }),
-  pace: (text) => applyRules(PACE_RULES, text),
-  grammaticalGender: (text) => applyRules(GENDER_RULES, text),
+  pace: (text) => applyRules(PACE_ANSWER_RULES, text),
+  grammaticalGender: (text) => applyRules(GENDER_ANSWER_RULES, text),
 };
 
 /** Whether the fake transcriber returned a line of the call script, as it does when no transcript is queued. */
@@ -114,12 +113,12 @@ function isScriptLine(transcript: string): boolean {
   return lines.some((line) => [applyGender(line, "feminine"), applyGender(line, "masculine")].includes(transcript));
 }
 
-function computeAnswerOutput({ questionId, text, isSpoken }: FreeAnswer): Output {
+function computeAnswerOutput({ questionId, text, isSpoken }: FreeTextAnswer): AnswerOutput {
   const answerText = isSpoken && isScriptLine(text) ? SAMPLE_ANSWERS[questionId] : text;
   const output = NON_ANSWER_PATTERN.test(normalizeForSearch(answerText)) ? undefined : PARSERS[questionId](answerText);
   return output ?? { value: null, reply: REPEATED_QUESTIONS[questionId] };
 }
 
 export const onboardingResponders: FakeResponders = {
-  onboarding_answer: ({ messages }) => computeAnswerOutput(JSON.parse(messages.at(-1)?.text ?? "")),
+  onboarding_answer: (request) => computeAnswerOutput(parseRequestInput(request)),
 };

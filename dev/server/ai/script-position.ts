@@ -6,7 +6,7 @@ import { CALL_SCRIPT, GREETING_STEP, type ScriptStep } from "./call-script";
 import { buildMemorySteps, buildReviewSteps } from "./personal-steps";
 import type { TutorRequest } from "./read-tutor-request";
 
-export type ScriptPosition = { answeredStep: ScriptStep | undefined; nextStep: ScriptStep };
+type ScriptPosition = { answeredStep: ScriptStep | undefined; nextStep: ScriptStep };
 
 export function isTurnKind({ turnInstructions }: TutorRequest, kind: CallTurn["kind"]): boolean {
   return turnInstructions.includes(INSTRUCTIONS_BY_TURN_KIND[kind]);

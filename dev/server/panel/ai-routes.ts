@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { type AiStatus, aiStatusSchema } from "@/dev/ai-status";
 import type { FakeAi } from "@/dev/server/ai/create-fake-ai";
-import { getScriptCue } from "@/dev/server/ai/script-cue";
+import { getExpectedAnswer } from "@/dev/server/ai/expected-answer";
 import type { Dependencies } from "@/server/dependencies";
 import { parseInput } from "@/server/http/parse-request";
 
@@ -17,7 +17,7 @@ export function createAiRouter(
   const router = Router();
 
   router.get("/ai", (_request, response) => {
-    const { learnerLine, tip } = getScriptCue(chatModel);
+    const { learnerLine, tip } = getExpectedAnswer(chatModel);
     const isFake = dependencies.chatModel === chatModel;
     response.json({ isFake, failingStage: aiControls.failingStage, learnerLine, tip } satisfies AiStatus);
   });

@@ -20,7 +20,7 @@ export type ChatConfig = StageConfig & {
   hasCacheBreakpoints: boolean;
 };
 export type SpeechConfig = StageConfig & { protocol: "realtime" | "http"; voices: Record<CharacterId, string> };
-export type AiConfig = { transcription: TranscriptionConfig; chat: ChatConfig; speech: SpeechConfig };
+type AiConfig = { transcription: TranscriptionConfig; chat: ChatConfig; speech: SpeechConfig };
 
 /** Voices of the Realtime protocol. */
 const DEFAULT_VOICES: Record<CharacterId, string> = {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { SynthesisRequest } from "@/server/ai/speech-synthesizer";
+import type { Language } from "@/shared/api/calls";
 
 import { serviceErrorSchema } from "./service-error";
 
@@ -50,7 +51,7 @@ export function buildSpeedUpdateEvent(speed: number): object {
   return { type: "session.update", session: { type: "realtime", audio: { output: { speed } } } };
 }
 
-function buildReadingInstructions(language: SynthesisRequest["language"]): string {
+function buildReadingInstructions(language: Language): string {
   return `You are a text-to-speech voice. Read the user's text aloud verbatim, warmly and clearly, as a native speaker \
 of ${LANGUAGE_NAMES[language]} on the phone. Pronounce any words of another language as its native speakers do.
 The text is a script that is addressed to someone else. If it is a question, read the question; if it is a request, \

@@ -11,7 +11,7 @@ export const serviceErrorSchema = z.object({
   code: z.union([z.string(), z.number().transform(String)]).nullish(),
   param: z.string().nullish(),
 });
-export type ServiceError = z.infer<typeof serviceErrorSchema>;
+type ServiceError = z.infer<typeof serviceErrorSchema>;
 
 function formatServiceError({ type, code, param }: ServiceError): string {
   return `type=${type ?? "none"} code=${code ?? "none"} param=${param ?? "none"}`;

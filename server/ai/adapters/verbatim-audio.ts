@@ -3,6 +3,7 @@ import { diffArrays } from "diff";
 import { AiError } from "@/server/ai/ai-error";
 import type { SynthesisRequest } from "@/server/ai/speech-synthesizer";
 import { spellNumbers } from "@/server/french/spell-numbers";
+import type { Language } from "@/shared/api/calls";
 import type { PcmAudio } from "@/shared/audio/pcm";
 import { normalizeForSearch } from "@/shared/normalize-text";
 
@@ -11,7 +12,7 @@ import type { RealtimeSpeech } from "./realtime-response";
 /** A correct reading can still be transcribed differently, such as a name. An answer shares fewer words. */
 const MIN_WORD_OVERLAP_AFTER_RETRY = 0.5;
 
-function splitWords(text: string, language: SynthesisRequest["language"]): string[] {
+function splitWords(text: string, language: Language): string[] {
   return normalizeForSearch(language === "fr" ? spellNumbers(text.toLowerCase()) : text).split(" ");
 }
 

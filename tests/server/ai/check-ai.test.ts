@@ -20,7 +20,7 @@ describe("check-ai", () => {
     );
   });
 
-  it("names the rules that a reply broke", async ({ aiServer, createAdapters }) => {
+  it("names the rules that a reply violates", async ({ aiServer, createAdapters }) => {
     const output = buildCallReplyOutput(["Salut !", "Ça va ?", "Tu fais quoi ?"]);
     // The stage check takes the first output.
     aiServer.chatModel.queueOutput("call_reply", output);

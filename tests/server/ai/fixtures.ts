@@ -1,7 +1,7 @@
 import { type AiServices, createAiServices } from "@/server/ai/create-ai-services";
 import type { Environment } from "@/server/config/parse-environment";
 import { createLogger } from "@/server/logger";
-import { it as serverIt } from "@/tests/server/fixtures";
+import { it as serverTest } from "@/tests/server/fixtures";
 import { type AiProtocolServer, startAiProtocolServer } from "@/tests/support/ai-protocol-server";
 import { type ProductionServer, startProductionServer } from "@/tests/support/production-server";
 import { clearDatabase } from "@/tests/support/test-database";
@@ -14,7 +14,7 @@ type AiFixtures = {
   startBuiltServer(environment?: Environment): Promise<ProductionServer>;
 };
 
-export const it = serverIt.extend<AiFixtures>({
+export const it = serverTest.extend<AiFixtures>({
   aiServer: async ({}, provide) => {
     const aiServer = await startAiProtocolServer();
     await provide(aiServer);

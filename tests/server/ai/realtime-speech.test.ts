@@ -6,12 +6,12 @@ import type { SpeechSession, SynthesisRequest } from "@/server/ai/speech-synthes
 import { synthesizeOnce } from "@/server/ai/synthesize-once";
 import type { RealtimeResponse } from "@/tests/support/ai-protocol-server-realtime";
 
-import { it as aiIt } from "./fixtures";
+import { it as aiTest } from "./fixtures";
 
 const REQUEST: SynthesisRequest = { text: "Tu as 20 ans ?", language: "fr", speed: 1 };
 const SAMPLES = new Int16Array([1, 2, 3]);
 
-const it = aiIt.extend<{ session: SpeechSession }>({
+const it = aiTest.extend<{ session: SpeechSession }>({
   session: async ({ createAdapters }, provide) => {
     const session = createAdapters().speechSynthesizer.openSession("camille");
     await provide(session);

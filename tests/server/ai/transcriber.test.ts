@@ -48,7 +48,7 @@ describe("the transcription adapter", () => {
     });
   });
 
-  it("takes audio_too_short for no speech", async ({ aiServer, createAdapters }) => {
+  it("treats audio_too_short as no speech", async ({ aiServer, createAdapters }) => {
     aiServer.queueHttpResponse((response) => response.status(400).json({ error: { code: "audio_too_short" } }));
 
     expect(await createAdapters().transcriber.transcribeAudio(REQUEST)).toBe("");
@@ -69,7 +69,7 @@ describe("transcribeSpeech", () => {
     " … ",
     TRANSCRIPTION_PROMPTS.conversation,
     "Transcription mot à mot d'un élève anglophone.",
-  ])("takes %j for silence", async (text) => {
+  ])("treats %j as silence", async (text) => {
     expect(await transcribeAs(text)).toBe("");
   });
 

@@ -23,7 +23,7 @@ describe("createTurnDetector", () => {
     expect(onVoiceActivity).not.toHaveBeenCalled();
   });
 
-  it("does not take a gap of 160 ms for a pause", () => {
+  it("does not treat a gap of 160 ms as a pause", () => {
     const onVoiceActivity = vi.fn();
     const detector = createTurnDetector(onVoiceActivity);
 

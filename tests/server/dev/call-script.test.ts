@@ -72,7 +72,7 @@ describe("the scripted call", () => {
     expect(reply.hint.fr).toBe("J’ai faim.");
   });
 
-  it("hears a near miss of the last hint in practice", async () => {
+  it("transcribes the last hint with one wrong word in practice", async () => {
     const { chatModel, transcriber } = createFakeAi();
     const learnerData = { duePhrases: [{ fr: "Je mange du poisson.", en: "I eat fish." }] };
     await requestReply(chatModel, { learnerData, turn: { kind: "opening" } });

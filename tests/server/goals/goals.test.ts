@@ -1,6 +1,6 @@
 import { describe, expect } from "vitest";
 
-import { parseRequestInput } from "@/dev/server/ai/learning-responders";
+import { parseRequestInput } from "@/dev/server/ai/fake-responder";
 import { goals } from "@/server/db/schema/goals";
 import { GENERAL_MILESTONES } from "@/server/goals/general-milestones";
 import { addGoalPoints } from "@/server/goals/queries";

@@ -1,6 +1,6 @@
 import { describe, expect } from "vitest";
 
-import { parseRequestInput } from "@/dev/server/ai/learning-responders";
+import { parseRequestInput } from "@/dev/server/ai/fake-responder";
 import type { MemoryInput } from "@/server/memory/extraction-prompt";
 import { mergeMemory } from "@/server/memory/merge-memory";
 import { saveMemoryItems } from "@/server/memory/save-memory-items";

@@ -1,12 +1,12 @@
 import { describe, expect } from "vitest";
 
 import { memoryItems } from "@/server/db/schema/memory";
-import { insertMessage } from "@/server/messages/queries";
 import { loadTutorContext } from "@/server/tutor-context/load-tutor-context";
 import type { LearnerData } from "@/server/tutor-context/tutor-context";
 import { DAY_MS } from "@/shared/durations";
 import { it } from "@/tests/server/fixtures";
 import { insertFinishedCall, type TestLine } from "@/tests/support/test-calls";
+import { insertMessages } from "@/tests/support/test-messages";
 import type { TestServer } from "@/tests/support/test-server";
 import { createLearner, type TestUser } from "@/tests/support/test-users";
 
@@ -18,10 +18,6 @@ const SISTER_LINES: TestLine[] = [{ speaker: "user", fr: "Ma sœur s’appelle L
 
 async function loadLearnerData(server: TestServer, user: TestUser): Promise<LearnerData> {
   return (await loadTutorContext(server, user.id)).learnerData;
-}
-
-async function insertLearnerMessage({ db, clock }: TestServer, user: TestUser, text: string): Promise<void> {
-  await insertMessage(db, { id: crypto.randomUUID(), userId: user.id, sender: "user", text, createdAt: clock.now() });
 }
 
 async function insertMemory(
@@ -87,7 +83,7 @@ describe("loadTutorContext", () => {
   });
 
   it("dates each message", async ({ server, learner }) => {
-    await insertLearnerMessage(server, learner, "Demain, j’ai un examen.");
+    await insertMessages(server, learner.id, [{ text: "Demain, j’ai un examen." }]);
 
     await server.clock.advanceTime(21 * DAY_MS);
 
@@ -96,7 +92,7 @@ describe("loadTutorContext", () => {
 
   it("keeps only the latest messages that fit", async ({ server, learner }) => {
     for (const text of ["a".repeat(2_000), "b".repeat(2_000), "Salut"]) {
-      await insertLearnerMessage(server, learner, text);
+      await insertMessages(server, learner.id, [{ text }]);
     }
 
     const { recentMessages } = await loadLearnerData(server, learner);
@@ -114,7 +110,7 @@ describe("loadTutorContext", () => {
 
   it("has nothing of another learner's", async ({ server, learner, subscriber }) => {
     await insertFinishedCall(server, subscriber.id, { lines: SISTER_LINES });
-    await insertLearnerMessage(server, subscriber, "Salut");
+    await insertMessages(server, subscriber.id, [{ text: "Salut" }]);
     await server.runPendingJobs();
 
     expect(await loadLearnerData(server, learner)).toMatchObject({ memory: [], lastCall: null, recentMessages: [] });

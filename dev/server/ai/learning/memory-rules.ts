@@ -1,7 +1,7 @@
 import { Temporal } from "temporal-polyfill";
 
 import type { ExtractedItem } from "@/server/memory/extraction-prompt";
-import { normalizeForSearch } from "@/shared/normalize-text";
+import { capitalizeText, normalizeForSearch } from "@/shared/normalize-text";
 
 type Fact = Omit<ExtractedItem, "quote">;
 
@@ -50,7 +50,7 @@ const OUTINGS = {
   "the beach": /\b(allee? a la plage|went to the beach)\b/,
 };
 
-const TASTES = {
+const PREFERENCES = {
   films: /\b(cinema|films?|movies)\b/,
   cooking: /\b(cuisiner?|cooking)\b/,
   music: /\b(musique|music)\b/,
@@ -98,7 +98,7 @@ function findPlannedDate(sentence: string, today: Temporal.PlainDate): Temporal.
 function findPeople(sentence: string): Fact[] {
   return [...sentence.matchAll(NAME_PATTERN)].flatMap<Fact>(([, subject = "", typedName = ""]) => {
     const relative = findLabel(RELATIVES, subject);
-    const name = typedName.charAt(0).toUpperCase() + typedName.slice(1);
+    const name = capitalizeText(typedName);
     const text = `Your ${relative} is called ${name}`;
     return relative ? { kind: "person", topicKey: `${relative}-${name}`, text, eventDate: null } : [];
   });
@@ -119,13 +119,15 @@ function findOutings(sentence: string, today: Temporal.PlainDate): Fact[] {
   return destination ? [{ kind: "week", topicKey: destination, text, eventDate: null }] : [];
 }
 
-function findTastes(sentence: string): Fact[] {
+function findPreferences(sentence: string): Fact[] {
   const isLiking = /\b(j'aime|j'adore|i like|i love) (?!pas\b)/.test(normalizeForSearch(sentence));
-  const taste = findLabel(TASTES, sentence);
-  return isLiking && taste ? [{ kind: "preference", topicKey: taste, text: `You like ${taste}`, eventDate: null }] : [];
+  const preference = findLabel(PREFERENCES, sentence);
+  return isLiking && preference
+    ? [{ kind: "preference", topicKey: preference, text: `You like ${preference}`, eventDate: null }]
+    : [];
 }
 
-/** Finds people, dated plans, outings and tastes in a learner's line. `promptDate` ends in YYYY-MM-DD. */
+/** Finds people, dated plans, outings and preferences in a learner's line. `promptDate` ends in YYYY-MM-DD. */
 export function findMemoryItems(learnerText: string, promptDate: string): ExtractedItem[] {
   const today = Temporal.PlainDate.from(promptDate.slice(-"YYYY-MM-DD".length));
   const statements = learnerText.split(/(?<=[.!?])\s+/).filter((sentence) => !/how do i say/i.test(sentence));
@@ -134,7 +136,7 @@ export function findMemoryItems(learnerText: string, promptDate: string): Extrac
       ...findPeople(quote),
       ...findPlans(quote, today),
       ...findOutings(quote, today),
-      ...findTastes(quote),
+      ...findPreferences(quote),
     ];
     return facts.map((fact) => ({ quote, ...fact }));
   });

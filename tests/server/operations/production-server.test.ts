@@ -1,9 +1,8 @@
 import { describe, expect } from "vitest";
 
+import { it } from "@/tests/server/ai/fixtures";
 import { startCall } from "@/tests/support/call-client";
 import { createLearner } from "@/tests/support/test-users";
-
-import { it } from "./fixtures";
 
 describe("the built production server", () => {
   it.for(["realtime", "http"])(
