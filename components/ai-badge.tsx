@@ -10,7 +10,7 @@ export function AiBadge(): ReactElement {
   const { colors, isDark } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: applyOpacity(colors.textBrand, isDark ? 0.25 : 0.1) }]}>
-      <AppText variant="badge" color={isDark ? "textPrimary" : "textBrand"}>
+      <AppText variant="badge" color={isDark ? "textPrimary" : "textBrand"} isScaleLimited>
         AI
       </AppText>
     </View>

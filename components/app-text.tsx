@@ -5,6 +5,7 @@ import {
   type ColorToken,
   FONT_FAMILIES,
   type FontWeight,
+  LIMITED_FONT_SCALE,
   MAX_FONT_SCALE,
   type TextVariant,
   TYPOGRAPHY,
@@ -22,6 +23,8 @@ export type AppTextProps = TextProps & {
   isCentered?: boolean;
   /** Keeps ? and ! on their word's line, and selects VoiceOver's French voice. Android has no such property. */
   isFrench?: boolean;
+  /** Grows with the system's text size only up to `LIMITED_FONT_SCALE`. */
+  isScaleLimited?: boolean;
 };
 
 function bindChildPunctuation(child: ReactNode): ReactNode {
@@ -34,16 +37,18 @@ export function AppText({
   weight,
   isCentered,
   isFrench,
+  isScaleLimited,
   style,
   children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const typography = TYPOGRAPHY[variant];
+  const maxFontScale = isScaleLimited ? LIMITED_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <Text
       accessibilityLanguage={isFrench ? "fr-FR" : undefined}
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography.fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / typography.fontSize)}
       {...textProps}
       style={[
         typography,

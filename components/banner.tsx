@@ -60,12 +60,15 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: 10,
+    justifyContent: "flex-end",
+    columnGap: 10,
     borderRadius: RADII.row,
     paddingVertical: 0,
     paddingHorizontal: 14,
   },
-  text: { flex: 1, gap: 1, paddingVertical: 10 },
+  // Large text moves the action to its own line when less than `flexBasis` would remain beside it.
+  text: { flexGrow: 1, flexBasis: 150, gap: 1, paddingVertical: 10 },
   title: { fontSize: 14 },
 });

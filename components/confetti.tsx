@@ -7,9 +7,9 @@ import { useTheme } from "@/hooks/use-theme";
 import { FadeIn } from "./fade-in";
 
 const PARTICLES: { top: number; right: number; angleDeg: number; color: ColorToken }[] = [
-  { top: 16, right: 258, angleDeg: -20, color: "statusSuccess" },
+  { top: 8, right: 258, angleDeg: -20, color: "statusSuccess" },
   { top: 4, right: 202, angleDeg: 40, color: "brandPrimary" },
-  { top: 18, right: 168, angleDeg: -60, color: "statusWarning" },
+  { top: 12, right: 160, angleDeg: -60, color: "statusWarning" },
   { top: 22, right: 12, angleDeg: 60, color: "brandPrimary" },
   { top: 84, right: 10, angleDeg: -40, color: "statusSuccess" },
   { top: 138, right: 10, angleDeg: -75, color: "statusWarning" },

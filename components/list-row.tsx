@@ -38,11 +38,14 @@ export function ListRow({
     <View style={styles.row}>
       {typeof leading === "string" ? <IconTile icon={leading} tone={isDestructive ? "error" : "brand"} /> : leading}
       <View style={styles.text}>
-        <View style={styles.labelLine}>
-          <AppText variant="rowLabel" color={isDestructive ? "textError" : "textPrimary"} style={styles.label}>
-            {label}
-          </AppText>
-          {hasAiBadge && <AiBadge />}
+        <View style={styles.firstLine}>
+          <View style={styles.labelWithBadge}>
+            <AppText variant="rowLabel" color={isDestructive ? "textError" : "textPrimary"} style={styles.label}>
+              {label}
+            </AppText>
+            {hasAiBadge && <AiBadge />}
+          </View>
+          {value !== undefined && <AppText color="textSecondary">{value}</AppText>}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary">
@@ -50,11 +53,6 @@ export function ListRow({
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />}
     </View>
@@ -71,8 +69,15 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
   text: { flex: 1, gap: 1 },
-  labelLine: { flexDirection: "row", alignItems: "center", gap: 6 },
+  // A value that does not fit beside its label moves under it.
+  firstLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 8,
+  },
+  labelWithBadge: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 6 },
   label: { flexShrink: 1 },
-  value: { maxWidth: "45%", textAlign: "right" },
   chevron: { marginHorizontal: -6 },
 });

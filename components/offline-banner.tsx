@@ -9,7 +9,7 @@ export function OfflineBanner(props: Pick<BannerProps, "description" | "style">)
   const isOffline = useIsOffline();
   return isOffline ? (
     <Banner
-      tone="warning"
+      tone="neutral"
       icon="cloud-off"
       title="Offline"
       description="Showing what’s saved on this phone."

@@ -26,7 +26,14 @@ export function ScreenHeader({ title, hasAiBadge, action }: ScreenHeaderProps): 
         {navigation.canGoBack() && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}
       </View>
       <View style={styles.title}>
-        <Title role="heading" variant="navigationTitle" isCentered numberOfLines={1}>
+        <Title
+          role="heading"
+          variant="navigationTitle"
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isScaleLimited
+        >
           {title}
         </Title>
       </View>

@@ -2,9 +2,10 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { SCREEN_MARGIN } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { applyOpacity } from "@/lib/colors";
+
+const HEIGHT = 12;
 
 /** Follows a scroll view and overlaps its bottom padding, so that content fades out above a footer. */
 export function ScrollFade(): ReactElement {
@@ -13,5 +14,5 @@ export function ScrollFade(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fade: { height: SCREEN_MARGIN, marginTop: -SCREEN_MARGIN, pointerEvents: "none" },
+  fade: { height: HEIGHT, marginTop: -HEIGHT, pointerEvents: "none" },
 });

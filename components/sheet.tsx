@@ -14,6 +14,7 @@ import { animateTo } from "@/lib/motion";
 import { AppText } from "./app-text";
 import { FadeIn } from "./fade-in";
 import { IconButton } from "./icon-button";
+import { ScrollFade } from "./scroll-fade";
 
 const PADDING = 20;
 const ENTRANCE_DISTANCE = 120;
@@ -88,6 +89,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
               >
                 {children}
               </ScrollView>
+              <ScrollFade />
               {footer && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
           </FadeIn>

@@ -17,20 +17,12 @@ type Statistic = {
 };
 
 const MISSING_VALUE = "–";
-/** Three values share one row, so they grow only this much with the system's text size. */
-const MAX_VALUE_FONT_SCALE = 1.25;
 
 function StatisticColumn({ label, value, formatValue = String, color }: Statistic): ReactElement {
   const displayedValue = useCountUp(value ?? 0);
   return (
     <View accessible role="group" aria-label={value === undefined ? label : `${label}: ${formatValue(value)}`}>
-      <AppText
-        variant="heading"
-        color={color}
-        isCentered
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
-      >
+      <AppText variant="heading" color={color} isCentered numberOfLines={1} isScaleLimited>
         {value === undefined ? MISSING_VALUE : formatValue(displayedValue)}
       </AppText>
       <AppText variant="caption" weight="medium" color="textSecondary" isCentered>

@@ -111,6 +111,8 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** The system's text size is honoured up to this factor. */
 export const MAX_FONT_SCALE = 2;
+/** The factor for text that cannot scroll or wrap: headers, pinned controls and labels beside art. */
+export const LIMITED_FONT_SCALE = 1.2;
 
 export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;

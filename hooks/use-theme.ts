@@ -1,5 +1,4 @@
 import { createContext, useContext } from "react";
-import { useColorScheme } from "react-native";
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors, TINT_OPACITY, type Tone, TONES } from "@/constants/theme";
 import { applyOpacity } from "@/lib/colors";
@@ -7,12 +6,11 @@ import { applyOpacity } from "@/lib/colors";
 type Theme = { isDark: boolean; colors: ThemeColors };
 type Tint = Record<keyof typeof TINT_OPACITY, string>;
 
-/** True inside screens that are dark in both themes. */
-export const ForceDarkContext = createContext(false);
+/** The app's root provides the system's setting. A screen that is dark in both themes overrides it. */
+export const DarkThemeContext = createContext(false);
 
 export function useTheme(): Theme {
-  const isSystemDark = useColorScheme() === "dark";
-  const isDark = useContext(ForceDarkContext) || isSystemDark;
+  const isDark = useContext(DarkThemeContext);
   return { isDark, colors: isDark ? DARK_COLORS : LIGHT_COLORS };
 }
 

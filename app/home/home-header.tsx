@@ -21,7 +21,7 @@ export function HomeHeader({ isBeforeFirstCall }: { isBeforeFirstCall: boolean }
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" isFrench>
+        <AppText role="heading" variant="heading" isFrench isScaleLimited>
           {formatSalutation(isBeforeFirstCall ? "Bienvenue" : selectGreeting(now), user.displayName)} !
         </AppText>
         <AppText variant="caption" color="textSecondary">
@@ -29,7 +29,7 @@ export function HomeHeader({ isBeforeFirstCall }: { isBeforeFirstCall: boolean }
         </AppText>
       </View>
       <Card tone="brand" style={styles.level}>
-        <AppText variant="caption" weight="semiBold" color="textBrand">
+        <AppText variant="caption" weight="semiBold" color="textBrand" isScaleLimited>
           Level {user.level}
         </AppText>
       </Card>

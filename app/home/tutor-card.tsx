@@ -12,7 +12,7 @@ import { PALETTE, RADII } from "@/constants/theme";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLearner } from "@/hooks/use-learner";
 import { useStartCall } from "@/hooks/use-start-call";
-import { ForceDarkContext } from "@/hooks/use-theme";
+import { DarkThemeContext } from "@/hooks/use-theme";
 import { formatSalutation } from "@/lib/format-salutation";
 import { FREE_CALL_LIMIT_SEC } from "@/shared/call-limits";
 
@@ -31,14 +31,14 @@ function RoomLink({ hasBoard }: { hasBoard: boolean }): ReactElement {
   return (
     <Touchable aria-label={`Enter ${tutor.name}’s room`} onPress={() => navigation.navigate("Room")} pressedScale={1}>
       <RoomScene tutorId={tutor.id} {...(hasBoard ? { ...FRAME_WITH_BOARD, board } : CLOSE_UP_FRAME)}>
-        <ForceDarkContext value={true}>
+        <DarkThemeContext value={true}>
           <View style={styles.nameTag}>
-            <TextWithAiBadge variant="caption" weight="semiBold">
+            <TextWithAiBadge variant="caption" weight="semiBold" isScaleLimited>
               {tutor.name}
             </TextWithAiBadge>
             <Icon name="chevron-right" size={18} />
           </View>
-        </ForceDarkContext>
+        </DarkThemeContext>
       </RoomScene>
     </Touchable>
   );
@@ -55,7 +55,9 @@ export function TutorCard({ isBeforeFirstCall, isNextCallFree }: TutorCardProps)
       <View style={isNextCallFree ? styles.offer : styles.nextCall}>
         {isNextCallFree ? (
           <View>
-            <AppText variant="title">Your first call is on us.</AppText>
+            <AppText variant="title" isScaleLimited>
+              Your first call is on us.
+            </AppText>
             <AppText variant="caption" color="textSecondary">
               Up to {FREE_CALL_LIMIT_SEC / 60} minutes. Use English if you get stuck.
             </AppText>

@@ -27,10 +27,10 @@ export function MessagesHeader(): ReactElement {
       >
         <Avatar characterId={tutor.id} size={42} />
         <View style={styles.text}>
-          <TextWithAiBadge variant="navigationTitle" numberOfLines={1}>
+          <TextWithAiBadge variant="navigationTitle" numberOfLines={1} isScaleLimited>
             {tutor.name}
           </TextWithAiBadge>
-          <AppText variant="caption" weight="medium" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" weight="medium" color="textSecondary" numberOfLines={1} isScaleLimited>
             Your tutor in {tutor.city}
           </AppText>
         </View>

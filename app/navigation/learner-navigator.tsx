@@ -21,7 +21,7 @@ import { ChangeTutorScreen } from "@/app/tutor/change-tutor-screen";
 import { IS_REVEAL_PENDING } from "@/app/tutor/reveal-state";
 import { TutorRevealScreen } from "@/app/tutor/tutor-reveal-screen";
 import { useStoredValue } from "@/hooks/use-stored-value";
-import { ForceDarkContext } from "@/hooks/use-theme";
+import { DarkThemeContext } from "@/hooks/use-theme";
 
 import { Stack, STACK_OPTIONS } from "./stack";
 import { TabNavigator } from "./tab-navigator";
@@ -29,7 +29,7 @@ import { TabNavigator } from "./tab-navigator";
 const FADE_OPTIONS: NativeStackNavigationOptions = { animation: "fade", gestureEnabled: false };
 
 function renderDarkLayout({ children }: { children: ReactNode }): ReactElement {
-  return <ForceDarkContext value={true}>{children}</ForceDarkContext>;
+  return <DarkThemeContext value={true}>{children}</DarkThemeContext>;
 }
 
 /** The screens of a user who has completed onboarding, and the background work that runs behind all of them. */

@@ -11,7 +11,6 @@ import { useTheme, useTint } from "@/hooks/use-theme";
 import type { TabParams } from "@/lib/routes";
 
 const MAX_BADGE_COUNT = 9;
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 const TABS: { name: keyof TabParams; icon: IconName }[] = [
   { name: "Home", icon: "home" },
@@ -42,7 +41,7 @@ function TabButton({ name, icon, unreadCount, isSelected, onPress }: TabButtonPr
           </View>
         )}
       </View>
-      <AppText variant="badge" weight="semiBold" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <AppText variant="badge" weight="semiBold" color={color} isScaleLimited>
         {name}
       </AppText>
     </Touchable>

@@ -67,7 +67,7 @@ export function HoldButton({ practice, isCompact }: { practice: Practice; isComp
             {isScoring && <ActivityIndicator aria-hidden color={PALETTE.white} />}
             {!isRecording && !isScoring && <Icon name="mic" size={26} color="textOnFill" />}
           </View>
-          <AppText variant="navigationTitle" weight="extraBold" color="textOnFill" style={styles.label}>
+          <AppText variant="navigationTitle" weight="extraBold" color="textOnFill" isScaleLimited style={styles.label}>
             {label}
           </AppText>
         </BrandGradient>

@@ -47,7 +47,7 @@ export function PracticeCard({
       {title !== undefined && (
         <View style={styles.header}>
           <Icon name="lightbulb" size={16} color="textBrand" />
-          <AppText role="heading" variant="caption" weight="semiBold" color="textBrand">
+          <AppText role="heading" variant="caption" weight="semiBold" color="textBrand" isScaleLimited>
             {title}
           </AppText>
         </View>
@@ -74,7 +74,7 @@ export function PracticeCard({
         )}
       </ScrollView>
       {errorMessage !== null && (
-        <AppText role="alert" variant="caption" weight="medium" color="textWarning">
+        <AppText role="alert" variant="caption" weight="medium" color="textWarning" isScaleLimited>
           {errorMessage}
         </AppText>
       )}

@@ -22,7 +22,7 @@ export function PracticePhrase({ phrase, result, isCompact }: PracticePhraseProp
   const text = bindPunctuation(phrase);
   const separators = text.match(/\s+/g) ?? [];
   return (
-    <AppText variant={selectPhraseVariant(phrase, isCompact)} weight="bold" isFrench>
+    <AppText variant={selectPhraseVariant(phrase, isCompact)} weight="bold" isFrench isScaleLimited={isCompact}>
       {result?.hasSpeech
         ? result.wordResults.map(({ word, isMatch }, index) => (
             <Fragment key={index}>

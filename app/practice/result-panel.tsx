@@ -21,7 +21,12 @@ function ResultButton({ label, icon, isPrimary, onPress }: ResultButtonProps): R
   return (
     <Touchable onPress={onPress} style={[styles.button, { backgroundColor: isPrimary ? PALETTE.indigo : tint.track }]}>
       {icon && <Icon name={icon} size={18} color="textBrand" />}
-      <AppText variant="rowLabel" color={isPrimary ? "textOnFill" : "textPrimary"} style={styles.buttonLabel}>
+      <AppText
+        variant="rowLabel"
+        color={isPrimary ? "textOnFill" : "textPrimary"}
+        isScaleLimited
+        style={styles.buttonLabel}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -43,7 +48,7 @@ export function ResultPanel({ result, practice, onContinue }: ResultPanelProps):
         style={[styles.feedback, { backgroundColor: applyOpacity(colors.screenBackground, 0.55) }]}
       >
         <Icon name="volume-up" size={18} color={result.score === 100 ? "textSuccess" : "textWarning"} />
-        <AppText variant="caption" weight="medium" style={styles.message}>
+        <AppText variant="caption" weight="medium" isScaleLimited style={styles.message}>
           {message}
           {missedWord && (
             <>
@@ -85,13 +90,13 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     minHeight: 46,
-    minWidth: 88,
+    minWidth: 82,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 4,
     borderRadius: RADII.row,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
   },
   buttonLabel: { fontSize: 14 },
 });

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { ReportSheet } from "@/app/reports/report-sheet";
 import { Banner } from "@/components/banner";
@@ -9,6 +10,7 @@ import { OfflineBanner } from "@/components/offline-banner";
 import { SectionHeader } from "@/components/section-header";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import type { CallDetails, StoredCaption } from "@/shared/api/calls";
 
 import { PlayerCard } from "./player-card";
@@ -28,6 +30,8 @@ function findCaptionIndexAt(captions: StoredCaption[], positionMs: number): numb
 export function RecordingContent({ details }: { details: CallDetails }): ReactElement {
   const { call, captions } = details;
   const isOffline = useIsOffline();
+  const endPadding = useScrollEndPadding();
+  const animated = !useReducedMotion();
   const player = useRecordingPlayer(details);
   const { status, positionMs, startPlayback } = player;
   const listRef = useRef<FlashListRef<StoredCaption>>(null);
@@ -46,9 +50,9 @@ export function RecordingContent({ details }: { details: CallDetails }): ReactEl
   );
   useEffect(() => {
     if (isFollowing && currentIndex >= 0) {
-      void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.3, animated: true });
+      void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.3, animated });
     }
-  }, [currentIndex, isFollowing]);
+  }, [animated, currentIndex, isFollowing]);
 
   return (
     <>
@@ -86,7 +90,7 @@ export function RecordingContent({ details }: { details: CallDetails }): ReactEl
           />
         )}
         onScrollBeginDrag={() => setIsFollowing(false)}
-        contentContainerStyle={styles.transcript}
+        contentContainerStyle={[styles.transcript, endPadding]}
       />
       {reportedSeq !== undefined && (
         <ReportSheet target={{ callId: call.id, seq: reportedSeq }} onClose={() => setReportedSeq(undefined)} />
@@ -97,5 +101,5 @@ export function RecordingContent({ details }: { details: CallDetails }): ReactEl
 
 const styles = StyleSheet.create({
   header: { gap: 12, padding: SCREEN_MARGIN, paddingBottom: 12 },
-  transcript: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: SCREEN_MARGIN },
+  transcript: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
 });

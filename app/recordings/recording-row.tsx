@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AppText } from "@/components/app-text";
 import { Avatar } from "@/components/characters/avatar";
 import { ListRow } from "@/components/list-row";
 import { RowGroup } from "@/components/row-group";
@@ -16,7 +17,7 @@ export function RecordingRow({ call }: { call: Call }): ReactElement {
         leading={<Avatar characterId={call.tutorPersonaId} size={40} />}
         label={formatLongDate(call.startedAt)}
         description={`${formatTime(call.startedAt)} · ${call.state === "cut_short" ? "Cut short" : origin}`}
-        value={formatDuration(call.durationSec)}
+        trailing={<AppText color="textSecondary">{formatDuration(call.durationSec)}</AppText>}
         onPress={() => navigation.navigate("Recording", { callId: call.id })}
       />
     </RowGroup>

@@ -1,4 +1,3 @@
-import { SkeletonRows } from "@/components/skeleton-rows";
 import { type ReactElement, useState } from "react";
 
 import { ConfirmSheet } from "@/components/confirm-sheet";
@@ -7,6 +6,7 @@ import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { Skeleton } from "@/components/skeleton";
+import { SkeletonRows } from "@/components/skeleton-rows";
 import { useCallDetails, useDeleteCall } from "@/hooks/call-queries";
 import type { ScreenProps } from "@/lib/routes";
 

@@ -24,7 +24,7 @@ export function Greeting(props: GreetingProps): ReactElement {
   const { fr, en } = getGreetingText(props);
   return (
     <View style={styles.greeting}>
-      <AppText variant="heading" isFrench>
+      <AppText variant="heading" isFrench isScaleLimited>
         {fr}
       </AppText>
       <AppText color="textSecondary">{en}</AppText>

@@ -18,10 +18,10 @@ export function RoomHeader({ tutor, onBack }: { tutor: Tutor; onBack(): void }):
     <View style={[styles.header, { top: insets.top + 4 }]}>
       <IconButton icon="arrow-back" label="Back" variant="raised" onPress={onBack} style={styles.shadow} />
       <View style={[styles.nameplate, styles.shadow, { backgroundColor: colors.controlBackground }]}>
-        <TextWithAiBadge role="heading" variant="navigationTitle" numberOfLines={1}>
+        <TextWithAiBadge role="heading" variant="navigationTitle" numberOfLines={1} isScaleLimited>
           {tutor.name}
         </TextWithAiBadge>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.city}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} isScaleLimited style={styles.city}>
           {tutor.city}
         </AppText>
       </View>

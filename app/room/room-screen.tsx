@@ -6,6 +6,7 @@ import { RoomScene } from "@/components/characters/room-scene";
 import { MicrophoneBanner } from "@/components/microphone-banner";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Screen, ScreenFooter } from "@/components/screen";
+import { ScrollFade } from "@/components/scroll-fade";
 import { RADII, SCREEN_MARGIN } from "@/constants/theme";
 import { useLastCall } from "@/hooks/call-queries";
 import { useLearner } from "@/hooks/use-learner";
@@ -46,6 +47,7 @@ export function RoomScreen({ navigation }: ScreenProps<"Room">): ReactElement {
           {canCall && <Greeting displayName={user.displayName} hasCalledBefore={hasCalledBefore} />}
         </View>
       </ScrollView>
+      <ScrollFade />
       <ScreenFooter>
         <Button variant="main" icon="call" label="Call" isDisabled={isCallDisabled} onPress={startCall} />
         <Button

@@ -41,11 +41,13 @@ export function NextCallCard(): ReactElement {
           expression={status === "paused" ? "attentive" : "smiling"}
         />
       </View>
-      <TextWithAiBadge variant="caption" weight="semiBold" color="textBrand">
+      <TextWithAiBadge variant="caption" weight="semiBold" color="textBrand" isScaleLimited>
         Next call from {tutor.name}
       </TextWithAiBadge>
-      <AppText variant="heading">{text}</AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="heading" isScaleLimited>
+        {text}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" isScaleLimited>
         {CAPTION_BY_STATUS[status]}
       </AppText>
     </Card>

@@ -25,13 +25,13 @@ import { MAX_SLOT_COUNT } from "@/shared/schedule-rules";
 import { formatTimezone } from "./format-schedule";
 import { NextCallCard } from "./next-call-card";
 import { RingWarning } from "./ring-warning";
-import { useSaveSchedule, useSchedule } from "./schedule-queries";
-import { createNewDraft, type SlotDraft } from "./slots/slot-draft";
-import { SlotList } from "./slots/slot-list";
-import { SlotSheet } from "./slots/slot-sheet";
-import { SlotSuggestions } from "./slots/slot-suggestions";
-import { WeekOverview } from "./slots/week-overview";
+import { createNewDraft, type SlotDraft } from "./slot-draft";
+import { SlotList } from "./slot-list";
+import { SlotSheet } from "./slot-sheet";
+import { SlotSuggestions } from "./slot-suggestions";
 import { TestRingLink } from "./test-ring-link";
+import { useSaveSchedule, useSchedule } from "./use-schedule";
+import { WeekOverview } from "./week-overview";
 
 function TimezoneRow({ canTestRing }: { canTestRing: boolean }): ReactElement {
   return (
@@ -49,14 +49,14 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
   const { entitlement } = useLearner();
   const isOffline = useIsOffline();
   const showToast = useToast();
-  const scheduleUpdate = useSaveSchedule();
+  const save = useSaveSchedule();
   const [draft, setDraft] = useState<SlotDraft>();
   // A toggle or a deletion shows at once, and reverts if its save fails.
-  const slots = scheduleUpdate.isPending ? scheduleUpdate.variables : savedSlots;
-  const isAtSlotLimit = slots.length >= MAX_SLOT_COUNT;
+  const slots = save.isPending ? save.variables : savedSlots;
+  const isFull = slots.length >= MAX_SLOT_COUNT;
 
   function saveSlots(newSlots: Slot[]): void {
-    scheduleUpdate.mutate(newSlots, { onError: (error) => showToast(describeError(error)) });
+    save.mutate(newSlots, { onError: (error) => showToast(describeError(error)) });
   }
 
   return (
@@ -76,7 +76,7 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
       </ScreenContent>
       <ScrollFade />
       <ScreenFooter>
-        {isAtSlotLimit && (
+        {isFull && (
           <AppText variant="caption" color="textSecondary" isCentered>
             Your week is full. Delete a time to add another.
           </AppText>
@@ -86,7 +86,7 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
           icon="add"
           label="Add a call time"
           onPress={() => setDraft(createNewDraft([]))}
-          isDisabled={isAtSlotLimit || isOffline}
+          isDisabled={isFull || isOffline}
         />
       </ScreenFooter>
       {draft && <SlotSheet slots={slots} initialDraft={draft} onClose={() => setDraft(undefined)} />}
@@ -95,15 +95,15 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
 }
 
 export function ScheduleScreen(): ReactElement {
-  const scheduleQuery = useSchedule();
+  const schedule = useSchedule();
   return (
     <Screen>
       <ScreenHeader title="Schedule" />
-      {scheduleQuery.data ? (
-        <ScheduleEditor savedSlots={scheduleQuery.data.slots} />
+      {schedule.data ? (
+        <ScheduleEditor savedSlots={schedule.data.slots} />
       ) : (
         <ScreenContent>
-          <QueryFallback query={scheduleQuery}>
+          <QueryFallback query={schedule}>
             <Skeleton height={140} />
             <Skeleton height={60} />
             <SkeletonRows rowCount={1} />

@@ -36,13 +36,13 @@ export function SummaryHeader({ call, summary, isAfterCall }: SummaryHeaderProps
       <View style={styles.hero}>
         {!isCutShort && <Confetti />}
         <View style={styles.text}>
-          <TextWithAiBadge variant="caption" weight="semiBold" color="textSecondary">
+          <TextWithAiBadge variant="caption" weight="semiBold" color="textSecondary" isScaleLimited>
             Call with {TUTORS[call.tutorPersonaId].name}
           </TextWithAiBadge>
-          <AppText role="heading" isFrench variant={selectHeadingVariant(salutation)}>
+          <AppText role="heading" isFrench variant={selectHeadingVariant(salutation)} isScaleLimited>
             {salutation} !
           </AppText>
-          <AppText color="textSecondary">
+          <AppText color="textSecondary" isScaleLimited>
             {isAfterCall ? "You’re one call closer." : formatLongDate(call.startedAt)}
           </AppText>
         </View>

@@ -1,5 +1,3 @@
-import { SkeletonRows } from "@/components/skeleton-rows";
-import { ScrollFade } from "@/components/scroll-fade";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,8 +7,10 @@ import { HeroBackground } from "@/components/hero-background";
 import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { ScrollFade } from "@/components/scroll-fade";
 import { SectionHeader } from "@/components/section-header";
 import { Skeleton } from "@/components/skeleton";
+import { SkeletonRows } from "@/components/skeleton-rows";
 import { useCallDetails } from "@/hooks/call-queries";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLearner } from "@/hooks/use-learner";

@@ -7,6 +7,7 @@ import { ErrorBanner } from "@/components/error-banner";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { ScrollFade } from "@/components/scroll-fade";
 import { useUpdateAccount } from "@/hooks/account-queries";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useLearner } from "@/hooks/use-learner";
@@ -44,7 +45,8 @@ export function ChangeTutorScreen({ navigation }: ScreenProps<"ChangeTutor">): R
         <TutorPicker selectedTutor={selectedTutor} onSelect={setSelectedTutor} />
         <TutorProfile tutor={selectedTutor} />
       </ScreenContent>
-      <ScreenFooter>
+      <ScrollFade />
+      <ScreenFooter style={styles.footer}>
         <ErrorBanner error={accountUpdate.error} />
         <Button
           variant="main"
@@ -62,5 +64,6 @@ export function ChangeTutorScreen({ navigation }: ScreenProps<"ChangeTutor">): R
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 10, paddingBottom: 6 },
+  content: { paddingTop: 10, paddingBottom: 12 },
+  footer: { paddingTop: 2 },
 });

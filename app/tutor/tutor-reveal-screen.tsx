@@ -7,6 +7,7 @@ import { Button } from "@/components/button";
 import { Icon } from "@/components/icon";
 import { MicrophoneBanner } from "@/components/microphone-banner";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
+import { ScrollFade } from "@/components/scroll-fade";
 import { MOTION } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLearner } from "@/hooks/use-learner";
@@ -81,7 +82,8 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
           </Animated.View>
         </View>
       </ScreenContent>
-      <ScreenFooter>
+      <ScrollFade />
+      <ScreenFooter style={styles.footer}>
         <MicrophoneBanner description="Your tutor can’t hear you on calls. You can still text." />
         <Button variant="main" label="Enter room" isDisabled={!isRevealed} onPress={enterRoom} />
         {isPermissionUndetermined && <MicrophoneNotice />}
@@ -91,7 +93,8 @@ export function TutorRevealScreen({ navigation }: ScreenProps<"TutorReveal">): R
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 8, paddingTop: 12, paddingBottom: 6 },
+  content: { gap: 8, paddingTop: 12, paddingBottom: 12 },
+  footer: { paddingTop: 2 },
   notice: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 4, marginTop: 2 },
   noticeText: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 
+import { callSummaries } from "@/server/db/schema/call-summaries";
 import { calls } from "@/server/db/schema/calls";
 import { goals } from "@/server/db/schema/goals";
 import { saveMedia } from "@/server/media/queries";
@@ -35,6 +36,7 @@ const LINES: TestLine[] = [
     turnDurationMs: 175_000,
   },
 ];
+const HIGHLIGHTS = ["Used the past tense", "Described your visit to Léa", "Learned to give someone’s age"];
 
 async function addRecordedCall(server: TestServer, user: TestUser, previousPoints: number): Promise<void> {
   await server.db.update(goals).set({ points: previousPoints });
@@ -49,6 +51,7 @@ async function addRecordedCall(server: TestServer, user: TestUser, previousPoint
   });
   await server.db.update(calls).set({ recordingKey: key }).where(eq(calls.id, call.id));
   await server.runPendingJobs();
+  await server.db.update(callSummaries).set({ highlights: HIGHLIGHTS });
 }
 
 test("home before the first call", async ({ page, server, openApp, context }) => {

@@ -19,6 +19,17 @@ async function finishCall(page: Page, details: CallDetails): Promise<void> {
   await expect(page.getByText("You’re one call closer.")).toBeVisible();
 }
 
+test("highlights and fixes", async ({ page, server, openApp }) => {
+  await openApp(await createSubscriber(server));
+  const highlights = ["Used the past tense five times", "Described your walk with Léa", "Asked two questions"];
+  const fixes = [
+    { said: "J’ai allé chez ma sœur.", better: "Je suis allée chez ma sœur." },
+    { said: "Elle est trente ans.", better: "Elle a trente ans." },
+  ];
+  await finishCall(page, buildCallDetails({ summary: { highlights, fixes, pointsEarned: 14 } }));
+  await captureScreen(page, "summary");
+});
+
 test("pending highlights", async ({ page, context, server, openApp }) => {
   await openApp(await createSubscriber(server));
   await finishCall(page, buildCallDetails({ summary: { highlights: [], isPending: true, goalPoints: 12 } }));

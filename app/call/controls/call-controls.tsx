@@ -8,7 +8,7 @@ import { type ColorToken, DARK_COLORS, PALETTE, RADII } from "@/constants/theme"
 import { applyOpacity } from "@/lib/colors";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { IsCompactContext, PINNED_MAX_FONT_SCALE } from "../call-layout";
+import { IsCompactContext } from "../call-layout";
 import { selectIsConversing } from "../state/selectors";
 
 const APPEARANCES = {
@@ -36,13 +36,7 @@ function RoundButton({ icon, label, appearance, ...touchableProps }: RoundButton
       <View style={[styles.circle, { width: size, height: size }, surface, touchableProps.disabled && styles.disabled]}>
         <Icon name={icon} size={26} color={iconColor} />
       </View>
-      <AppText
-        variant="caption"
-        weight="semiBold"
-        isCentered
-        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
-        style={styles.label}
-      >
+      <AppText variant="caption" weight="semiBold" isCentered isScaleLimited style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -7,8 +7,6 @@ import { RADII, type Tone, TONES } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { applyOpacity } from "@/lib/colors";
 
-import { PINNED_MAX_FONT_SCALE } from "../call-layout";
-
 type PillProps = {
   tone: Tone;
   label: string;
@@ -27,7 +25,7 @@ export function Pill({ tone, label, symbol, action, children }: PillProps): Reac
   const content = (
     <>
       {symbol}
-      <AppText variant="rowLabel" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE} style={styles.label}>
+      <AppText variant="rowLabel" isScaleLimited style={styles.label}>
         {label}
         {action && <TextSpan color="textBrand"> · {action.label}</TextSpan>}
       </AppText>

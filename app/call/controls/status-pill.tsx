@@ -11,16 +11,15 @@ import { useLearner } from "@/hooks/use-learner";
 import { useTheme, useTint } from "@/hooks/use-theme";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { PINNED_MAX_FONT_SCALE } from "../call-layout";
-import { selectActivity } from "../state/selectors";
 import { Pill } from "./pill";
+import { selectActivity } from "../state/selectors";
 
 function DoneButton(): ReactElement {
   const { finishTurn } = useCallController();
   const tint = useTint("success");
   return (
     <Touchable onPress={finishTurn} style={[styles.doneButton, { backgroundColor: tint.track }]}>
-      <AppText variant="rowLabel" color="textSuccess" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+      <AppText variant="rowLabel" color="textSuccess" isScaleLimited>
         Done
       </AppText>
     </Touchable>

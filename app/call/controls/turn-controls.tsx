@@ -8,7 +8,6 @@ import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
 import { useTint } from "@/hooks/use-theme";
 
 import { useCallController, useCallSetting, useCallState } from "../call-context";
-import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 import { selectIsConversing } from "../state/selectors";
 
 type TurnButtonProps = {
@@ -33,7 +32,7 @@ function TurnButton({ icon, label, isOn, isDisabled, onPress }: TurnButtonProps)
     >
       <View style={[styles.content, isOn && { backgroundColor: tint.border }, isDisabled && styles.disabled]}>
         <Icon name={icon} size={18} color={color} />
-        <AppText variant="caption" weight="semiBold" color={color} maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+        <AppText variant="caption" weight="semiBold" color={color} isScaleLimited>
           {label}
         </AppText>
       </View>

@@ -53,6 +53,7 @@ export function Conversation(): ReactElement {
   const boardEntry = useCallState((state) => state.openCard === "board" && selectVisibleBoardEntry(state));
   const hint = useCallState((state) => state.openCard === "hint" && state.hint);
   const isPracticing = useCallState((state) => state.practiceStatus !== "none");
+  const hasNotice = useCallState((state) => state.notice !== null);
 
   if (boardEntry) {
     return (
@@ -63,9 +64,11 @@ export function Conversation(): ReactElement {
     );
   }
   if (hint) {
+    // A compact screen has no space for a notice, the sentence and the card together.
+    const isSentenceHidden = isPracticing || (isCompact && hasNotice);
     return (
       <>
-        {!isPracticing && <LatestSentence size="small" />}
+        {!isSentenceHidden && <LatestSentence size="small" />}
         <HintCard key={hint.fr} hint={hint} />
       </>
     );

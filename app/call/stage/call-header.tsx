@@ -10,8 +10,6 @@ import { useLearner } from "@/hooks/use-learner";
 import { useTheme } from "@/hooks/use-theme";
 import { applyOpacity } from "@/lib/colors";
 
-import { PINNED_MAX_FONT_SCALE } from "../call-layout";
-
 export function HeaderChip(viewProps: Omit<ViewProps, "style">): ReactElement {
   const { colors } = useTheme();
   return (
@@ -23,7 +21,7 @@ export function StatusChip({ icon, label }: { icon: IconName; label: string }): 
   return (
     <HeaderChip>
       <Icon name={icon} size={16} />
-      <AppText variant="caption" weight="semiBold" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+      <AppText variant="caption" weight="semiBold" isScaleLimited>
         {label}
       </AppText>
     </HeaderChip>
@@ -37,7 +35,7 @@ export function CallHeader({ children }: { children: ReactNode }): ReactElement 
   return (
     <View style={[styles.header, { marginTop: Math.max(insets.top, 8) }]}>
       <View style={styles.name}>
-        <TextWithAiBadge role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+        <TextWithAiBadge role="heading" variant="title" numberOfLines={1} isScaleLimited>
           {tutor.name}
         </TextWithAiBadge>
       </View>

@@ -6,7 +6,6 @@ import { useTheme } from "@/hooks/use-theme";
 import { formatDuration } from "@/lib/format";
 
 import { useCallState } from "../call-context";
-import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 import { useElapsedSec } from "../use-elapsed-sec";
 import { HeaderChip, StatusChip } from "./call-header";
 
@@ -22,13 +21,13 @@ export function CallTimer(): ReactElement {
   return (
     <HeaderChip accessible role="timer" aria-label={`Recording, ${time}`}>
       <View style={[styles.dot, { backgroundColor: colors.statusError }]} />
-      <AppText variant="badge" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+      <AppText variant="badge" isScaleLimited>
         REC
       </AppText>
       <AppText
         variant="rowLabel"
         color={isNearTimeLimit ? "textWarning" : "textPrimary"}
-        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+        isScaleLimited
         style={styles.time}
       >
         {time}

@@ -10,7 +10,6 @@ import { useTheme } from "@/hooks/use-theme";
 import type { Call } from "@/shared/api/calls";
 import { getCallLimitSec } from "@/shared/call-limits";
 
-import { PINNED_MAX_FONT_SCALE } from "../call-layout";
 import { useElapsedSec } from "../use-elapsed-sec";
 
 const INITIAL_TITLE = "2 minutes left";
@@ -22,15 +21,10 @@ export function TimeWarning({ call }: { call: Call }): ReactElement {
   return (
     <FadeIn role="alert" riseDistance={-16} style={[styles.banner, { backgroundColor: colors.statusWarning }]}>
       <Icon name="timer" size={20} color="screenBackground" />
-      <AppText
-        variant="cardTitle"
-        color="screenBackground"
-        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
-        style={styles.title}
-      >
+      <AppText variant="cardTitle" color="screenBackground" isScaleLimited style={styles.title}>
         {remainingSec < 60 ? "Under a minute left" : INITIAL_TITLE}
       </AppText>
-      <AppText variant="caption" weight="medium" color="screenBackground" maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
+      <AppText variant="caption" weight="medium" color="screenBackground" isScaleLimited>
         Time to wrap up
       </AppText>
     </FadeIn>

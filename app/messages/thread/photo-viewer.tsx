@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/icon-button";
 import { PALETTE, SCREEN_MARGIN } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/use-layout-size";
-import { ForceDarkContext } from "@/hooks/use-theme";
+import { DarkThemeContext } from "@/hooks/use-theme";
 import type { MediaSource } from "@/lib/api/api-client";
 
 import { usePhotoZoom } from "./use-photo-zoom";
@@ -43,7 +43,7 @@ export function PhotoViewer({ source, aspectRatio, onClose }: PhotoViewerProps):
             </Animated.View>
           </View>
         </GestureDetector>
-        <ForceDarkContext value={true}>
+        <DarkThemeContext value={true}>
           <IconButton
             icon="close"
             label="Close"
@@ -51,7 +51,7 @@ export function PhotoViewer({ source, aspectRatio, onClose }: PhotoViewerProps):
             onPress={onClose}
             style={[styles.closeButton, { top: insets.top + 8 }]}
           />
-        </ForceDarkContext>
+        </DarkThemeContext>
       </GestureHandlerRootView>
     </Modal>
   );

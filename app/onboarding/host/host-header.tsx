@@ -20,10 +20,10 @@ export function HostHeader({ earlierQuestionCount, isMuted, onToggleMute, onBack
       <View style={styles.row}>
         <IconButton icon="arrow-back" label="Back" onPress={onBack} />
         <View style={styles.title}>
-          <TextWithAiBadge variant="navigationTitle" isCentered>
+          <TextWithAiBadge variant="navigationTitle" isCentered isScaleLimited>
             {HOST.name}
           </TextWithAiBadge>
-          <AppText variant="caption" color="textSecondary" isCentered>
+          <AppText variant="caption" color="textSecondary" isCentered isScaleLimited>
             Your host · {questionNumber} of {questionCount}
           </AppText>
         </View>

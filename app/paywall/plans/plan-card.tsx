@@ -11,7 +11,6 @@ import type { PlanOffer } from "@/lib/services/billing";
 import { PLAN_LABELS } from "./plan-labels";
 
 export const PLAN_CARD_HEIGHT = 98;
-const MAX_BADGE_FONT_SCALE = 1.3;
 
 type PlanCardProps = { offer: PlanOffer; isSelected: boolean; isDisabled: boolean; onPress(): void };
 
@@ -46,7 +45,7 @@ export function PlanCard({ offer, isSelected, isDisabled, onPress }: PlanCardPro
       </AppText>
       {offer.trialDayCount !== null && (
         <View style={styles.badge}>
-          <AppText variant="badge" color="textOnFill" maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE}>
+          <AppText variant="badge" color="textOnFill" isScaleLimited>
             {offer.trialDayCount}-day free trial
           </AppText>
         </View>

@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { estimateSpeechLevels } from "@/app/recordings/estimate-speech-levels";
 import { RecordingScreen } from "@/app/recordings/recording-screen";
 import { RecordingsScreen } from "@/app/recordings/recordings-screen";
-import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
-import { API_URL, createErrorResponse, MEDIA_KEY } from "@/tests/app/support/fake-api";
+import { buildCallDetails, CALL_ID, RECORDING_KEY } from "@/tests/app/support/build-call";
+import { API_URL, createErrorResponse } from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
 import { pressButton } from "@/tests/app/support/user-actions";
 
@@ -36,7 +36,7 @@ describe("Recording", () => {
 
     await pressButton("Play");
 
-    const source = { uri: `${API_URL}/media/${MEDIA_KEY}`, headers: { Authorization: "Bearer test-token" } };
+    const source = { uri: `${API_URL}/media/${RECORDING_KEY}`, headers: { Authorization: "Bearer test-token" } };
     expect(services.mediaAudio.players).toMatchObject([{ source, state: "playing" }]);
   });
 

@@ -1,9 +1,8 @@
 import type { CallSummary } from "@/shared/api/call-summary";
 import type { Call, CallDetails } from "@/shared/api/calls";
 
-import { MEDIA_KEY } from "./fake-api";
-
 export const CALL_ID = "33333333-3333-4333-8333-333333333333";
+export const RECORDING_KEY = "77777777-7777-4777-8777-777777777777";
 
 type CallOverrides = { call?: Partial<Call>; summary?: Partial<CallSummary> };
 
@@ -19,7 +18,7 @@ export function buildCallDetails({ call, summary }: CallOverrides = {}): CallDet
       startedAt: "2027-01-11T07:30:00.000Z",
       endedAt: "2027-01-11T07:42:40.000Z",
       durationSec: 760,
-      recordingKey: MEDIA_KEY,
+      recordingKey: RECORDING_KEY,
       isFreeCall: false,
       ...call,
     },
