@@ -9,8 +9,10 @@ import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { ScrollFade } from "@/components/scroll-fade";
+import { ScrollFade } from "@/components/scroll-fade";
 import { SectionHeader } from "@/components/section-header";
 import { Skeleton } from "@/components/skeleton";
+import { SkeletonRows } from "@/components/skeleton-rows";
 import { SkeletonRows } from "@/components/skeleton-rows";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -25,13 +27,13 @@ import { MAX_SLOT_COUNT } from "@/shared/schedule-rules";
 import { formatTimezone } from "./format-schedule";
 import { NextCallCard } from "./next-call-card";
 import { RingWarning } from "./ring-warning";
-import { createNewDraft, type SlotDraft } from "./slot-draft";
-import { SlotList } from "./slot-list";
-import { SlotSheet } from "./slot-sheet";
-import { SlotSuggestions } from "./slot-suggestions";
+import { useSaveSchedule, useSchedule } from "./schedule-queries";
+import { createNewDraft, type SlotDraft } from "./slots/slot-draft";
+import { SlotList } from "./slots/slot-list";
+import { SlotSheet } from "./slots/slot-sheet";
+import { SlotSuggestions } from "./slots/slot-suggestions";
+import { WeekOverview } from "./slots/week-overview";
 import { TestRingLink } from "./test-ring-link";
-import { useSaveSchedule, useSchedule } from "./use-schedule";
-import { WeekOverview } from "./week-overview";
 
 function TimezoneRow({ canTestRing }: { canTestRing: boolean }): ReactElement {
   return (
@@ -49,14 +51,14 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
   const { entitlement } = useLearner();
   const isOffline = useIsOffline();
   const showToast = useToast();
-  const save = useSaveSchedule();
+  const scheduleUpdate = useSaveSchedule();
   const [draft, setDraft] = useState<SlotDraft>();
   // A toggle or a deletion shows at once, and reverts if its save fails.
-  const slots = save.isPending ? save.variables : savedSlots;
-  const isFull = slots.length >= MAX_SLOT_COUNT;
+  const slots = scheduleUpdate.isPending ? scheduleUpdate.variables : savedSlots;
+  const isAtSlotLimit = slots.length >= MAX_SLOT_COUNT;
 
   function saveSlots(newSlots: Slot[]): void {
-    save.mutate(newSlots, { onError: (error) => showToast(describeError(error)) });
+    scheduleUpdate.mutate(newSlots, { onError: (error) => showToast(describeError(error)) });
   }
 
   return (
@@ -75,8 +77,9 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
         <TimezoneRow canTestRing={hasTutorAccess(entitlement) && !isOffline} />
       </ScreenContent>
       <ScrollFade />
+      <ScrollFade />
       <ScreenFooter>
-        {isFull && (
+        {isAtSlotLimit && (
           <AppText variant="caption" color="textSecondary" isCentered>
             Your week is full. Delete a time to add another.
           </AppText>
@@ -86,7 +89,7 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
           icon="add"
           label="Add a call time"
           onPress={() => setDraft(createNewDraft([]))}
-          isDisabled={isFull || isOffline}
+          isDisabled={isAtSlotLimit || isOffline}
         />
       </ScreenFooter>
       {draft && <SlotSheet slots={slots} initialDraft={draft} onClose={() => setDraft(undefined)} />}
@@ -95,15 +98,15 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
 }
 
 export function ScheduleScreen(): ReactElement {
-  const schedule = useSchedule();
+  const scheduleQuery = useSchedule();
   return (
     <Screen>
       <ScreenHeader title="Schedule" />
-      {schedule.data ? (
-        <ScheduleEditor savedSlots={schedule.data.slots} />
+      {scheduleQuery.data ? (
+        <ScheduleEditor savedSlots={scheduleQuery.data.slots} />
       ) : (
         <ScreenContent>
-          <QueryFallback query={schedule}>
+          <QueryFallback query={scheduleQuery}>
             <Skeleton height={140} />
             <Skeleton height={60} />
             <SkeletonRows rowCount={1} />
