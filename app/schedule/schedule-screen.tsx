@@ -9,10 +9,8 @@ import { QueryFallback } from "@/components/query-fallback";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { ScrollFade } from "@/components/scroll-fade";
-import { ScrollFade } from "@/components/scroll-fade";
 import { SectionHeader } from "@/components/section-header";
 import { Skeleton } from "@/components/skeleton";
-import { SkeletonRows } from "@/components/skeleton-rows";
 import { SkeletonRows } from "@/components/skeleton-rows";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -76,7 +74,6 @@ function ScheduleEditor({ savedSlots }: { savedSlots: Slot[] }): ReactElement {
         )}
         <TimezoneRow canTestRing={hasTutorAccess(entitlement) && !isOffline} />
       </ScreenContent>
-      <ScrollFade />
       <ScrollFade />
       <ScreenFooter>
         {isAtSlotLimit && (
