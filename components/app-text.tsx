@@ -16,6 +16,9 @@ import { bindPunctuation } from "@/lib/bind-punctuation";
 /** Large system text grows a heading only to this size, so that a word still fits on a line. */
 const MAX_SCALED_FONT_SIZE = 38;
 
+/** VoiceOver reads a control as one element and ignores the language of its text, so the control sets this too. */
+export const FRENCH_LANGUAGE_TAG = "fr-FR";
+
 export type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorToken;
@@ -47,7 +50,7 @@ export function AppText({
   const maxFontScale = isScaleLimited ? LIMITED_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <Text
-      accessibilityLanguage={isFrench ? "fr-FR" : undefined}
+      accessibilityLanguage={isFrench ? FRENCH_LANGUAGE_TAG : undefined}
       maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / typography.fontSize)}
       {...textProps}
       style={[

@@ -7,7 +7,7 @@ import { adaptFixToText, diffFix, type FixSegment } from "@/lib/diff-fix";
 import type { Fix } from "@/shared/api/call-summary";
 import { findPhrase } from "@/shared/find-phrase";
 
-import { AppText, TextSpan } from "./app-text";
+import { AppText, FRENCH_LANGUAGE_TAG, TextSpan } from "./app-text";
 import { Icon } from "./icon";
 
 /** A screen reader cannot see the struck-out words, so a text that shows a fix takes this as its label. */
@@ -50,7 +50,13 @@ export function InlineFix({ text, fix }: { text: string; fix: Fix | null | undef
 export function FixComparison({ fix }: { fix: Fix }): ReactElement {
   const segments = diffFix(fix);
   return (
-    <View accessible role="group" aria-label={describeFix(fix)} style={styles.comparison}>
+    <View
+      accessible
+      role="group"
+      aria-label={describeFix(fix)}
+      accessibilityLanguage={FRENCH_LANGUAGE_TAG}
+      style={styles.comparison}
+    >
       <AppText color="textSecondary" isFrench>
         <Segments segments={segments.filter(({ kind }) => kind !== "added")} />
       </AppText>

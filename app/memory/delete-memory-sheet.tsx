@@ -15,7 +15,7 @@ export function DeleteMemorySheet({ item, onClose }: { item: MemoryItem; onClose
     <ConfirmSheet
       title="Delete this note?"
       description={`${tutor.name} will forget it, unless you bring it up again.`}
-      confirmLabel="Delete note"
+      confirmLabel="Delete"
       cancelLabel="Keep it"
       isBusy={deletion.isPending}
       error={deletion.error}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/app-text";
+import { AppText, FRENCH_LANGUAGE_TAG } from "@/components/app-text";
 import { SpeakButton } from "@/components/speak-button";
 import { Touchable } from "@/components/touchable";
 import type { Phrase } from "@/shared/api/phrases";
@@ -16,6 +16,7 @@ export function PhraseRow({ phrase, onSelect }: PhraseRowProps): ReactElement {
       {/* The key stops the playback when FlashList recycles the row for another phrase. */}
       <SpeakButton key={phrase.id} text={phrase.phrase} icon="play-arrow" variant="tinted" />
       <Touchable
+        accessibilityLanguage={FRENCH_LANGUAGE_TAG}
         accessibilityHint="Opens the phrase to practice or delete it."
         pressedScale={1}
         onPress={() => onSelect(phrase)}

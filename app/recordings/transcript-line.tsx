@@ -2,9 +2,9 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AiBadge } from "@/components/ai-badge";
-import { AppText } from "@/components/app-text";
+import { AppText, FRENCH_LANGUAGE_TAG } from "@/components/app-text";
 import { Avatar } from "@/components/characters/avatar";
-import { InlineFix } from "@/components/fix-text";
+import { describeFix, InlineFix } from "@/components/fix-text";
 import { Icon } from "@/components/icon";
 import { InitialAvatar } from "@/components/initial-avatar";
 import { Touchable } from "@/components/touchable";
@@ -45,6 +45,8 @@ export const TranscriptLine = memo(function TranscriptLine({
   return (
     <View style={[styles.frame, isCurrent && { backgroundColor: tint.fill, borderColor: tint.border }]}>
       <Touchable
+        accessibilityLanguage={FRENCH_LANGUAGE_TAG}
+        accessibilityHint={caption.fix ? describeFix(caption.fix) : undefined}
         disabled={!onSeek || recordingOffsetMs === null}
         onPress={() => onSeek?.(recordingOffsetMs ?? 0)}
         pressedScale={1}

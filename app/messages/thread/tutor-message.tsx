@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/app-text";
+import { AppText, FRENCH_LANGUAGE_TAG } from "@/components/app-text";
 import { Bubble, MAX_BUBBLE_WIDTH } from "@/components/chat/bubble";
 import { Icon } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
@@ -61,6 +61,7 @@ export function TutorMessage({ item, speech, onReport }: TutorMessageProps): Rea
   return (
     <View style={styles.line}>
       <Touchable
+        accessibilityLanguage={FRENCH_LANGUAGE_TAG}
         accessibilityHint={isSpeaking ? "Stops reading" : "Reads the French aloud"}
         onPress={isSpeaking ? speech.stopSpeech : () => speech.speakMessage(item)}
         onLongPress={onReport}

@@ -30,7 +30,7 @@ function renderMemory(memoryItems: MemoryItem[]): Promise<RenderedScreen> {
 
 async function deletePersonItem(): Promise<void> {
   fireEvent.press(await screen.findByLabelText(DELETE_LABEL));
-  await pressButton("Delete note");
+  await pressButton("Delete");
 }
 
 describe("MemoryScreen", () => {
