@@ -10,12 +10,15 @@ const TRANSFORMED_PACKAGES = [
   "internmap",
 ];
 
-function createProject(platform) {
+/** The directories whose code differs by platform, and `navigation`, which loads every screen. */
+const ANDROID_TEST_DIRECTORIES = ["lib", "navigation", "onboarding", "ringing", "you"];
+
+function createProject(platform, testDirectories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     clearMocks: true,
-    roots: ["<rootDir>/tests/app"],
+    roots: testDirectories.map((directory) => `<rootDir>/tests/app/${directory}`),
     testMatch: ["**/*.test.ts?(x)"],
     resolver: "react-native-worklets/jest/resolver.js",
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
@@ -27,7 +30,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject("ios"), createProject("android")],
+  projects: [createProject("ios", ["."]), createProject("android", ANDROID_TEST_DIRECTORIES)],
   // The default is one less than the core count, which on two cores runs the files in sequence.
   maxWorkers: 2,
   testTimeout: 60_000,

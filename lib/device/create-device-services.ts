@@ -2,8 +2,8 @@ import { openSettings } from "expo-linking";
 
 import { createUnavailableBilling } from "@/lib/services/billing";
 import { createWebSocketConnector } from "@/lib/services/call-connection";
+import type { PlatformServices } from "@/lib/services/platform-services";
 
-import type { PlatformServices } from "../services/platform-services";
 import { createExpoCallAudio } from "./expo-call-audio";
 import { createExpoMediaAudio } from "./expo-media-audio";
 import { createExpoMediaFiles } from "./expo-media-files";

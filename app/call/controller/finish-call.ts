@@ -3,10 +3,10 @@ import { onlineManager } from "@tanstack/react-query";
 import type { Call, CallDetails } from "@/shared/api/calls";
 
 import { type PendingCallEnd, requestCallEnd } from "../call-end-request";
+import type { CallDependencies } from "./call-dependencies";
 import { buildLocalDetails } from "../state/build-local-details";
 import type { CallPhase, EndCause } from "../state/call-state";
 import { selectHasTutorSpoken, selectLastPlayedSeq } from "../state/selectors";
-import type { CallDependencies } from "./call-dependencies";
 
 function getUnansweredPhase(cause: EndCause): CallPhase {
   if (cause === "normal") {

@@ -2,9 +2,9 @@ import { runOnAbort, waitForAbort } from "@/lib/abort-signals";
 import { calculateFrameLevel } from "@/lib/loudness";
 import type { CallAudio, FrameListener } from "@/lib/services/call-audio";
 
-import { selectIsMicrophoneOpen, selectIsInputSuspended } from "../state/selectors";
 import type { CallDependencies } from "./call-dependencies";
 import type { CallSender } from "./connection";
+import { selectIsMicrophoneOpen, selectIsInputSuspended } from "../state/selectors";
 
 /** Streams the microphone in the learner's turn. Returns a function that diverts its frames to a practice recording. */
 export function manageMicrophone(

@@ -8,10 +8,10 @@ import type { Hint } from "@/shared/call-protocol";
 
 import { useCallController, useCallState } from "../call-context";
 import { IsCompactContext } from "../call-layout";
-import { selectLastTutorLine, selectOpenCall, selectVisibleBoardEntry } from "../state/selectors";
 import { CaptionList } from "./caption-list";
 import { type CaptionSize, TutorCaption } from "./captions";
 import { Whiteboard } from "./whiteboard";
+import { selectLastTutorLine, selectOpenCall, selectVisibleBoardEntry } from "../state/selectors";
 
 function LatestSentence({ size }: { size: CaptionSize }): ReactElement | undefined {
   const line = useCallState(selectLastTutorLine);

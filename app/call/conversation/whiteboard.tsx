@@ -13,8 +13,8 @@ import type { BoardEntry } from "@/shared/api/calls";
 
 import { useCallState } from "../call-context";
 import { IsCompactContext } from "../call-layout";
-import { selectBoardStep } from "../state/selectors";
 import { type BoardSegment, splitBoardEntry } from "./board-emphasis";
+import { selectBoardStep } from "../state/selectors";
 
 const FOCUS_COLOR = "#C2410C";
 

@@ -6,10 +6,10 @@ import { Skeleton } from "@/components/skeleton";
 import { SCREEN_MARGIN } from "@/constants/theme";
 
 import { useThread } from "../message-queries";
-import { useUnsentMessages } from "../outbox/use-outbox";
 import { EmptyThread } from "./empty-thread";
 import { buildThreadItems } from "./thread-items";
 import { ThreadList } from "./thread-list";
+import { useUnsentMessages } from "../outbox/use-outbox";
 
 export function Thread(): ReactElement {
   const query = useThread();

@@ -10,9 +10,9 @@ import { uses24HourClock } from "@/lib/format";
 import type { TimeOfDay } from "@/shared/schedule-rules";
 
 import { formatTwoDigits, HOURS_PER_PERIOD } from "../format-schedule";
-import { MINUTE_STEP, SELECTABLE_HOURS, SELECTABLE_MINUTES } from "../slots/slot-draft";
 import { Wheel } from "./wheel";
 import { WHEEL_ROW_HEIGHT } from "./wheel-row";
+import { MINUTE_STEP, SELECTABLE_HOURS, SELECTABLE_MINUTES } from "../slots/slot-draft";
 
 const DAY_HOUR_LABELS = SELECTABLE_HOURS.map(formatTwoDigits);
 const PERIOD_HOUR_LABELS = SELECTABLE_HOURS.slice(0, HOURS_PER_PERIOD).map((hour) => String(hour || HOURS_PER_PERIOD));
