@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { type Database, getFirstRow } from "@/server/db/database";
 import { type EntitlementRow, entitlements, storeSubscriptions } from "@/server/db/schema/entitlements";

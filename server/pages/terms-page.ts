@@ -1,4 +1,3 @@
-import { and, or } from "drizzle-orm";
 import escapeHtml from "escape-html";
 
 import type { ServerConfig } from "@/server/config/server-config";

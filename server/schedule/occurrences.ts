@@ -1,4 +1,4 @@
-import { Temporal } from "temporal-polyfill";
+import type { Temporal } from "temporal-polyfill";
 
 import { convertToLocalTime, getLocalDate } from "@/server/local-time";
 import { MINUTE_MS } from "@/shared/durations";
