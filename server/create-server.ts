@@ -17,7 +17,7 @@ import { startListening } from "./http/start-listening";
 import { startJobRunner } from "./jobs/job-runner";
 import { createTickJobHandler, startMinuteTick } from "./jobs/minute-tick";
 
-const MAX_JSON_BODY_BYTES = 64 * 1024;
+export const MAX_JSON_BODY_BYTES = 64 * 1024;
 /** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection that the server is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 

@@ -7,6 +7,8 @@ export type FakeTranscriber = Transcriber & {
   requests: TranscriptionRequest[];
   /** Sets the results of the next requests, in order. */
   queueTranscripts(...transcripts: string[]): void;
+  /** Sets the phrase that the next practice attempts mispronounce. */
+  setPracticePhrase(phrase: string): void;
 };
 
 /** Returns `phrase` with one word mispronounced, so that the practice card has a word to mark. */
@@ -20,18 +22,23 @@ function mispronouncePhrase(phrase: string): string {
 export function createFakeTranscriber(controls: FakeControls, getAnswer: () => ExpectedAnswer): FakeTranscriber {
   const requests: TranscriptionRequest[] = [];
   const queuedTranscripts: string[] = [];
+  let practicePhrase = "";
 
   return {
     requests,
     queueTranscripts(...transcripts) {
       queuedTranscripts.push(...transcripts);
     },
+    setPracticePhrase(phrase) {
+      practicePhrase = phrase;
+    },
     async transcribeAudio(request) {
       requests.push(request);
       throwIfFailing(controls, "transcription");
       await simulateLatency(controls.delays.transcriptionMs, request.signal);
-      const { learnerLine, hint } = getAnswer();
-      return queuedTranscripts.shift() ?? (request.purpose === "practice" ? mispronouncePhrase(hint) : learnerLine);
+      const scriptedTranscript =
+        request.purpose === "practice" ? mispronouncePhrase(practicePhrase) : getAnswer().learnerLine;
+      return queuedTranscripts.shift() ?? scriptedTranscript;
     },
   };
 }

@@ -3,6 +3,7 @@ import path from "node:path";
 import { z } from "zod";
 
 import { BILLING_SCENARIO_PATH } from "@/dev/fake-store-protocol";
+import { createPracticePhraseRouter } from "@/dev/server/ai/practice-phrase-router";
 import { createBillingScenarioRouter } from "@/dev/server/billing-scenario";
 import type { StandIns } from "@/dev/server/create-stand-ins";
 import type { Dependencies } from "@/server/dependencies";
@@ -35,7 +36,7 @@ function createPanelRouter({ clock, mailer, pushSender }: StandIns): Router {
 export function createDevRouter(dependencies: Dependencies, standIns: StandIns): Router {
   return Router()
     .put(BILLING_SCENARIO_PATH, requireLoopback)
-    .use(createBillingScenarioRouter())
+    .use(createBillingScenarioRouter(), createPracticePhraseRouter(standIns.transcriber))
     .use("/dev", requireLoopback, express.json())
     .use("/dev", createPanelRouter(standIns), createAiRouter(dependencies, standIns), createUserRouter(dependencies));
 }

@@ -2,6 +2,7 @@ import { describe, expect } from "vitest";
 
 import { isLoopbackRequest } from "@/dev/server/panel/require-loopback";
 import { it } from "@/tests/server/fixtures";
+import { uploadVoiceNote } from "@/tests/support/test-media";
 import { getAccount } from "@/tests/support/test-users";
 
 describe("the /dev routes", () => {
@@ -64,5 +65,18 @@ describe("isLoopbackRequest", () => {
     { address: "127.0.0.1", host: "localhost.example.com", expected: false },
   ])("is $expected for $address and host $host", ({ expected, ...source }) => {
     expect(isLoopbackRequest(source)).toBe(expected);
+  });
+});
+
+describe("the fake transcriber", () => {
+  it("misses one word of a phrase that is practiced outside a call", async ({ learner }) => {
+    const audioKey = await uploadVoiceNote(learner);
+
+    const response = await learner.api.post("/practice-attempts").send({ targetPhrase: "fait maison", audioKey });
+
+    expect(response.body.wordResults).toEqual([
+      { word: "fait", isMatch: true },
+      { word: "maison", isMatch: false },
+    ]);
   });
 });
