@@ -47,12 +47,16 @@ export const SEED_MESSAGES: SeedMessage[] = [
     text: "Elle va adorer. Tu apportes quelque chose\u00A0?",
     translation: "She’ll love it. Are you bringing anything?",
   },
-  { ageMinutes: 95, sender: "user", text: "J’ai fait un tarte aux pommes pour m’entraîner" },
+  {
+    ageMinutes: 95,
+    sender: "user",
+    text: "J’ai fait un tarte aux pommes pour m’entraîner",
+    fix: { said: "un tarte", better: "une tarte" },
+  },
   {
     ageMinutes: 94,
     sender: "tutor",
     text: "Bravo\u00A0! Julien l’a goûtée\u00A0?",
     translation: "Well done! Has Julien tasted it?",
-    fix: { said: "un tarte", better: "une tarte" },
   },
 ];
