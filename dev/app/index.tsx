@@ -1,5 +1,5 @@
 import { App } from "@/app/app";
-import { createDeviceServices } from "@/lib/device/create-device-services";
+import type * as DeviceServices from "@/lib/device/create-device-services";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
@@ -21,8 +21,14 @@ function getApiUrl(): string {
   return `http://${new URL(`http://${Constants.expoConfig?.hostUri}`).hostname}:${apiPort}`;
 }
 
+/** The preview must not evaluate this module, because expo-notifications prints a warning in a browser. */
+function loadDeviceServices(): typeof DeviceServices {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require("@/lib/device/create-device-services");
+}
+
 const apiUrl = getApiUrl();
-const platformServices = isPreview ? createBrowserServices(apiUrl) : createDeviceServices(apiUrl);
+const platformServices = isPreview ? createBrowserServices(apiUrl) : loadDeviceServices().createDeviceServices(apiUrl);
 const services = { ...platformServices, billing: createDevBilling(apiUrl) };
 
 function DevApp(): ReactElement {

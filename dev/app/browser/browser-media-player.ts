@@ -74,6 +74,9 @@ export function createBrowserMediaPlayer(
       isReleased = true;
       pausePlayback();
       URL.revokeObjectURL(audio.src);
+      // Loading without a source cancels a pending request for the revoked URL.
+      audio.removeAttribute("src");
+      audio.load();
     },
   };
 }

@@ -7,6 +7,7 @@ import { FakeAiNotice } from "./fake-ai-notice";
 const FRAME_CSS = `
   input, textarea, [tabindex="-1"] { outline: none; }
   textarea { field-sizing: content; }
+  body { user-select: none; }
   * { scrollbar-width: none; }
   @media (min-width: 600px) {
     html { display: flex; align-items: center; justify-content: center; background: #17152e; }
