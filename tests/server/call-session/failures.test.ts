@@ -19,13 +19,21 @@ describe("an AI failure before the tutor's first audio", () => {
     ]);
   });
 
-  it("leaves no summary, and the free call unused", async ({ server, learner }) => {
+  it("leaves no summary", async ({ server, learner }) => {
     server.aiControls.failingStage = "chat";
 
     const call = await dialCall(server, learner);
     await call.waitForEvent("end");
 
     expect((await call.getDetails()).summary).toBeNull();
+  });
+
+  it("leaves the free call unused", async ({ server, learner }) => {
+    server.aiControls.failingStage = "chat";
+
+    const call = await dialCall(server, learner);
+    await call.waitForEvent("end");
+
     expect((await getAccount(learner)).entitlement.freeCallUsed).toBe(false);
   });
 

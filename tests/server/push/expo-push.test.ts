@@ -1,6 +1,6 @@
 import { describe, expect } from "vitest";
 
-import { createSystemClock } from "@/server/clock";
+import { createAdjustableClock } from "@/dev/server/adjustable-clock";
 import { pushTickets, pushTokens } from "@/server/db/schema/push";
 import { createLogger } from "@/server/logger";
 import { createExpoPushSender } from "@/server/push/expo-push-sender";
@@ -8,14 +8,14 @@ import { deliverPushes } from "@/server/push/push-delivery";
 import type { PushMessage, PushSender } from "@/server/push/push-sender";
 import { buildMissedCallMessage } from "@/server/ringing/alert-messages";
 import { MINUTE_MS } from "@/shared/durations";
-import { it as serverTest } from "@/tests/server/fixtures";
+import { it as serverTest, TEST_START_TIME } from "@/tests/server/fixtures";
 import { type ExpoPushServer, startExpoPushServer } from "@/tests/support/expo-push-server";
 import { advanceAndRunJobs } from "@/tests/support/test-jobs";
 import { PUSH_TOKEN, registerDevice } from "@/tests/support/test-rings";
 import { createLearner } from "@/tests/support/test-users";
 
 const DISTANT_DEADLINE = new Date("2100-01-01");
-const SENDER_DEPENDENCIES = { clock: createSystemClock(), logger: createLogger("silent") };
+const SENDER_DEPENDENCIES = { clock: createAdjustableClock(TEST_START_TIME), logger: createLogger("silent") };
 
 const it = serverTest.extend<{ expo: ExpoPushServer; pushSender: PushSender }>({
   expo: async ({}, provide) => {
@@ -64,7 +64,7 @@ describe("the Expo push sender", () => {
   it("does not retry after the deadline", async ({ expo, pushSender }) => {
     expo.failures.push(503);
 
-    await expect(pushSender.sendMessages(buildMessages(["a"]), new Date())).rejects.toThrow("status=503");
+    await expect(pushSender.sendMessages(buildMessages(["a"]), TEST_START_TIME)).rejects.toThrow("status=503");
   });
 
   it("sends each project's tokens separately when a batch mixes projects", async ({ expo, pushSender }) => {
@@ -99,11 +99,11 @@ describe("deliverPushes", () => {
   it("takes over a second for 800 messages from two processes", async ({ startServer, pushSender }) => {
     const servers = [await startServer(), await startServer()];
     const messages = buildMessages(Array(400).fill("a"));
-    const startedAtMs = Date.now();
+    const startedAtMs = performance.now();
 
     await Promise.all(servers.map((server) => deliverPushes({ ...server, pushSender }, messages, DISTANT_DEADLINE)));
 
-    expect(Date.now() - startedAtMs).toBeGreaterThan(1_000);
+    expect(performance.now() - startedAtMs).toBeGreaterThan(1_000);
   });
 
   it.for([

@@ -118,7 +118,7 @@ describe("POST /calls/:id/decline", () => {
     expect(response.body.call.state).toBe("active");
   });
 
-  it("does not reach another user's ring", async ({ server, learner, subscriber }) => {
+  it("does not decline another user's ring", async ({ server, learner, subscriber }) => {
     const callId = await startRing(server, learner);
 
     await subscriber.api.post(`/calls/${callId}/decline`).expect(404);
