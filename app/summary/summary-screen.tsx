@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
+import { DoubleTapGuard } from "@/components/double-tap-guard";
 import { EmptyState } from "@/components/empty-state";
 import { HeroBackground } from "@/components/hero-background";
 import { QueryFallback } from "@/components/query-fallback";
@@ -97,7 +98,11 @@ export function SummaryScreen({ navigation, route }: ScreenProps<"Summary">): Re
       </ScreenContent>
       <ScrollFade />
       <ScreenFooter>
-        {isAfterCall && <Button variant="main" label="Continue" onPress={leaveSummary} />}
+        {isAfterCall && (
+          <DoubleTapGuard>
+            <Button variant="main" label="Continue" onPress={leaveSummary} />
+          </DoubleTapGuard>
+        )}
         {!isAfterCall && details?.summary && <RecordingButton call={details.call} />}
       </ScreenFooter>
     </Screen>

@@ -7,6 +7,7 @@ import { AppText } from "@/components/app-text";
 import { BrandGradient } from "@/components/brand-gradient";
 import { Button } from "@/components/button";
 import { ArtLayer } from "@/components/characters/art-layer";
+import { DoubleTapGuard } from "@/components/double-tap-guard";
 import { ErrorBanner } from "@/components/error-banner";
 import { Screen } from "@/components/screen";
 import { RADII, SCREEN_MARGIN } from "@/constants/theme";
@@ -61,7 +62,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
           </AppText>
           <Disclosure />
           <ErrorBanner error={guestCreation.error} style={styles.error} />
-          <Button variant="main" label="Start" isBusy={guestCreation.isPending} onPress={startOnboarding} />
+          {/* Start gives consent, and appears at the position of Sign out and Delete account. */}
+          <DoubleTapGuard>
+            <Button variant="main" label="Start" isBusy={guestCreation.isPending} onPress={startOnboarding} />
+          </DoubleTapGuard>
           <Button
             variant="text"
             label="I already have an account"

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppTextInput, type AppTextInputProps } from "@/components/app-text-input";
+import { DoubleTapGuard } from "@/components/double-tap-guard";
 import { IconButton, type IconButtonProps } from "@/components/icon-button";
 import { MicrophoneBanner } from "@/components/microphone-banner";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
@@ -68,13 +69,15 @@ function ComposerPill({
       {hasContent ? (
         <IconButton icon="arrow-upward" label="Send" variant="gradient" isDisabled={isSendDisabled} onPress={onSend} />
       ) : (
-        <IconButton
-          icon="mic"
-          label="Record your voice"
-          variant="tinted"
-          isDisabled={isVoiceDisabled}
-          onPress={recorder.startRecording}
-        />
+        <DoubleTapGuard>
+          <IconButton
+            icon="mic"
+            label="Record your voice"
+            variant="tinted"
+            isDisabled={isVoiceDisabled}
+            onPress={recorder.startRecording}
+          />
+        </DoubleTapGuard>
       )}
     </InputPill>
   );

@@ -2,6 +2,7 @@ import { type ReactElement, useContext } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { DoubleTapGuard } from "@/components/double-tap-guard";
 import { Icon, type IconName } from "@/components/icon";
 import { Touchable, type TouchableProps } from "@/components/touchable";
 import { type ColorToken, DARK_COLORS, PALETTE, RADII } from "@/constants/theme";
@@ -76,7 +77,10 @@ export function CallControls({ onEndPress }: { onEndPress(): void }): ReactEleme
         disabled={!hasHint}
         onPress={() => store.dispatch(isHintOpen ? { type: "card_closed" } : { type: "card_opened", card: "hint" })}
       />
-      <RoundButton icon="call-end" label="End" appearance="destructive" onPress={onEndPress} />
+      {/* End replaces the ring's Accept button and the text field's Send button. */}
+      <DoubleTapGuard style={styles.guard}>
+        <RoundButton icon="call-end" label="End" appearance="destructive" onPress={onEndPress} />
+      </DoubleTapGuard>
     </View>
   );
 }
@@ -84,6 +88,7 @@ export function CallControls({ onEndPress }: { onEndPress(): void }): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   button: { flex: 1, alignItems: "center", gap: 5 },
+  guard: { flex: 1, flexDirection: "row" },
   circle: { alignItems: "center", justifyContent: "center", borderRadius: RADII.round },
   label: { fontSize: 12, lineHeight: 16, letterSpacing: -0.1 },
   disabled: { opacity: 0.4 },

@@ -8,7 +8,7 @@ import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
 import { advanceTime, setAppState } from "@/tests/app/support/device-state";
 import { createErrorResponse } from "@/tests/app/support/fake-api";
 import { renderScreen } from "@/tests/app/support/render-screen";
-import { pressButton, pressControl } from "@/tests/app/support/user-actions";
+import { pressButton, pressControl, pressGuardedButton } from "@/tests/app/support/user-actions";
 
 import {
   END_ROUTE,
@@ -109,7 +109,7 @@ describe("ending", () => {
   it("opens the summary on End", async () => {
     const { navigation } = await renderCall();
 
-    await pressButton("End");
+    await pressGuardedButton("End");
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: "Summary",
@@ -120,7 +120,7 @@ describe("ending", () => {
   it("reports a hang-up with the sentence that was playing", async () => {
     const { api } = await renderCall();
 
-    await pressButton("End");
+    await pressGuardedButton("End");
 
     expect(api.getRequests(END_ROUTE)).toMatchObject([{ body: { reason: "user_request", lastPlayedSeq: 1 } }]);
   });
@@ -129,7 +129,7 @@ describe("ending", () => {
     const { api, session } = await renderCall({ wrapper: PendingEndSender });
     await disconnectNetwork(session);
 
-    await pressButton("End");
+    await pressGuardedButton("End");
 
     await waitFor(() => expect(api.getRequests(END_ROUTE)).toMatchObject([{ body: { reason: "network_loss" } }]));
   });
@@ -145,7 +145,7 @@ describe("ending", () => {
   it("asks before ending the free call in its first minute", async () => {
     await renderCall({ isFreeCall: true });
 
-    await pressButton("End");
+    await pressGuardedButton("End");
 
     expect(screen.getByText("End your free call?")).toBeOnTheScreen();
   });
@@ -154,7 +154,7 @@ describe("ending", () => {
     const { navigation, session } = await renderCall({ isFreeCall: true });
     await receiveEvent(session, { type: "heartbeat", elapsedMs: 60_000 });
 
-    await pressButton("End");
+    await pressGuardedButton("End");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Summary");
   });
@@ -170,7 +170,7 @@ describe("ending", () => {
   it("goes back when the learner hangs up before the tutor speaks", async () => {
     const { navigation } = await renderCall({ session: createFakeCallSession([]), isFreeCall: true });
 
-    await pressButton("End");
+    await pressGuardedButton("End");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Tabs");
   });
@@ -180,7 +180,7 @@ describe("ending", () => {
       new Promise((resolve) => setTimeout(resolve, 1_000, buildCallDetails()));
     const { api } = await renderCall({ wrapper: PendingEndSender, routes: { "POST /calls": createDelayedResponse } });
 
-    await pressButton("End");
+    await pressGuardedButton("End");
 
     await waitFor(() => expect(api.getRequests(END_ROUTE)).toHaveLength(1));
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Profiler, type ReactElement, type ReactNode } from "react";
 
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/double-tap-guard";
 import type { ScriptedTurn } from "@/dev/app/fake-call-script";
 import { createFakeCallSession } from "@/dev/app/fake-call-session";
 import type { PracticeResult } from "@/shared/api/practice";
@@ -289,6 +290,17 @@ describe("controls", () => {
     expect(getSentEvents(session, "text_turn")).toEqual([{ type: "text_turn", text: "Très bien" }]);
   });
 
+  it("does not hang up after a double tap on Send", async () => {
+    const { api } = await renderCall();
+    await pressButton("Type");
+    fireEvent.changeText(screen.getByLabelText("Your reply"), "Très bien");
+    await pressButton("Send");
+
+    await pressButton("End");
+
+    expect(api.getRequests(`POST /calls/${CALL_ID}/end`)).toEqual([]);
+  });
+
   it("keeps a draft when the field is closed", async () => {
     await renderCall();
     await pressButton("Type");
@@ -446,10 +458,10 @@ describe("rendering", () => {
     ["microphone", renderLearnerTurn],
   ])("renders nothing for %s frames", async (_source, renderPhase) => {
     await renderPhase({ wrapper: CommitCounter });
-    await advanceTime(300);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     onCommit.mockClear();
 
-    await advanceTime(600);
+    await advanceTime(400);
 
     expect(onCommit).not.toHaveBeenCalled();
   });

@@ -15,7 +15,7 @@ import { createErrorResponse, createPendingResponse, MEDIA_KEY } from "@/tests/a
 import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
 import { createFakeMediaFiles } from "@/tests/app/support/fake-services";
 import { renderScreen } from "@/tests/app/support/render-screen";
-import { pressButton } from "@/tests/app/support/user-actions";
+import { pressButton, pressGuardedButton } from "@/tests/app/support/user-actions";
 
 import { buildFailedEntry, buildMessage, createFakeMessageServer, encodeEvent } from "./fake-message-server";
 import { type RenderedMessages, renderMessages, sendText, typeText } from "./render-messages";
@@ -71,7 +71,7 @@ async function attachPhoto(source: "Camera" | "Library" = "Library"): Promise<vo
 }
 
 async function recordVoice(durationMs: number): Promise<void> {
-  await pressButton("Record your voice");
+  await pressGuardedButton("Record your voice");
   await advanceTime(durationMs);
 }
 
@@ -535,6 +535,16 @@ describe("a voice note", () => {
     expect(screen.getByRole("button", { name: "Send recording" })).toBeEnabled();
   });
 
+  it("is not started by a double tap on a text's Send button", async () => {
+    const { services } = await renderMessages();
+    await typeText("Salut");
+    await pressButton("Send");
+
+    await pressButton("Record your voice");
+
+    expect(services.mediaAudio.isRecording).toBe(false);
+  });
+
   it("is not followed by a new recording after a double tap on Send", async () => {
     const startRecording = jest.fn(async () => ({ stopRecording: () => new Promise<never>(() => {}) }));
     await renderMessages({ services: { mediaAudio: { ...createFakeMediaAudio(), startRecording } } });
@@ -562,7 +572,7 @@ describe("a voice note", () => {
 describe("without microphone access", () => {
   async function attemptRecording(): Promise<RenderedMessages> {
     const app = await renderMessages({ services: { mediaAudio: createFakeMediaAudio({ permission: "denied" }) } });
-    await pressButton("Record your voice");
+    await pressGuardedButton("Record your voice");
     return app;
   }
 

@@ -11,7 +11,7 @@ import { advanceTime, setAppState } from "@/tests/app/support/device-state";
 import { createErrorResponse, createPendingResponse } from "@/tests/app/support/fake-api";
 import { createFakeTokenStore } from "@/tests/app/support/fake-services";
 import { type AppFakes, type AppOptions, createAppFakes } from "@/tests/app/support/render-screen";
-import { pressButton } from "@/tests/app/support/user-actions";
+import { pressButton, pressGuardedButton } from "@/tests/app/support/user-actions";
 
 const HOME_TEXT = "Your first call is on us.";
 const FIRST_QUESTION = "What should your tutor call you?";
@@ -75,7 +75,7 @@ describe("a launch without a cache", () => {
     await launchApp({ account: null, routes });
     await screen.findByText("Start");
 
-    await pressButton("Start");
+    await pressGuardedButton("Start");
 
     expect(await screen.findByText(FIRST_QUESTION)).toBeOnTheScreen();
   });

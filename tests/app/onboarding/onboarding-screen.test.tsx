@@ -10,7 +10,7 @@ import { buildAccount, buildNewGuestAccount } from "@/tests/app/support/build-ac
 import { advanceTime, flushUpdates } from "@/tests/app/support/device-state";
 import { createErrorResponse, type FakeRoutes, MEDIA_KEY } from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
-import { pressButton, pressControl } from "@/tests/app/support/user-actions";
+import { pressButton, pressControl, pressGuardedButton } from "@/tests/app/support/user-actions";
 
 const PROFILE: OnboardingProfile = {
   displayName: "Maya",
@@ -58,7 +58,7 @@ async function typeAnswer(text: string): Promise<void> {
 }
 
 async function speakAnswer(): Promise<void> {
-  await pressButton("Record your voice");
+  await pressGuardedButton("Record your voice");
   await advanceTime(600);
   await pressButton("Send recording");
 }

@@ -5,7 +5,7 @@ import type { CallDetails } from "@/shared/api/calls";
 import { buildAccount, buildSubscriberAccount } from "@/tests/app/support/build-account";
 import { buildCallDetails, CALL_ID } from "@/tests/app/support/build-call";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
-import { pressButton } from "@/tests/app/support/user-actions";
+import { pressGuardedButton } from "@/tests/app/support/user-actions";
 
 const CALL_ROUTE = `GET /calls/${CALL_ID}`;
 
@@ -79,7 +79,7 @@ describe("Summary after a call", () => {
   it("continues to Home for a subscriber", async () => {
     const { navigation } = await renderSummary(buildCallDetails());
 
-    await pressButton("Continue");
+    await pressGuardedButton("Continue");
 
     expect(navigation.getCurrentRoute()).toMatchObject({ name: "Tabs", params: { screen: "Home" } });
   });
@@ -87,7 +87,7 @@ describe("Summary after a call", () => {
   it("continues to the paywall after the free call", async () => {
     const { navigation } = await renderSummary(buildCallDetails({ call: { isFreeCall: true } }), buildAccount());
 
-    await pressButton("Continue");
+    await pressGuardedButton("Continue");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Paywall");
   });

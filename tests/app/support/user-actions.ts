@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { Role } from "react-native";
 
-import { flushUpdates } from "./device-state";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/double-tap-guard";
+
+import { advanceTime, flushUpdates } from "./device-state";
 
 export async function pressControl(role: Role, name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -10,6 +12,12 @@ export async function pressControl(role: Role, name: string | RegExp): Promise<v
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl("button", name);
+}
+
+/** Presses a button inside a `DoubleTapGuard`, once the guard accepts touches. */
+export async function pressGuardedButton(name: string): Promise<void> {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressButton(name);
 }
 
 /** Presses the last match, which is the one in the sheet if one is open. */

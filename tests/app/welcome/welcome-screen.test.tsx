@@ -2,9 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 
 import { WelcomeScreen } from "@/app/welcome/welcome-screen";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/double-tap-guard";
 import { buildNewGuestAccount } from "@/tests/app/support/build-account";
+import { advanceTime } from "@/tests/app/support/device-state";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
-import { pressButton } from "@/tests/app/support/user-actions";
+import { pressButton, pressGuardedButton } from "@/tests/app/support/user-actions";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 
@@ -28,7 +30,7 @@ describe("WelcomeScreen", () => {
   it("creates a guest with the consent version at Start", async () => {
     const { api, services } = await renderFreshInstall();
 
-    await pressButton("Start");
+    await pressGuardedButton("Start");
 
     expect(api.getRequests("POST /users/guest")).toMatchObject([
       { body: { timezone: "Europe/Paris", consentVersion: 1 } },
@@ -36,9 +38,18 @@ describe("WelcomeScreen", () => {
     expect(await services.tokenStore.readToken()).toBe("guest-token");
   });
 
+  it("ignores the second tap of a double tap on the previous screen", async () => {
+    const { api } = await renderFreshInstall();
+
+    await pressButton("Start");
+
+    expect(api.getRequests("POST /users/guest")).toEqual([]);
+  });
+
   it("creates one guest on a double tap", async () => {
     const { api } = await renderFreshInstall();
 
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     fireEvent.press(screen.getByRole("button", { name: "Start" }));
     await pressButton("Start");
 
@@ -48,7 +59,7 @@ describe("WelcomeScreen", () => {
   it("returns an existing guest to the questions", async () => {
     const { api, navigation } = await renderScreen("Welcome", WelcomeScreen, { account: buildNewGuestAccount() });
 
-    await pressButton("Start");
+    await pressGuardedButton("Start");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Onboarding");
     expect(api.getRequests("POST /users/guest")).toEqual([]);
@@ -58,7 +69,7 @@ describe("WelcomeScreen", () => {
     const { api } = await renderFreshInstall();
     await api.setOffline(true);
 
-    await pressButton("Start");
+    await pressGuardedButton("Start");
 
     expect(screen.getByText(/We can’t reach Ouiallo/)).toBeOnTheScreen();
   });
