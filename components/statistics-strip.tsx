@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { AppText } from "./app-text";
 import { Card } from "./card";
 
-type Statistic = {
+export type Statistic = {
   label: string;
   /** Undefined until it has loaded. */
   value: number | undefined;

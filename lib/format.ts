@@ -31,9 +31,10 @@ export function formatLongDate(timestamp: string | Date): string {
   return formatDate(timestamp, { weekday: "long", month: "long", day: "numeric" });
 }
 
-/** "6:30 PM" or "18:30", by the device's setting. */
+/** "6:30 PM" or "18:30", by the device's setting. A no-break space keeps it on one line. */
 export function formatTime(timestamp: string | Date): string {
-  return formatDate(timestamp, { hour: "numeric", minute: "2-digit", hourCycle: uses24HourClock() ? "h23" : "h12" });
+  const hourCycle = uses24HourClock() ? "h23" : "h12";
+  return formatDate(timestamp, { hour: "numeric", minute: "2-digit", hourCycle }).replace(" ", "\u00A0");
 }
 
 /** "4:05" */

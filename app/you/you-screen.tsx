@@ -6,7 +6,7 @@ import { ListRow } from "@/components/list-row";
 import { OfflineBanner } from "@/components/offline-banner";
 import { RowGroup } from "@/components/row-group";
 import { Screen, ScreenContent } from "@/components/screen";
-import { StatisticsStrip } from "@/components/statistics-strip";
+import { type Statistic, StatisticsStrip } from "@/components/statistics-strip";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLearner } from "@/hooks/use-learner";
 
@@ -32,6 +32,10 @@ function SignInCard(): ReactElement {
   );
 }
 
+function buildStatistic(value: number | undefined, singularLabel: string, pluralLabel: string): Statistic {
+  return { label: value === 1 ? singularLabel : pluralLabel, value, color: "textBrand" };
+}
+
 export function YouScreen(): ReactElement {
   const { user } = useLearner();
   const { data: statistics } = useStatistics();
@@ -46,9 +50,9 @@ export function YouScreen(): ReactElement {
         {user.isGuest && <SignInCard />}
         <StatisticsStrip
           statistics={[
-            { label: "Calls", value: statistics?.callCount, color: "textBrand" },
-            { label: "Minutes spoken", value: statistics?.spokenMinutes, color: "textBrand" },
-            { label: "Phrases", value: statistics?.phraseCount, color: "textBrand" },
+            buildStatistic(statistics?.callCount, "Call", "Calls"),
+            buildStatistic(statistics?.spokenMinutes, "Minute spoken", "Minutes spoken"),
+            buildStatistic(statistics?.phraseCount, "Phrase", "Phrases"),
           ]}
         />
         <LearningSection />

@@ -37,6 +37,12 @@ describe("the profile", () => {
     expect(screen.getByLabelText("Minutes spoken: 58")).toBeOnTheScreen();
   });
 
+  it("labels a count of 1 in the singular", async () => {
+    await renderYou({ routes: { "GET /me/statistics": { callCount: 1, spokenMinutes: 2, phraseCount: 3 } } });
+
+    expect(screen.getByLabelText("Call: 1")).toBeOnTheScreen();
+  });
+
   it.each([
     ["Goal", "Goal"],
     ["Tutor", "ChangeTutor"],
