@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import pRetry from "p-retry";
 
 import { DEFAULT_DATABASE_URL } from "@/dev/server/dev-environment";
 import { replaceDatabaseName, runAdminQuery } from "@/dev/server/manage-databases";
@@ -17,7 +18,8 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     name,
     url: replaceDatabaseName(postgresUrl, name),
     async drop() {
-      await runAdminQuery(postgresUrl, `DROP DATABASE ${name} WITH (FORCE)`);
+      // FORCE fails while an autovacuum worker is connected, unless the role is a superuser.
+      await pRetry(() => runAdminQuery(postgresUrl, `DROP DATABASE ${name} WITH (FORCE)`), { retries: 2 });
     },
   };
 }
