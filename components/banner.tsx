@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "flex-end",
     columnGap: 10,

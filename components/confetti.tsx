@@ -7,7 +7,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { FadeIn } from "./fade-in";
 
 const PARTICLES: { top: number; right: number; angleDeg: number; color: ColorToken }[] = [
-  { top: 8, right: 258, angleDeg: -20, color: "statusSuccess" },
+  { top: 10, right: 236, angleDeg: -20, color: "statusSuccess" },
   { top: 4, right: 202, angleDeg: 40, color: "brandPrimary" },
   { top: 12, right: 160, angleDeg: -60, color: "statusWarning" },
   { top: 22, right: 12, angleDeg: 60, color: "brandPrimary" },

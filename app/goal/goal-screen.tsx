@@ -10,7 +10,6 @@ import { ScreenHeader } from "@/components/screen-header";
 import { ScrollFade } from "@/components/scroll-fade";
 import { SectionHeader } from "@/components/section-header";
 import { useLearner } from "@/hooks/use-learner";
-import { useScrollEndPadding } from "@/hooks/use-scroll-end-padding";
 import { countReachedMilestones, MAX_STARS, MILESTONE_COUNT } from "@/shared/goal-progress";
 
 import { GoalHero } from "./goal-hero";
@@ -19,7 +18,6 @@ import { ReasonSheet } from "./reason-sheet";
 
 export function GoalScreen(): ReactElement {
   const { goal, tutor } = useLearner();
-  const endPadding = useScrollEndPadding();
   const [openSheet, setOpenSheet] = useState<"edit_goal" | "new_goal">();
   const [draftReason, setDraftReason] = useState<string>();
   const isComplete = goal.stars === MAX_STARS;
@@ -34,9 +32,9 @@ export function GoalScreen(): ReactElement {
     <IconButton icon="edit" tone="brand" label="Edit goal" onPress={() => setOpenSheet("edit_goal")} />
   );
   return (
-    <Screen edges={isComplete ? ["top", "bottom"] : ["top"]}>
+    <Screen>
       <ScreenHeader title="Goal" action={!isComplete && editButton} />
-      <ScreenContent contentContainerStyle={!isComplete && endPadding}>
+      <ScreenContent>
         <OfflineBanner />
         <GoalHero />
         {goal.hasPendingMilestones && !isComplete && (
@@ -55,7 +53,7 @@ export function GoalScreen(): ReactElement {
           </AppText>
         )}
       </ScreenContent>
-      {isComplete && <ScrollFade />}
+      <ScrollFade />
       {isComplete && (
         <ScreenFooter>
           <Button variant="main" icon="flag" label="Set a new goal" onPress={() => setOpenSheet("new_goal")} />

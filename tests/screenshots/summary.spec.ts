@@ -19,13 +19,15 @@ async function finishCall(page: Page, details: CallDetails): Promise<void> {
   await expect(page.getByText("You’re one call closer.")).toBeVisible();
 }
 
-test("highlights and fixes", async ({ page, server, openApp }) => {
+test("highlights and a fix", async ({ page, server, openApp }) => {
   await openApp(await createSubscriber(server));
-  const highlights = ["Used the past tense five times", "Described your walk with Léa", "Asked two questions"];
-  const fixes = [
-    { said: "J’ai allé chez ma sœur.", better: "Je suis allée chez ma sœur." },
-    { said: "Elle est trente ans.", better: "Elle a trente ans." },
+  const highlights = [
+    "Used the past tense five times",
+    "Described your walk with Léa",
+    "Asked two questions",
+    "Spoke for six minutes",
   ];
+  const fixes = [{ said: "J’ai allé chez ma sœur.", better: "Je suis allée chez ma sœur." }];
   await finishCall(page, buildCallDetails({ summary: { highlights, fixes, pointsEarned: 14 } }));
   await captureScreen(page, "summary");
 });

@@ -6,6 +6,7 @@ import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
 import { ProgressBar } from "@/components/progress-bar";
 import { SCREEN_MARGIN } from "@/constants/theme";
+import { useTint } from "@/hooks/use-theme";
 import { HOST } from "@/shared/characters";
 
 import { QUESTION_IDS } from "../onboarding-draft";
@@ -13,10 +14,11 @@ import { QUESTION_IDS } from "../onboarding-draft";
 type HostHeaderProps = { earlierQuestionCount: number; isMuted: boolean; onToggleMute(): void; onBack(): void };
 
 export function HostHeader({ earlierQuestionCount, isMuted, onToggleMute, onBack }: HostHeaderProps): ReactElement {
+  const tint = useTint("brand");
   const questionCount = QUESTION_IDS.length;
   const questionNumber = Math.min(earlierQuestionCount + 1, questionCount);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { borderBottomColor: tint.track }]}>
       <View style={styles.row}>
         <IconButton icon="arrow-back" label="Back" onPress={onBack} />
         <View style={styles.title}>
@@ -39,7 +41,7 @@ export function HostHeader({ earlierQuestionCount, isMuted, onToggleMute, onBack
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN },
+  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10, borderBottomWidth: 1 },
   row: { minHeight: 52, flexDirection: "row", alignItems: "center", marginHorizontal: -10 },
   title: { flex: 1 },
 });
