@@ -10,15 +10,12 @@ const TRANSFORMED_PACKAGES = [
   "internmap",
 ];
 
-/** The directories whose code differs by platform, and `navigation`, which loads every screen. */
-const ANDROID_TEST_DIRECTORIES = ["lib", "navigation", "onboarding", "ringing", "you"];
-
-function createProject(platform, testDirectories) {
+function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     clearMocks: true,
-    roots: testDirectories.map((directory) => `<rootDir>/tests/app/${directory}`),
+    roots: ["<rootDir>/tests/app"],
     testMatch: ["**/*.test.ts?(x)"],
     resolver: "react-native-worklets/jest/resolver.js",
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
@@ -30,7 +27,7 @@ function createProject(platform, testDirectories) {
 }
 
 module.exports = {
-  projects: [createProject("ios", ["."]), createProject("android", ANDROID_TEST_DIRECTORIES)],
+  projects: [createProject("ios"), createProject("android")],
   // The default is one less than the core count, which on two cores runs the files in sequence.
   maxWorkers: 2,
   testTimeout: 60_000,
