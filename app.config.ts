@@ -29,11 +29,8 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/icons/adaptive-monochrome.png",
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: [
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-    ],
+    // WRITE_EXTERNAL_STORAGE is not blocked: before Android 10, expo-image-picker cannot open the camera without it.
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.READ_EXTERNAL_STORAGE"],
   },
   // Push tokens need the Expo project id and, on Android, the Firebase file above.
   extra: { eas: { projectId: process.env.EXPO_PROJECT_ID || undefined } },
