@@ -6,6 +6,7 @@ import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { Avatar } from "@/components/characters/avatar";
 import { IconButton } from "@/components/icon-button";
+import { KeepAwake } from "@/components/keep-awake";
 import { TextLink } from "@/components/text-link";
 import { Touchable } from "@/components/touchable";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
@@ -66,6 +67,7 @@ export function PlayerCard({
   return (
     <Card style={styles.card}>
       <CallHeading call={call} />
+      {isPlaying && <KeepAwake />}
       <SeekBar captions={captions} player={player} />
       <View style={styles.controls}>
         <Touchable aria-label={`Speed ${rate}×`} onPress={cycleRate} style={styles.rateButton}>

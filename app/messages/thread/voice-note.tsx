@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Bubble } from "@/components/chat/bubble";
 import { Icon } from "@/components/icon";
+import { KeepAwake } from "@/components/keep-awake";
 import { Touchable } from "@/components/touchable";
 import { Waveform } from "@/components/waveform";
 import { MIN_TOUCH_SIZE, PALETTE, RADII } from "@/constants/theme";
@@ -34,6 +35,7 @@ export function VoiceNote({ media, durationMs, waveform, isLearner, children }: 
   const dividerColor = isLearner ? applyOpacity(PALETTE.white, 0.25) : colors.borderDefault;
   return (
     <Bubble isLearner={isLearner} style={styles.bubble}>
+      {isPlaying && <KeepAwake />}
       <View style={styles.player}>
         <Touchable
           aria-label={isPlaying ? "Pause voice note" : "Play voice note"}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
 
 import { estimateSpeechLevels } from "@/app/recordings/estimate-speech-levels";
 import { RecordingScreen } from "@/app/recordings/recording-screen";
@@ -7,6 +8,8 @@ import { buildCallDetails, CALL_ID, RECORDING_KEY } from "@/tests/app/support/bu
 import { API_URL, createErrorResponse } from "@/tests/app/support/fake-api";
 import { type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
 import { pressButton } from "@/tests/app/support/user-actions";
+
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
 const EMPTY_PAGE = { calls: [], nextCursor: null };
 
@@ -38,6 +41,16 @@ describe("Recording", () => {
 
     const source = { uri: `${API_URL}/media/${RECORDING_KEY}`, headers: { Authorization: "Bearer test-token" } };
     expect(services.mediaAudio.players).toMatchObject([{ source, state: "playing" }]);
+  });
+
+  it("keeps the screen on once playback starts", async () => {
+    jest.mocked(useKeepAwake).mockClear();
+    await renderRecording();
+    expect(useKeepAwake).not.toHaveBeenCalled();
+
+    await pressButton("Play");
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it("seeks to a line when it is tapped", async () => {
