@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
 import { RoomScene } from "@/components/characters/room-scene";
+import { DoubleTapGuard } from "@/components/double-tap-guard";
 import { MicrophoneBanner } from "@/components/microphone-banner";
 import { OfflineBanner } from "@/components/offline-banner";
 import { Screen, ScreenFooter } from "@/components/screen";
@@ -48,15 +49,17 @@ export function RoomScreen({ navigation }: ScreenProps<"Room">): ReactElement {
         </View>
       </ScrollView>
       <ScrollFade />
-      <ScreenFooter>
-        <Button variant="main" icon="call" label="Call" isDisabled={isCallDisabled} onPress={startCall} />
-        <Button
-          variant="secondary"
-          icon="chat-bubble"
-          label="Messages"
-          onPress={() => navigation.popTo("Tabs", { screen: "Messages" })}
-        />
-      </ScreenFooter>
+      <DoubleTapGuard>
+        <ScreenFooter>
+          <Button variant="main" icon="call" label="Call" isDisabled={isCallDisabled} onPress={startCall} />
+          <Button
+            variant="secondary"
+            icon="chat-bubble"
+            label="Messages"
+            onPress={() => navigation.popTo("Tabs", { screen: "Messages" })}
+          />
+        </ScreenFooter>
+      </DoubleTapGuard>
     </Screen>
   );
 }

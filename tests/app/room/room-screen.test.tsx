@@ -5,7 +5,7 @@ import { buildAccount } from "@/tests/app/support/build-account";
 import { flushUpdates } from "@/tests/app/support/device-state";
 import { createFakeMediaAudio } from "@/tests/app/support/fake-media-audio";
 import { type AppOptions, type RenderedScreen, renderScreen } from "@/tests/app/support/render-screen";
-import { pressButton } from "@/tests/app/support/user-actions";
+import { pressGuardedButton } from "@/tests/app/support/user-actions";
 
 const ACCOUNT_AFTER_FREE_CALL = buildAccount({ entitlement: { freeCallUsed: true } });
 
@@ -32,7 +32,7 @@ describe("RoomScreen", () => {
   it("starts a call", async () => {
     const { navigation } = await renderRoom();
 
-    await pressButton("Call");
+    await pressGuardedButton("Call");
 
     expect(navigation.getCurrentRoute()?.name).toBe("Call");
   });
@@ -42,7 +42,7 @@ describe("RoomScreen", () => {
       services: { mediaAudio: createFakeMediaAudio({ permission: "denied" }) },
     });
 
-    await pressButton("Call");
+    await pressGuardedButton("Call");
 
     expect(screen.getByText("Microphone is off")).toBeOnTheScreen();
     expect(navigation.getCurrentRoute()?.name).toBe("Room");
@@ -60,7 +60,7 @@ describe("RoomScreen", () => {
   it("returns to the tabs for Messages", async () => {
     const { navigation } = await renderRoom();
 
-    await pressButton("Messages");
+    await pressGuardedButton("Messages");
 
     expect(navigation.getRootState()?.routes).toMatchObject([{ name: "Tabs", params: { screen: "Messages" } }]);
   });
