@@ -9,7 +9,7 @@ import { insertFinishedCall, type TestLine } from "@/tests/support/test-calls";
 import { createSubscriber } from "@/tests/support/test-users";
 
 import { captureScreen } from "./capture-screen";
-import { failRequests } from "./intercept-requests";
+import { failRequests, holdRequests } from "./intercept-requests";
 
 const SAMPLE_RATE = 8_000;
 const LINE_DURATION_SEC = 4;
@@ -51,4 +51,21 @@ test("a one-line recording that fails to play", async ({ page, openRecording }) 
   await page.getByRole("button", { name: "Play" }).click();
   await expect(page.getByText("This recording didn’t play")).toBeVisible();
   await captureScreen(page, "recording-failed");
+});
+
+test("a recording that has not loaded", async ({ page, server, openApp }) => {
+  const subscriber = await createSubscriber(server);
+  const call = await insertFinishedCall(server, subscriber.id);
+  await holdRequests(page, `**/calls/${call.id}`);
+  await openApp(subscriber);
+  await openYouRow(page, "Recordings");
+  await page.getByText("You called").click();
+  await captureScreen(page, "recording-loading");
+
+  await failRequests(page, `**/calls/${call.id}`);
+  await page.reload();
+  await openYouRow(page, "Recordings");
+  await page.getByText("You called").click();
+  await expect(page.getByText("This didn’t load")).toBeVisible();
+  await captureScreen(page, "recording-error");
 });
