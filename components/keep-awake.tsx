@@ -1,7 +1,8 @@
 import { useKeepAwake } from "expo-keep-awake";
 
-/** Keeps the screen on while it is mounted. A player needs it because the automatic screen lock pauses playback. */
+/** Keeps the screen on while it is mounted. The automatic screen lock would stop a call, a ring or playback. */
 export function KeepAwake(): null {
+  // Releasing the lock fails on Android once the activity is gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }

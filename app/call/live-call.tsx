@@ -1,10 +1,10 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { ConfirmSheet } from "@/components/confirm-sheet";
+import { KeepAwake } from "@/components/keep-awake";
 import { Screen } from "@/components/screen";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/use-layout-size";
@@ -50,13 +50,12 @@ export function LiveCall(): ReactElement {
     }
   }
 
-  // Releasing the lock fails on Android once the activity is gone.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   // Android's back gesture is easy to make by accident, so it always asks.
   usePreventRemove(isAnswered, () => (isTyping ? toggleTyping() : setIsConfirmingEnd(true)));
 
   return (
     <Screen edges={["bottom"]}>
+      <KeepAwake />
       <View onLayout={handleLayout} style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <IsCompactContext value={isCompact}>

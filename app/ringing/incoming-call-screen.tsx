@@ -7,6 +7,7 @@ import appIcon from "@/assets/icons/app-icon-small.png";
 import { TextWithAiBadge } from "@/components/ai-badge";
 import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
+import { KeepAwake } from "@/components/keep-awake";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/screen";
 import { DARK_COLORS, PALETTE } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -80,6 +81,7 @@ export function IncomingCallScreen({ route }: ScreenProps<"IncomingCall">): Reac
 
   return (
     <Screen background={<LinearGradient colors={BACKGROUND_COLORS} style={StyleSheet.absoluteFill} />}>
+      {phase === "ringing" && <KeepAwake />}
       <View style={[styles.line, styles.header]}>
         <Image source={appIcon} accessibilityLabel="" style={styles.appIcon} />
         <AppText variant="rowLabel" style={styles.lineText}>
