@@ -11,7 +11,7 @@ const MAX_OUTPUT_TOKENS = 800;
 
 export const tutorTextSchema = z.object({ fr: z.string().refine((text) => text !== ""), en: z.string() });
 
-const replyOutputSchema = tutorTextSchema.extend({ fix: fixSchema.nullable() });
+const replyOutputSchema = tutorTextSchema.extend({ fix: fixSchema.nullable().catch(null) });
 export type ReplyOutput = z.infer<typeof replyOutputSchema>;
 
 const partialStringSchema = z.string().overwrite(sanitizeText).catch("");
