@@ -6,7 +6,7 @@ import { useTheme } from "@/hooks/use-theme";
 
 export type AppTextInputProps = ComponentPropsWithRef<typeof TextInput>;
 
-/** A `TextInput` with the theme's font and colours, and no frame. */
+/** A `TextInput` with the theme's font and colors, and no frame. */
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   return (

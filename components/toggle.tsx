@@ -22,7 +22,7 @@ type ToggleProps = {
   isDisabled?: boolean;
 };
 
-/** A switch in the brand's colours, with a full-sized touch target. */
+/** A switch in the brand's colors, with a full-sized touch target. */
 export function Toggle({ label, isOn, onChange, isDisabled = false }: ToggleProps): ReactElement {
   const { colors } = useTheme();
   const trackColors = [applyOpacity(colors.textSecondary, 0.72), colors.brandPrimary];

@@ -1,6 +1,6 @@
 import type { TextStyle } from "react-native";
 
-/** Colours that are the same in both themes. */
+/** Colors that are the same in both themes. */
 export const PALETTE = {
   white: "#FFFFFF",
   black: "#000000",
@@ -65,7 +65,7 @@ export const DARK_COLORS: ThemeColors = {
   starOutline: "#FBBF24",
 };
 
-/** For each tone: the colour that is tinted for fills and borders, and the colour of text on that fill. */
+/** For each tone: the color that is tinted for fills and borders, and the color of text on that fill. */
 export const TONES = {
   brand: { base: "brandPrimary", text: "textBrand" },
   success: { base: "statusSuccess", text: "textSuccess" },
@@ -109,7 +109,7 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** The system's text size is honoured up to this factor. */
+/** The system's text size is honored up to this factor. */
 export const MAX_FONT_SCALE = 2;
 /** The factor for text that cannot scroll or wrap: headers, pinned controls and labels beside art. */
 export const LIMITED_FONT_SCALE = 1.2;

@@ -94,7 +94,7 @@ function writeSound(fileName: string, samples: Int16Array): void {
 const phrase = renderWaveform(createMelody(RINGTONE_NOTES), { durationSec: RINGTONE_PHRASE_SEC, peakLevel: 0.9 });
 
 fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-// 27 s, because iOS plays a notification sound only if it is under 30 s. The Android channel plays all 45 s.
+// 27 s stays within the 30 s limit of an iOS notification sound. The Android channel plays all 45 s.
 writeSound("incoming_call.wav", repeatSamples(phrase, 6));
 writeSound("incoming_call_long.wav", repeatSamples(phrase, 10));
 writeSound("ringback.wav", renderWaveform(sampleRingback, { durationSec: 4, peakLevel: 0.18 }));

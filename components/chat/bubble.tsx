@@ -10,7 +10,7 @@ export const MAX_BUBBLE_WIDTH = "78%";
 
 export const TAIL_RADIUS = 6;
 
-/** Text in a learner's bubble takes the colour `textOnFill`. */
+/** Text in a learner's bubble takes the color `textOnFill`. */
 export function Bubble({ isLearner, style, ...viewProps }: ViewProps & { isLearner: boolean }): ReactElement {
   const { colors } = useTheme();
   if (isLearner) {

@@ -1,6 +1,6 @@
 import type { AudioMode } from "expo-audio";
 
-/** On iOS an omitted field resets to its default, so every mode starts from this complete one. */
+/** iOS replaces the whole mode instead of merging fields, so every mode starts from this complete one. */
 export const PLAYBACK_AUDIO_MODE: AudioMode = {
   playsInSilentMode: true,
   allowsRecording: false,

@@ -6,7 +6,7 @@ import { CALL_SAMPLE_RATE } from "@/shared/call-protocol";
 
 const STALL_TIMEOUT_MS = 1_500;
 
-/** Android falls back to 48 or 44.1 kHz. Averaging the samples of each output interval also filters out aliasing. */
+/** Android can ignore the requested rate. Averaging the samples of each output interval also filters out aliasing. */
 function resampleBuffer({ data, sampleRate }: AudioStreamBuffer): Int16Array<ArrayBuffer> {
   const samples = new Int16Array(data);
   if (sampleRate === CALL_SAMPLE_RATE) {
@@ -43,7 +43,7 @@ async function runStream(stream: AudioStream, onFrame: FrameListener, signal: Ab
 }
 
 /**
- * A phone call or a route change stops the buffers while `isStreaming` stays true, so a stalled stream is restarted.
+ * Restarts a stream that has stalled, which `isStreaming` does not report. Phone calls and route changes cause that.
  * Rejects if a restart fails or emits nothing.
  */
 export async function captureMicrophone(onFrame: FrameListener, signal: AbortSignal): Promise<void> {

@@ -8,7 +8,7 @@ import type { CallLease } from "./storage/call-lease";
 const WARNING_LEAD_MS = 2 * MINUTE_MS;
 const GOODBYE_LEAD_MS = 10 * SECOND_MS;
 
-/** The call's clock. It starts at the tutor's first audio, and runs through pauses and reconnections. */
+/** Measures the call from `connectedAt`. Neither a pause nor a reconnection stops it. */
 export type CallDeadlines = {
   goodbyeSignal: AbortSignal;
   limitSignal: AbortSignal;

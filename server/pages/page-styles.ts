@@ -1,4 +1,4 @@
-/** The app's colour tokens and measurements. Helmet's default policy allows inline styles and no inline scripts. */
+/** The app's color tokens and measurements. Helmet's default policy allows inline styles and no inline scripts. */
 export const PAGE_STYLES = `
   :root {
     color-scheme: light dark;

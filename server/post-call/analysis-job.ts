@@ -42,7 +42,7 @@ export async function startAnalysisAttempt(
   return summary;
 }
 
-/** graphile-worker keeps a killed worker's job locked for four hours, so overdue summaries get a new job. */
+/** Overdue summaries get a new job, because the lock of a killed worker's job takes four hours to expire. */
 export function enqueueOverdueAnalyses({ db, clock }: Dependencies<"db" | "clock">): Promise<void> {
   return db.transaction(async (transaction) => {
     const overdueSummaries = await transaction

@@ -35,7 +35,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 /** Saves the page as `screenshots/NAME.DEVICE-SCHEME.png` in both sizes and themes, and checks each theme with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
-  // A component that is still mounting would miss the change of colour scheme.
+  // A component that is still mounting would miss the change of color scheme.
   await waitForLayout(page);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });

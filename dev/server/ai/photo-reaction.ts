@@ -21,7 +21,7 @@ function calculateDistance(first: Rgb, second: Rgb): number {
   return Math.hypot(first.r - second.r, first.g - second.g, first.b - second.b);
 }
 
-/** The fake cannot recognize objects, so it talks about the photo's dominant colour. */
+/** The fake cannot recognize objects, so it talks about the photo's dominant color. */
 export async function reactToPhoto(jpegImage: Uint8Array): Promise<ScriptLine> {
   const thumbnail = await sharp(jpegImage).resize(32).toBuffer();
   const { dominant } = await sharp(thumbnail).stats();

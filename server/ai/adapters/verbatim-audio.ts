@@ -26,7 +26,7 @@ function calculateWordOverlap({ text, language }: SynthesisRequest, { transcript
   return (2 * commonWordCount) / (textWords.length + transcriptWords.length);
 }
 
-/** The model can reword or answer the text. A reading that differs is requested once more, and the closer one is used. */
+/** The model does not always read verbatim. A reading that differs is requested once more, and the closer one is used. */
 export async function requestVerbatimAudio(
   request: SynthesisRequest,
   requestSpeech: () => Promise<RealtimeSpeech>,
