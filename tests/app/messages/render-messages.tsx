@@ -40,3 +40,12 @@ export async function sendText(text: string): Promise<void> {
   await typeText(text);
   await pressButton("Send");
 }
+
+export function listSentTexts({ server }: RenderedMessages): (string | null)[] {
+  return server.messages.filter(({ sender }) => sender === "user").map(({ text }) => text);
+}
+
+export async function attachPhoto(source: "Camera" | "Library" = "Library"): Promise<void> {
+  await pressButton("Add a photo");
+  await pressButton(source);
+}
