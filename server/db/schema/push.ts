@@ -7,13 +7,17 @@ import { createTimestampColumn } from "./columns";
 import { createUserIdColumn } from "./users";
 
 /** Each user's most recently used device. */
-export const pushTokens = pgTable("push_tokens", {
-  pushToken: text().primaryKey(),
-  userId: createUserIdColumn().unique("push_tokens_user_unique"),
-  platform: text().$type<PushRegistration["platform"]>().notNull(),
-  /** The session that registered the device. Signing out of it deletes this row. */
-  authTokenHash: text().references(() => authTokens.tokenHash, { onDelete: "cascade" }),
-}, (table) => [index("push_tokens_auth_token_index").on(table.authTokenHash)]);
+export const pushTokens = pgTable(
+  "push_tokens",
+  {
+    pushToken: text().primaryKey(),
+    userId: createUserIdColumn().unique("push_tokens_user_unique"),
+    platform: text().$type<PushRegistration["platform"]>().notNull(),
+    /** The session that registered the device. Signing out of it deletes this row. */
+    authTokenHash: text().references(() => authTokens.tokenHash, { onDelete: "cascade" }),
+  },
+  (table) => [index("push_tokens_auth_token_index").on(table.authTokenHash)],
+);
 
 /** Accepted pushes whose receipt has not been read. */
 export const pushTickets = pgTable(
