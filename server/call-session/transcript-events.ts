@@ -19,17 +19,19 @@ export async function publishLearnerLine(
   { text, speech }: Utterance,
 ): Promise<CaptionLineRow> {
   const { transcript, recorder, deadlines } = session;
-  const line = await transcript.addLine({
+  const pendingLine = transcript.addLine({
     speaker: "user",
     fr: text,
     en: "",
     tMs: deadlines.getElapsedMs(),
     turnDurationMs: speech?.durationMs ?? 0,
   });
-  sendCaption(session, line);
   if (speech) {
-    recorder.recordLine(line, speech.audio);
+    // The audio is queued before the insert completes, so that a session that closes meanwhile waits for it.
+    recorder.recordLine(pendingLine, speech.audio);
   }
+  const line = await pendingLine;
+  sendCaption(session, line);
   return line;
 }
 

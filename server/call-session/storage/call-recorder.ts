@@ -12,7 +12,7 @@ import { encodeMp3 } from "./mp3-encoder";
 
 export type CallRecorder = {
   /** Appends the line's audio to the recording in the background. A failure leaves a gap, and the call continues. */
-  recordLine(line: CaptionLineRow, audio: PcmAudio): void;
+  recordLine(line: CaptionLineRow | Promise<CaptionLineRow>, audio: PcmAudio): void;
   /** Resolves when every line passed so far has been stored or has failed. */
   waitUntilStored(): Promise<void>;
 };
@@ -49,7 +49,7 @@ export async function createCallRecorder(
 
   return {
     recordLine(line, audio) {
-      queue = queue.then(() => storePart(line, audio)).catch(logFailure);
+      queue = queue.then(async () => storePart(await line, audio)).catch(logFailure);
     },
     waitUntilStored: () => queue,
   };
