@@ -54,7 +54,13 @@ describe("the generated Android manifest", () => {
       .filter((element) => element.$["tools:node"] !== "remove")
       .map((element) => element.$["android:name"]?.replace("android.permission.", ""));
 
-    expect(permissions.toSorted()).toEqual(["INTERNET", "MODIFY_AUDIO_SETTINGS", "RECORD_AUDIO", "VIBRATE"]);
+    expect(permissions.toSorted()).toEqual([
+      "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
+      "RECORD_AUDIO",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
   });
 
   it("names the notification icon", () => {

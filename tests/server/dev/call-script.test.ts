@@ -72,10 +72,9 @@ describe("the scripted call", () => {
     expect(reply.hint.fr).toBe("J’ai faim.");
   });
 
-  it("transcribes the last hint with one wrong word in practice", async () => {
-    const { chatModel, transcriber } = createFakeAi();
-    const learnerData = { duePhrases: [{ fr: "Je mange du poisson.", en: "I eat fish." }] };
-    await requestReply(chatModel, { learnerData, turn: { kind: "opening" } });
+  it("transcribes the practice phrase with one wrong word", async () => {
+    const { transcriber } = createFakeAi();
+    transcriber.setPracticePhrase("Je mange du poisson.");
 
     expect(await transcriber.transcribeAudio({ ...RECORDING, purpose: "practice" })).toBe("Je mange du poison.");
   });
