@@ -1,4 +1,3 @@
-import { runOnAbort } from "@/lib/abort-signals";
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { CallAudio, CallSound, FrameListener } from "@/lib/services/call-audio";
 
@@ -21,10 +20,14 @@ export function createFakeCallAudio(): FakeCallAudio {
   function runOperation(activity: FakeCallAudio["activity"], signal: AbortSignal, durationMs?: number): Promise<void> {
     callAudio.activity = activity;
     return new Promise<void>((resolve, reject) => {
+      function finishOperation(): void {
+        signal.removeEventListener("abort", finishOperation);
+        resolve();
+      }
       callAudio.failOperation = () => reject(new Error(`Test failure during activity=${activity}`));
-      runOnAbort(signal, resolve);
+      signal.addEventListener("abort", finishOperation);
       if (durationMs !== undefined) {
-        setTimeout(resolve, durationMs);
+        setTimeout(finishOperation, durationMs);
       }
     }).finally(() => (callAudio.activity = "idle"));
   }
