@@ -52,13 +52,13 @@ describe("the job runner", () => {
     const traceSpy = vi.spyOn(console, "trace").mockReturnValue();
     onTestFinished(() => traceSpy.mockRestore());
     await migrateDatabase(database.url);
+    await enqueueJob(createDatabase(pool), job, {});
     const jobsLock = await lockTable(database, "graphile_worker.jobs");
     const jobRunner = await startJobRunner({ pool, logger, handlers: [createJobHandler(job, runJob)], concurrency: 1 });
 
     await jobsLock.waitForBlockedWrite();
     await jobsLock.terminateBlockedWrites();
     await jobsLock.release();
-    await enqueueJob(createDatabase(pool), job, {});
 
     await expect.poll(() => runJob).toHaveBeenCalledOnce();
     await jobRunner.stop();
